@@ -1,0 +1,26 @@
+import { CodedError } from './coded-error.js';
+
+const SLICE_DURATION_MS = 24;
+
+export function throwIfAborted(signal) {
+  if (signal?.aborted) {
+    throw new CodedError('ABORTED', 'signal was aborted');
+  }
+}
+
+/**
+ * Splits long work into slices so that touch events run in between. In a loop:
+ * `if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();`
+ * `yieldToEventLoop` rejects with code ABORTED once `signal` is aborted.
+ */
+export function createTimeSlicer({ signal } = {}) {
+  let sliceEndMs = Date.now() + SLICE_DURATION_MS;
+  return {
+    isSliceExpired: () => Date.now() >= sliceEndMs,
+    async yieldToEventLoop() {
+      await new Promise(resolve => setTimeout(resolve, 0));
+      throwIfAborted(signal);
+      sliceEndMs = Date.now() + SLICE_DURATION_MS;
+    },
+  };
+}
