@@ -1,0 +1,9 @@
+/** Returns the MediaStore key of an immutable file. `hash` is the hex SHA-256 of its bytes. */
+export function createFileKey({ checkSetId, uploaderId, hash }) {
+  return `${checkSetId}/${uploaderId}/${hash}`;
+}
+
+export function parseFileKey(key) {
+  const [checkSetId, uploaderId, hash] = key.split('/');
+  return { checkSetId, uploaderId, hash };
+}
