@@ -1,0 +1,169 @@
+import { INCHES_PER_FOOT, MM_PER_FOOT } from './constants.js';
+import { formatDecimal, formatExactLength } from './format-length.js';
+import {
+  IMPERIAL_LENGTH,
+  METRIC_LENGTH,
+  normalizeMarks,
+  NUMBER,
+  parseOrNull,
+  parseQuantity,
+} from './length-syntax.js';
+
+const ARCHITECTURAL_RATIOS = [
+  1, 2, 4, 8, 12, 16, 24, 32, 48, 64, 96, 128, 192, 384,
+];
+const ENGINEERING_RATIOS = [120, 240, 360, 480, 600, 720, 1200, 2400];
+const METRIC_RATIOS = [
+  1, 2, 2.5, 5, 10, 15, 20, 25, 30, 40, 50, 75, 100, 125, 150, 200, 250, 300,
+  400, 500, 750, 1000, 1250, 2000, 2500, 5000,
+];
+const RATIO_BY_WORD = { FULL: 1, HALF: 2, QUARTER: 4 };
+const RATIO_DIGIT_COUNT = 12;
+
+const LABEL = '(?:scale|escala|scala|[eé]chelle|ma(?:ß|ss)stab|schaal)';
+const LENGTH = `(?:${IMPERIAL_LENGTH}|${METRIC_LENGTH})`;
+const RATIO_TERM = '\\d+(?:,\\d{3}|[.,]\\d+)?';
+const LABEL_PATTERN = new RegExp(LABEL, 'i');
+const BARE_LABEL_PATTERN = new RegExp(
+  `^(?:(?:drawing|dwg\\.?|sheet) +)?${LABEL}s?(?: *(?:@|at) *\\w+)? *[:.=]?$`,
+  'i',
+);
+const NOT_TO_SCALE_PATTERN =
+  /\bN\.? ?T\.? ?S\b|\bnot +to +scale\b|\bno +scale\b|\bscale *:? *none\b/i;
+// Slopes, mixes and times of day are also written as ratios.
+const OTHER_RATIO_PATTERN =
+  /\b(slopes?|sloped|pitch|falls?|gradient|ramp|mix|ratio|max|min|taper)\b|\d *[ap]\.?m\b/i;
+const PAPER_SIZE_PATTERN =
+  /\b(A[0-4]|(?:ARCH|ANSI) ?[A-E]1?|\d+(?:\.\d)?"? ?X ?\d\d)\b/i;
+
+function parseEquation(match) {
+  const [paper, real] = [parseQuantity(match[1]), parseQuantity(match[2])];
+  const ratio = real.lengthMm / paper.lengthMm;
+  // 1" = 25.4 mm is a conversion.
+  const isConversion = paper.unit !== real.unit && Math.round(ratio) === 1;
+  return isConversion ? null : { ratio, unit: real.unit };
+}
+
+function parseProportion(match) {
+  const [paper, real] = [match[1], match[2]].map(term =>
+    Number(term.replace(/,(?=\d{3})/, '').replace(',', '.')),
+  );
+  const hasLeadingZero = /^0\d/.test(match[1]) || /^0\d/.test(match[2]);
+  return (paper === 1 || real === 1) && !hasLeadingZero
+    ? { ratio: real / paper, unit: 'mm' }
+    : null;
+}
+
+// `isSelfEvident` tells whether a match counts as a scale without the word "scale".
+const NOTE_FORMS = [
+  {
+    pattern: new RegExp(`(${LENGTH}|${NUMBER}) *= *(${LENGTH})`, 'gi'),
+    parse: parseEquation,
+    isSelfEvident: ({ ratio }, match) => ratio >= 1 && /\D/.test(match[1]),
+  },
+  {
+    pattern: new RegExp(
+      `(${RATIO_TERM}) *: *(${RATIO_TERM})(?![\\d:/'"])`,
+      'g',
+    ),
+    parse: parseProportion,
+    isSelfEvident: ({ ratio }, match) =>
+      match[0] === match.input.trim()
+        ? isStandardRatio(ratio)
+        : ratio > 1 && METRIC_RATIOS.includes(ratio),
+  },
+  {
+    pattern: /\b(1) *\/ *(\d+)(?! *[\d/'"=])(?! *in)/gi,
+    parse: parseProportion,
+    isSelfEvident: () => false,
+  },
+  {
+    pattern: /\b(full|half|quarter)(?:[ -]+(?:size|scale))? *$/gi,
+    parse: match => ({
+      ratio: RATIO_BY_WORD[match[1].toUpperCase()],
+      unit: 'in',
+    }),
+    isSelfEvident: (note, match) => /^ *\w+ scale *$/i.test(match.input),
+  },
+];
+
+export const STANDARD_RATIOS = [
+  ...ARCHITECTURAL_RATIOS,
+  ...ENGINEERING_RATIOS,
+  ...METRIC_RATIOS,
+];
+
+const isStandardRatio = ratio => STANDARD_RATIOS.includes(ratio);
+
+const roundRatio = ratio => Number(ratio.toPrecision(RATIO_DIGIT_COUNT));
+
+/** Tests for a label whose value is in another text run, such as "SCALE:". */
+export const isScaleLabel = text => BARE_LABEL_PATTERN.test(text.trim());
+
+export const isNotToScaleNote = text => NOT_TO_SCALE_PATTERN.test(text);
+
+function parseMatch(form, match, hasLabel) {
+  const prefix = match.input.slice(0, match.index);
+  const parsed = parseOrNull(() => form.parse(match));
+  if (!parsed || /\d[:/.]?$/.test(prefix)) return null;
+  const note = { ...parsed, ratio: roundRatio(parsed.ratio) };
+  if (!(note.ratio > 0 && Number.isFinite(note.ratio))) return null;
+  const lastWord = /(\S+?)[ :.=-]*$/.exec(prefix)?.[1];
+  const isLabelled = lastWord ? LABEL_PATTERN.test(lastWord) : hasLabel;
+  const isScale =
+    isLabelled ||
+    (form.isSelfEvident(note, match) && !OTHER_RATIO_PATTERN.test(match.input));
+  const endIndex = match.index + match[0].length;
+  return isScale ? { ...note, startIndex: match.index, endIndex } : null;
+}
+
+/**
+ * Returns `{ ratio, unit, startIndex, endIndex, paperSize }` for each scale in one line of text.
+ * `paperSize` is the paper that the scale is stated for, such as "A1" or "11X17", or null.
+ * `hasLabel` says that a separate "SCALE" label stands next to the line.
+ */
+export function findScaleNotes(text, { hasLabel = false } = {}) {
+  const line = normalizeMarks(text);
+  const notes = NOTE_FORMS.flatMap(form =>
+    [...line.matchAll(form.pattern)].map(match =>
+      parseMatch(form, match, hasLabel),
+    ),
+  )
+    .filter(Boolean)
+    .sort((a, b) => a.startIndex - b.startIndex);
+  if (notes.length === 0) return notes;
+  const isPaperFirst = PAPER_SIZE_PATTERN.test(
+    line.slice(0, notes[0].startIndex),
+  );
+  return notes.map((note, index) => {
+    const qualifier = isPaperFirst
+      ? line.slice(notes[index - 1]?.endIndex, note.startIndex)
+      : line.slice(note.endIndex, notes[index + 1]?.startIndex);
+    const paperSize = PAPER_SIZE_PATTERN.exec(qualifier)?.[1];
+    return {
+      ...note,
+      paperSize: paperSize?.replace(/[" ]/g, '').toUpperCase() ?? null,
+    };
+  });
+}
+
+/** Returns `{ ratio, unit }` for the first scale in `text`, or null. */
+export function parseScaleNote(text, options) {
+  const [note] = findScaleNotes(text, options);
+  return note ? { ratio: note.ratio, unit: note.unit } : null;
+}
+
+/** Formats real length over paper length as drafters write it in `unit` ('in' or 'mm'). */
+export function formatRatio(ratio, unit) {
+  const roundedRatio = Number(ratio.toPrecision(5));
+  if (unit === 'in' && ARCHITECTURAL_RATIOS.includes(roundedRatio)) {
+    const paperLengthMm = MM_PER_FOOT / roundedRatio;
+    return `${formatExactLength(paperLengthMm, { unit })} = 1'-0"`;
+  }
+  if (unit === 'in' && ENGINEERING_RATIOS.includes(roundedRatio)) {
+    return `1" = ${roundedRatio / INCHES_PER_FOOT}'`;
+  }
+  return ratio < 1
+    ? `${formatDecimal(1 / ratio, 2)}:1`
+    : `1:${formatDecimal(ratio, ratio < 20 ? 3 : 2)}`;
+}
