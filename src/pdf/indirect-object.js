@@ -1,0 +1,94 @@
+import { PDFDict, PDFStream } from '@cantoo/pdf-lib';
+import { concatenateBytes, decodeLatin1, encodeLatin1 } from './bytes.js';
+import { parseAtOffset, parseBytes } from './object-parser.js';
+import { createMalformedError } from './pdf-errors.js';
+import { getNumber } from './pdf-objects.js';
+
+const END_KEYWORD = 'endstream';
+const END_PROBE_BYTE_COUNT = 32;
+const SCAN_BYTE_COUNT = 64 * 1024;
+
+/** A stream whose data stays in the file, from `dataOffset`, until it is read. */
+export class FileStream extends PDFStream {
+  constructor(dict, dataOffset) {
+    super(dict);
+    this.dataOffset = dataOffset;
+  }
+}
+
+/** Parses `N G obj ...` at `offset` and returns { objectNumber, object }. */
+export function readIndirectObject({ source, offset, context }) {
+  return parseAtOffset({ source, offset, context }, parser => {
+    const objectNumber = parser.readUnsignedInteger();
+    parser.readUnsignedInteger();
+    parser.expectKeyword('obj');
+    if (parser.matchKeyword('endobj')) {
+      return { objectNumber, object: undefined };
+    }
+    const object = parser.readObject();
+    if (!(object instanceof PDFDict && parser.matchKeyword('stream'))) {
+      return { objectNumber, object };
+    }
+    const keywordEndOffset = offset + parser.offset;
+    const nextText = decodeLatin1(parser.readBytes(END_KEYWORD.length));
+    const lineEnd = /^ *(\r\n|\n|\r)/.exec(nextText)?.[0] ?? '';
+    return {
+      objectNumber,
+      object: new FileStream(object, keywordEndOffset + lineEnd.length),
+    };
+  });
+}
+
+async function readText(source, offset, byteCount) {
+  return decodeLatin1(await source.readBytes(offset, byteCount));
+}
+
+/** Returns `declaredLength` if `endstream` follows there, and otherwise the distance to the first `endstream`. */
+export async function measureStream({ source, dataOffset, declaredLength }) {
+  if (Number.isInteger(declaredLength) && declaredLength >= 0) {
+    const endOffset = dataOffset + declaredLength;
+    const text = await readText(source, endOffset, END_PROBE_BYTE_COUNT);
+    if (text.trimStart().startsWith(END_KEYWORD)) {
+      return declaredLength;
+    }
+  }
+  const stride = SCAN_BYTE_COUNT - END_KEYWORD.length;
+  for (let offset = dataOffset; offset < source.length; offset += stride) {
+    const text = await readText(source, offset, SCAN_BYTE_COUNT);
+    const keywordIndex = text.indexOf(END_KEYWORD);
+    if (keywordIndex >= 0) {
+      return offset + keywordIndex - dataOffset;
+    }
+  }
+  throw createMalformedError(`stream at dataOffset ${dataOffset} has no end`);
+}
+
+/** Returns `readObject(objectNumber)` for the object stream `stream` with the decoded data `decodedBytes`. */
+export function indexObjectStream({ stream, decodedBytes, context }) {
+  // The parser needs a delimiter after the last object.
+  const bytes = concatenateBytes([decodedBytes, encodeLatin1('\n]')]);
+  const objectCount = getNumber(stream, 'N');
+  const firstOffset = getNumber(stream, 'First');
+  const offsetsByNumber = new Map();
+  parseBytes({ bytes, context }, parser => {
+    for (let index = 0; index < objectCount; index++) {
+      offsetsByNumber.set(
+        parser.readUnsignedInteger(),
+        firstOffset + parser.readUnsignedInteger(),
+      );
+    }
+  });
+  return function readObject(objectNumber) {
+    const offset = offsetsByNumber.get(objectNumber) ?? bytes.length;
+    const object = parseBytes(
+      { bytes: bytes.subarray(offset), context },
+      parser => parser.readObject(),
+    );
+    if (!object) {
+      throw createMalformedError(
+        `object stream lacks objectNumber ${objectNumber}`,
+      );
+    }
+    return object;
+  };
+}
