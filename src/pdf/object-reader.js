@@ -9,7 +9,7 @@ import {
 import {
   assertWithinLimit,
   createMalformedError,
-  isPdfContentError,
+  ignoreContentError,
 } from './pdf-errors.js';
 import { asDict, asNumber, getRawEntry, toPdfName } from './pdf-objects.js';
 import { createPromiseCache } from './promise-cache.js';
@@ -109,17 +109,8 @@ export function createObjectReader({ source, context, crossReference }) {
     return context.lookup(value);
   }
 
-  /** Like resolveObject, but treats a damaged object as missing, as viewers do. */
-  async function resolveIntactObject(value) {
-    try {
-      return await resolveObject(value);
-    } catch (error) {
-      if (isPdfContentError(error)) {
-        return undefined;
-      }
-      throw error;
-    }
-  }
+  const resolveIntactObject = value =>
+    resolveObject(value).catch(ignoreContentError);
 
   /** Resolves `value` and every intact object that it reaches, except through `skipKeys`. Reads no stream data. */
   async function loadObjectGraph(value, { skipKeys = ['Parent', 'P'] } = {}) {
@@ -127,7 +118,7 @@ export function createObjectReader({ source, context, crossReference }) {
     const slicer = createTimeSlicer();
     const refs = new Set(listReferences(value, skippedNames));
     for (const ref of refs) {
-      const object = await resolveIntactObject(ref);
+      const object = context.lookup(ref) ?? (await resolveIntactObject(ref));
       listReferences(object, skippedNames).forEach(child => refs.add(child));
       if (slicer.isSliceExpired()) {
         await slicer.yieldToEventLoop();

@@ -17,3 +17,10 @@ export function assertWithinLimit(name, value, limit) {
 export function isPdfContentError(error) {
   return error.code === 'PDF_MALFORMED' || error.code === 'PDF_LIMIT_EXCEEDED';
 }
+
+/** A `catch` handler that turns a content error into undefined: viewers treat a damaged object as missing. */
+export function ignoreContentError(error) {
+  if (!isPdfContentError(error)) {
+    throw error;
+  }
+}
