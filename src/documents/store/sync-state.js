@@ -1,0 +1,47 @@
+import { produce } from 'immer';
+
+/**
+ * Returns the `syncState` of a document that has just become a check set. It is
+ * saved in the PDF with the markups, so the two cannot disagree after a crash.
+ */
+export function createSyncState() {
+  return { checkSetRevision: 0, deletedAtById: {}, scaleUpdatedAtByPage: {} };
+}
+
+/** Returns `time`, or the next millisecond if the clock is not past `previousTime`. */
+export function getLaterTime(time, previousTime) {
+  return Math.max(time, (previousTime ?? 0) + 1);
+}
+
+/**
+ * Returns `content` with a timestamp on every markup, deletion and sheet scale
+ * that `patches` touched. Undo and redo are stamped too, since to a merge they
+ * are new edits. A document outside a check set is returned unchanged.
+ */
+export function stampChanges({ content, previousContent, patches, time }) {
+  if (content.syncState === null) {
+    return content;
+  }
+  const { deletedAtById, scaleUpdatedAtByPage } = content.syncState;
+  return produce(content, draft => {
+    for (const { path } of patches) {
+      const [collectionName, key] = path;
+      if (collectionName === 'sheetScales') {
+        draft.syncState.scaleUpdatedAtByPage[key] = getLaterTime(
+          time,
+          scaleUpdatedAtByPage[key],
+        );
+        continue;
+      }
+      const changedAt = getLaterTime(
+        time,
+        previousContent.markups[key]?.updatedAt ?? deletedAtById[key],
+      );
+      if (key in content.markups) {
+        draft.markups[key].updatedAt = changedAt;
+      } else {
+        draft.syncState.deletedAtById[key] = changedAt;
+      }
+    }
+  });
+}
