@@ -7,3 +7,9 @@ export function parseFileKey(key) {
   const [checkSetId, uploaderId, hash] = key.split('/');
   return { checkSetId, uploaderId, hash };
 }
+
+/** Returns the path of the Firestore document under which the parts of the file `key` are stored. */
+export function getFileDocumentPath(key) {
+  const { checkSetId, uploaderId, hash } = parseFileKey(key);
+  return `checkSets/${checkSetId}/uploaders/${uploaderId}/files/${hash}`;
+}

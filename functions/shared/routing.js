@@ -28,3 +28,8 @@ export function applyRouteAction({ route, stepIndex }, action) {
     assigneeId: route[nextStepIndex],
   };
 }
+
+/** Returns the value of `checkSet.inboxKeys` that lists it for `userId` under `group`: waiting, sent or done. */
+export function createInboxKey(userId, group) {
+  return `${userId}:${group}`;
+}
