@@ -1,0 +1,158 @@
+import { IDENTITY_MATRIX } from '../../geometry/matrix.js';
+import { CURVE_FLAG } from '../segment-flags.js';
+import { getSegmentPoints } from '../segment-list.js';
+
+const FLATNESS_TOLERANCE_PT = 0.025;
+const MAX_CHORD_COUNT = 256;
+
+/**
+ * Builds the current path in default user space, directly at the end of `segments`.
+ * A path that is not painted is discarded by truncating the list.
+ */
+export class PathBuilder {
+  constructor(segments) {
+    this.segments = segments;
+    this.startIndex = 0;
+    this.pathId = 0;
+    this.subpathX = 0;
+    this.subpathY = 0;
+    this.x = 0;
+    this.y = 0;
+    this.hasEarlierOpenSubpath = false;
+  }
+
+  moveTo(matrix, x, y) {
+    if (this.segments.count > this.startIndex && this.isSubpathOpen()) {
+      this.hasEarlierOpenSubpath = true;
+    }
+    this.pathId++;
+    this.x = this.subpathX = matrix[0] * x + matrix[2] * y + matrix[4];
+    this.y = this.subpathY = matrix[1] * x + matrix[3] * y + matrix[5];
+  }
+
+  lineTo(matrix, x, y) {
+    this.extendTo(
+      matrix[0] * x + matrix[2] * y + matrix[4],
+      matrix[1] * x + matrix[3] * y + matrix[5],
+      0,
+    );
+  }
+
+  /** Flattens a cubic Bezier curve from the current point. The points are in default user space. */
+  curveTo(control1, control2, end) {
+    const { x, y } = this;
+    const chordCount = getChordCount([x, y], control1, control2, end);
+    for (let index = 1; index < chordCount; index++) {
+      const t = index / chordCount;
+      const s = 1 - t;
+      const weight0 = s * s * s;
+      const weight1 = 3 * s * s * t;
+      const weight2 = 3 * s * t * t;
+      const weight3 = t * t * t;
+      this.extendTo(
+        weight0 * x +
+          weight1 * control1[0] +
+          weight2 * control2[0] +
+          weight3 * end[0],
+        weight0 * y +
+          weight1 * control1[1] +
+          weight2 * control2[1] +
+          weight3 * end[1],
+        CURVE_FLAG,
+      );
+    }
+    this.extendTo(end[0], end[1], CURVE_FLAG);
+  }
+
+  extendTo(x, y, flags) {
+    this.segments.appendSegment(this.x, this.y, x, y, this.pathId, flags);
+    this.x = x;
+    this.y = y;
+  }
+
+  isSubpathOpen() {
+    return this.x !== this.subpathX || this.y !== this.subpathY;
+  }
+
+  closeSubpath() {
+    if (this.segments.count > this.startIndex && this.isSubpathOpen()) {
+      this.extendTo(this.subpathX, this.subpathY, 0);
+    }
+  }
+
+  /** Adds the edges by which a fill closes each subpath, keeping a subpath's segments consecutive. */
+  closeAllSubpaths() {
+    if (!this.hasEarlierOpenSubpath) {
+      this.closeSubpath();
+      return;
+    }
+    const { segments } = this;
+    const subpaths = this.getSubpaths();
+    const flags = segments.flags.slice(this.startIndex, segments.count);
+    let flagIndex = 0;
+    segments.count = this.startIndex;
+    for (const [start, ...points] of subpaths) {
+      this.moveTo(IDENTITY_MATRIX, start[0], start[1]);
+      points.forEach(([x, y]) => this.extendTo(x, y, flags[flagIndex++]));
+      this.closeSubpath();
+    }
+  }
+
+  /** Returns the vertices of each subpath. */
+  getSubpaths() {
+    const { segments, startIndex } = this;
+    const { pathIds } = segments;
+    const subpaths = [];
+    for (let index = startIndex; index < segments.count; index++) {
+      const points = getSegmentPoints(segments, index);
+      if (index === startIndex || pathIds[index] !== pathIds[index - 1]) {
+        subpaths.push(points);
+      } else {
+        subpaths[subpaths.length - 1].push(points[1]);
+      }
+    }
+    return subpaths;
+  }
+
+  /** Returns the path's extent along `axis`: 0 for x, 1 for y. */
+  getExtent(axis) {
+    const { coordinates, count } = this.segments;
+    let minimum = coordinates[this.startIndex * 4 + axis];
+    let maximum = minimum;
+    for (let index = this.startIndex; index < count; index++) {
+      const value = coordinates[index * 4 + 2 + axis];
+      if (value < minimum) minimum = value;
+      else if (value > maximum) maximum = value;
+    }
+    return maximum - minimum;
+  }
+
+  /** Ends the path and keeps its segments. */
+  commitPath(paintFlags, lineWidth) {
+    const { flags, lineWidths, count } = this.segments;
+    for (let index = this.startIndex; index < count; index++) {
+      flags[index] |= paintFlags;
+      lineWidths[index] = lineWidth;
+    }
+    this.startIndex = count;
+    this.hasEarlierOpenSubpath = false;
+  }
+
+  discardPath() {
+    this.segments.count = this.startIndex;
+    this.hasEarlierOpenSubpath = false;
+  }
+}
+
+/** Wang's formula: the count of equal parameter steps that keeps each chord within the tolerance. */
+function getChordCount(start, control1, control2, end) {
+  const secondDifference = Math.max(
+    getSecondDifference(start, control1, control2),
+    getSecondDifference(control1, control2, end),
+  );
+  const count = Math.sqrt((0.75 * secondDifference) / FLATNESS_TOLERANCE_PT);
+  return Math.min(Math.ceil(count), MAX_CHORD_COUNT);
+}
+
+const getSecondDifference = (a, b, c) =>
+  Math.hypot(a[0] - 2 * b[0] + c[0], a[1] - 2 * b[1] + c[1]);

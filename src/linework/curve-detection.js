@@ -1,0 +1,93 @@
+// Marks the vertices that exist only because a curve was flattened, by us or by the plotter.
+import {
+  CURVE_FLAG,
+  SMOOTH_END_FLAG,
+  SMOOTH_START_FLAG,
+} from './segment-flags.js';
+
+const toRadians = degrees => (degrees * Math.PI) / 180;
+
+/** A circle of 12 chords is a curve; an octagon has corners. */
+export const MAX_SMOOTH_TURN_RADIANS = toRadians(32);
+
+const MIN_SMOOTH_COSINE = Math.cos(MAX_SMOOTH_TURN_RADIANS);
+const MIN_ARC_TURN_SINE = Math.sin(toRadians(0.2));
+// Rounding makes a chain of collinear lines turn slightly back and forth, but never this far.
+const MIN_TOTAL_TURN_RADIANS = toRadians(8);
+const MAX_CHORD_LENGTH_RATIO = 2.5;
+// A plotter keeps its chords closer to the arc than this. Coarser facets were drawn as facets.
+const MAX_SAGITTA_PT = 0.6;
+const MIN_ARC_VERTEX_COUNT = 2;
+const BATCH_SEGMENT_COUNT = 2048;
+
+/**
+ * Returns the sine of the turn from segment `firstIndex` into `secondIndex`, or null unless
+ * they could be consecutive chords of a curve.
+ */
+function getSmoothTurn({ coordinates, flags }, firstIndex, secondIndex) {
+  const first = firstIndex * 4;
+  const second = secondIndex * 4;
+  const x = coordinates[second];
+  const y = coordinates[second + 1];
+  if (x !== coordinates[first + 2] || y !== coordinates[first + 3]) return null;
+
+  const firstX = x - coordinates[first];
+  const firstY = y - coordinates[first + 1];
+  const secondX = coordinates[second + 2] - x;
+  const secondY = coordinates[second + 3] - y;
+  const dotProduct = firstX * secondX + firstY * secondY;
+  if (dotProduct <= 0) return null;
+  const firstLength = Math.sqrt(firstX * firstX + firstY * firstY);
+  const secondLength = Math.sqrt(secondX * secondX + secondY * secondY);
+  const lengthProduct = firstLength * secondLength;
+  if (dotProduct < MIN_SMOOTH_COSINE * lengthProduct) return null;
+
+  const turn = (firstX * secondY - firstY * secondX) / lengthProduct;
+  const isFirstBezier = flags[firstIndex] & CURVE_FLAG;
+  if (isFirstBezier !== (flags[secondIndex] & CURVE_FLAG)) return null;
+  return isFirstBezier || isArcVertex(firstLength, secondLength, Math.abs(turn))
+    ? turn
+    : null;
+}
+
+const isArcVertex = (firstLength, secondLength, turn) =>
+  turn >= MIN_ARC_TURN_SINE &&
+  firstLength <= MAX_CHORD_LENGTH_RATIO * secondLength &&
+  secondLength <= MAX_CHORD_LENGTH_RATIO * firstLength &&
+  (firstLength * turn) / 8 <= MAX_SAGITTA_PT;
+
+function markVertex({ flags }, firstIndex, secondIndex) {
+  flags[firstIndex] |= CURVE_FLAG | SMOOTH_END_FLAG;
+  flags[secondIndex] |= CURVE_FLAG | SMOOTH_START_FLAG;
+}
+
+/** Marks the longest smooth chain from `startIndex` if it is a curve, and returns the index after it. */
+function markChain(segments, startIndex) {
+  let endIndex = startIndex + 1;
+  let totalTurn = 0;
+  let hasTurned = false;
+  for (; endIndex < segments.count; endIndex++) {
+    const turn = getSmoothTurn(segments, endIndex - 1, endIndex);
+    if (turn === null) break;
+    totalTurn += turn;
+    hasTurned ||= Math.abs(totalTurn) >= MIN_TOTAL_TURN_RADIANS;
+  }
+  const isArc = hasTurned && endIndex - startIndex > MIN_ARC_VERTEX_COUNT;
+  if (isArc || segments.flags[startIndex] & CURVE_FLAG) {
+    for (let index = startIndex + 1; index < endIndex; index++) {
+      markVertex(segments, index - 1, index);
+    }
+    const isClosed = getSmoothTurn(segments, endIndex - 1, startIndex) !== null;
+    if (isClosed) markVertex(segments, endIndex - 1, startIndex);
+  }
+  return endIndex;
+}
+
+/** Chains ignore path boundaries, since some plotters stroke each chord separately. */
+export async function markCurves(segments, slicer) {
+  for (let index = 0; index < segments.count;) {
+    const batchEndIndex = Math.min(index + BATCH_SEGMENT_COUNT, segments.count);
+    while (index < batchEndIndex) index = markChain(segments, index);
+    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+  }
+}

@@ -1,0 +1,45 @@
+import { searchRectTree } from './rect-tree.js';
+import { getSegmentPoints } from './segment-list.js';
+
+/**
+ * Returns a sheet's visible segments and text. `segmentArrays` holds the SEGMENT_ARRAYS.
+ * Item g of `groupTree` covers the segments [groupStartIndices[g], groupStartIndices[g + 1]).
+ */
+export function createLinework({
+  segmentArrays,
+  groupTree,
+  groupStartIndices,
+  textRuns,
+}) {
+  const { coordinates, flags } = segmentArrays;
+
+  /** Returns the indices of the segments whose bounding box touches `rect`, in no order. */
+  function searchSegments(rect) {
+    const [minX, minY, maxX, maxY] = rect;
+    const indices = [];
+    for (const group of searchRectTree(groupTree, rect)) {
+      const endIndex = groupStartIndices[group + 1];
+      for (let index = groupStartIndices[group]; index < endIndex; index++) {
+        const offset = index * 4;
+        const x1 = coordinates[offset];
+        const x2 = coordinates[offset + 2];
+        if ((x1 < minX && x2 < minX) || (x1 > maxX && x2 > maxX)) continue;
+        const y1 = coordinates[offset + 1];
+        const y2 = coordinates[offset + 3];
+        if ((y1 < minY && y2 < minY) || (y1 > maxY && y2 > maxY)) continue;
+        indices.push(index);
+      }
+    }
+    return indices;
+  }
+
+  return {
+    ...segmentArrays,
+    segmentCount: flags.length,
+    groupTree,
+    groupStartIndices,
+    textRuns,
+    searchSegments,
+    getSegment: index => getSegmentPoints(segmentArrays, index),
+  };
+}

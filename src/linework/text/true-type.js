@@ -1,0 +1,67 @@
+// Inverts the Unicode character map (cmap table, format 4) of a TrueType font program.
+
+const CMAP_TAG = 0x636d6170;
+const SEGMENT_FORMAT = 4;
+const UNICODE_PLATFORM_ID = 0;
+// Platform 3 (Windows) with encoding 1 (Unicode BMP), read as one 32-bit value.
+const WINDOWS_UNICODE_IDS = 0x00030001;
+
+const listRecordOffsets = (startOffset, count, byteCount) =>
+  Array.from({ length: count }, (_, index) => startOffset + index * byteCount);
+
+function findUnicodeSubtable(view) {
+  const tableRecord = listRecordOffsets(12, view.getUint16(4), 16).find(
+    offset => view.getUint32(offset) === CMAP_TAG,
+  );
+  if (tableRecord === undefined) return undefined;
+  const table = view.getUint32(tableRecord + 8);
+  return listRecordOffsets(table + 4, view.getUint16(table + 2), 8)
+    .filter(
+      offset =>
+        view.getUint16(offset) === UNICODE_PLATFORM_ID ||
+        view.getUint32(offset) === WINDOWS_UNICODE_IDS,
+    )
+    .map(offset => table + view.getUint32(offset + 4))
+    .find(offset => view.getUint16(offset) === SEGMENT_FORMAT);
+}
+
+function invertSubtable(view, subtable) {
+  const arrayByteCount = view.getUint16(subtable + 6);
+  const endCodes = subtable + 14;
+  const startCodes = endCodes + arrayByteCount + 2;
+  const deltas = startCodes + arrayByteCount;
+  const rangeOffsets = deltas + arrayByteCount;
+  const textsByGlyphId = [];
+  // Segments ascend. Never stepping back bounds the work on a damaged table.
+  let code = 0;
+  for (let offset = 0; offset < arrayByteCount; offset += 2) {
+    const startCode = view.getUint16(startCodes + offset);
+    const endCode = view.getUint16(endCodes + offset);
+    const delta = view.getUint16(deltas + offset);
+    const rangeOffset = view.getUint16(rangeOffsets + offset);
+    const glyphIds = rangeOffsets + offset + rangeOffset;
+    for (code = Math.max(code, startCode); code <= endCode; code++) {
+      const baseId =
+        rangeOffset === 0
+          ? code
+          : view.getUint16(glyphIds + 2 * (code - startCode));
+      const glyphId = (baseId + delta) & 0xffff;
+      if (baseId !== 0 && glyphId !== 0) {
+        textsByGlyphId[glyphId] ??= String.fromCharCode(code);
+      }
+    }
+  }
+  return textsByGlyphId;
+}
+
+/** Returns the text of each glyph id as a sparse array, which is empty for a truncated program. */
+export function readGlyphTexts(bytes) {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  try {
+    const subtable = findUnicodeSubtable(view);
+    return subtable === undefined ? [] : invertSubtable(view, subtable);
+  } catch (error) {
+    if (error.name === 'RangeError') return [];
+    throw error;
+  }
+}
