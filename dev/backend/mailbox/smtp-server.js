@@ -1,0 +1,35 @@
+import { simpleParser } from 'mailparser';
+import { once } from 'node:events';
+import { SMTPServer } from 'smtp-server';
+
+async function parseMessage(stream, { envelope }) {
+  const { subject, text, html, replyTo } = await simpleParser(stream);
+  return {
+    to: envelope.rcptTo.map(recipient => recipient.address).join(', '),
+    replyTo: replyTo?.value[0].address,
+    subject,
+    text,
+    html,
+    receivedAt: Date.now(),
+  };
+}
+
+/** Starts an SMTP server on a free port. It relays nothing and passes each message to `onMessage`. */
+export async function startSmtpServer({ host, onMessage, onError }) {
+  const smtpServer = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    onData(stream, session, callback) {
+      parseMessage(stream, session)
+        .then(onMessage)
+        .then(() => callback(), callback);
+    },
+  });
+  smtpServer.on('error', onError);
+  const socketServer = smtpServer.listen(0, host);
+  await once(socketServer, 'listening');
+  return {
+    url: `smtp://${host}:${socketServer.address().port}`,
+    stop: () => new Promise(resolve => smtpServer.close(resolve)),
+  };
+}
