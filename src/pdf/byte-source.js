@@ -1,6 +1,6 @@
 // A byte source is { length, readBytes(offset, byteCount) }. Reads are clamped to
 // `length`, and callers must not modify the result.
-import { concatenateBytes } from './bytes.js';
+import { concatenateBytes, decodeLatin1 } from './bytes.js';
 import { createPromiseCache } from './promise-cache.js';
 
 const BLOCK_BYTE_COUNT = 128 * 1024;
@@ -62,4 +62,8 @@ export function extendSource(source, suffixBytes) {
       return suffix.length > 0 ? concatenateBytes([head, suffix]) : head;
     },
   };
+}
+
+export async function readText(source, offset, byteCount) {
+  return decodeLatin1(await source.readBytes(offset, byteCount));
 }

@@ -2,6 +2,7 @@
 // object stream, or FREE_ENTRY. Rows are decoded on lookup, so opening a file does no
 // work per object.
 import { PDFDict } from '@cantoo/pdf-lib';
+import { readText } from './byte-source.js';
 import { decodeLatin1 } from './bytes.js';
 import {
   FileStream,
@@ -169,9 +170,7 @@ function countObjects(section) {
 
 async function readStartOffset(source) {
   const tailOffset = Math.max(0, source.length - TAIL_BYTE_COUNT);
-  const tail = decodeLatin1(
-    await source.readBytes(tailOffset, TAIL_BYTE_COUNT),
-  );
+  const tail = await readText(source, tailOffset, TAIL_BYTE_COUNT);
   const match = /^startxref\s+(\d+)/.exec(
     tail.slice(tail.lastIndexOf('startxref')),
   );

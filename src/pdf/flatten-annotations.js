@@ -135,7 +135,7 @@ function formatAnnotationContent({ annotation, page, overlay, addResource }) {
 }
 
 /**
- * Returns the page entries { Contents, Resources } that draw the appearances of the
+ * Returns the changed page entries (Contents, Resources) that draw the appearances of the
  * dictionaries `annotations` over the content of `page`. New objects go into `overlay`.
  */
 export async function flattenAnnotations({
@@ -145,10 +145,10 @@ export async function flattenAnnotations({
   overlay,
   signal,
 }) {
-  const contentRefs = await listRawElements(pdfFile, page.dict, 'Contents');
   if (annotations.length === 0) {
-    return { Contents: contentRefs, Resources: page.resources };
+    return {};
   }
+  const contentRefs = await listRawElements(pdfFile, page.dict, 'Contents');
   const { addResource, buildResources } = await createResourceBuilder(
     pdfFile,
     page.resources,

@@ -1,4 +1,5 @@
 import { PDFDict, PDFStream } from '@cantoo/pdf-lib';
+import { readText } from './byte-source.js';
 import { concatenateBytes, decodeLatin1, encodeLatin1 } from './bytes.js';
 import { parseAtOffset, parseBytes } from './object-parser.js';
 import { createMalformedError } from './pdf-errors.js';
@@ -39,10 +40,6 @@ export function readIndirectObject({ source, offset, context }) {
   });
 }
 
-async function readText(source, offset, byteCount) {
-  return decodeLatin1(await source.readBytes(offset, byteCount));
-}
-
 /** Returns `declaredLength` if `endstream` follows there, and otherwise the distance to the first `endstream`. */
 export async function measureStream({ source, dataOffset, declaredLength }) {
   if (Number.isInteger(declaredLength) && declaredLength >= 0) {
@@ -63,7 +60,7 @@ export async function measureStream({ source, dataOffset, declaredLength }) {
   throw createMalformedError(`stream at dataOffset ${dataOffset} has no end`);
 }
 
-/** Returns `readObject(objectNumber)` for the object stream `stream` with the decoded data `decodedBytes`. */
+/** Returns { objectNumbers, readObject(objectNumber) } for the object stream `stream` with the decoded data `decodedBytes`. */
 export function indexObjectStream({ stream, decodedBytes, context }) {
   // The parser needs a delimiter after the last object.
   const bytes = concatenateBytes([decodedBytes, encodeLatin1('\n]')]);
@@ -78,7 +75,7 @@ export function indexObjectStream({ stream, decodedBytes, context }) {
       );
     }
   });
-  return function readObject(objectNumber) {
+  function readObject(objectNumber) {
     const offset = offsetsByNumber.get(objectNumber) ?? bytes.length;
     const object = parseBytes(
       { bytes: bytes.subarray(offset), context },
@@ -90,5 +87,6 @@ export function indexObjectStream({ stream, decodedBytes, context }) {
       );
     }
     return object;
-  };
+  }
+  return { objectNumbers: [...offsetsByNumber.keys()], readObject };
 }

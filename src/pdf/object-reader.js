@@ -1,4 +1,4 @@
-import { PDFArray, PDFNull, PDFRef, PDFStream } from '@cantoo/pdf-lib';
+import { PDFArray, PDFName, PDFNull, PDFRef, PDFStream } from '@cantoo/pdf-lib';
 import { createTimeSlicer } from '../core/time-slicer.js';
 import {
   FileStream,
@@ -55,7 +55,8 @@ export function createObjectReader({ source, context, crossReference }) {
   const isCompressed = ({ objectNumber }) =>
     crossReference.findEntry(objectNumber)?.containerNumber !== undefined;
 
-  async function loadObjectStream(ref) {
+  async function readObjectStream(objectNumber) {
+    const ref = PDFRef.of(objectNumber);
     // An object stream that depends on a compressed object could wait for itself.
     const stream = isCompressed(ref) ? undefined : await readObject(ref);
     if (
@@ -65,18 +66,18 @@ export function createObjectReader({ source, context, crossReference }) {
       throw createMalformedError(`${ref} is not a valid object stream`);
     }
     for (const entryRef of listReferences(stream)) {
-      context.assign(entryRef, await readObject(entryRef));
+      const object = await readObject(entryRef);
+      context.assign(entryRef, context.lookup(entryRef) ?? object);
     }
     const decodedBytes = await decodeStream(stream);
     return indexObjectStream({ stream, decodedBytes, context });
   }
 
   async function readCompressedObject(objectNumber, { containerNumber }) {
-    const readContainedObject = await getOrLoadObjectStream(
-      containerNumber,
-      () => loadObjectStream(PDFRef.of(containerNumber)),
+    const objectStream = await getOrLoadObjectStream(containerNumber, () =>
+      readObjectStream(containerNumber),
     );
-    return readContainedObject(objectNumber);
+    return objectStream.readObject(objectNumber);
   }
 
   /** Parses the target of `ref` without keeping it. A free or null object is undefined. */
@@ -112,14 +113,17 @@ export function createObjectReader({ source, context, crossReference }) {
   const resolveIntactObject = value =>
     resolveObject(value).catch(ignoreContentError);
 
-  /** Resolves `value` and every intact object that it reaches, except through `skipKeys`. Reads no stream data. */
+  /** Resolves `value` and every intact object that it reaches, except through `skipKeys` and other pages. Reads no stream data. */
   async function loadObjectGraph(value, { skipKeys = ['Parent', 'P'] } = {}) {
     const skippedNames = skipKeys.map(toPdfName);
     const slicer = createTimeSlicer();
     const refs = new Set(listReferences(value, skippedNames));
     for (const ref of refs) {
       const object = context.lookup(ref) ?? (await resolveIntactObject(ref));
-      listReferences(object, skippedNames).forEach(child => refs.add(child));
+      // A link's destination is a page, whose links lead to the rest of the file.
+      if (ref === value || getRawEntry(object, 'Type') !== PDFName.Page) {
+        listReferences(object, skippedNames).forEach(child => refs.add(child));
+      }
       if (slicer.isSliceExpired()) {
         await slicer.yieldToEventLoop();
       }
@@ -157,6 +161,7 @@ export function createObjectReader({ source, context, crossReference }) {
 
   return {
     readObject,
+    readObjectStream,
     resolveObject,
     resolveEntry: (container, key) =>
       resolveObject(getRawEntry(container, key)),

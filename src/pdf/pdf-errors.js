@@ -1,4 +1,5 @@
 import { CodedError } from '../core/coded-error.js';
+import { getRawEntry } from './pdf-objects.js';
 
 export function createMalformedError(message, cause) {
   return new CodedError('PDF_MALFORMED', message, { cause });
@@ -10,6 +11,12 @@ export function assertWithinLimit(name, value, limit) {
       'PDF_LIMIT_EXCEEDED',
       `${name} ${value} exceeds ${limit}`,
     );
+  }
+}
+
+export function assertUnencrypted(trailer) {
+  if (getRawEntry(trailer, 'Encrypt')) {
+    throw new CodedError('PDF_ENCRYPTED', 'trailer has /Encrypt');
   }
 }
 

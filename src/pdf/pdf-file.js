@@ -1,11 +1,9 @@
 import { PDFContext, PDFDict } from '@cantoo/pdf-lib';
-import { CodedError } from '../core/coded-error.js';
 import { createFileSource } from './byte-source.js';
 import { readCrossReference } from './cross-reference.js';
 import { createObjectReader } from './object-reader.js';
 import { openPageTree } from './page-tree.js';
-import { createMalformedError } from './pdf-errors.js';
-import { getRawEntry } from './pdf-objects.js';
+import { assertUnencrypted, createMalformedError } from './pdf-errors.js';
 
 /**
  * Opens the PDF in the byte source `source`, reading only its cross-reference chain, catalog
@@ -16,9 +14,7 @@ export async function openPdfSource(source) {
   const context = PDFContext.create();
   const crossReference = await readCrossReference({ source, context });
   const { trailer } = crossReference;
-  if (getRawEntry(trailer, 'Encrypt')) {
-    throw new CodedError('PDF_ENCRYPTED', 'trailer has /Encrypt');
-  }
+  assertUnencrypted(trailer);
   const reader = createObjectReader({ source, context, crossReference });
   const catalog = await reader.resolveEntry(trailer, 'Root');
   if (!(catalog instanceof PDFDict)) {

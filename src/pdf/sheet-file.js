@@ -74,6 +74,8 @@ export async function writeSheetFile({
     MediaBox: page.cropBox,
     Rotate: page.rotation,
     Group: getRawEntry(page.dict, 'Group'),
+    Contents: getRawEntry(page.dict, 'Contents'),
+    Resources: resources,
     ...(await flattenAnnotations({
       pdfFile,
       page: { ...page, resources },
