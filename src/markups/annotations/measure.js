@@ -1,0 +1,165 @@
+// Measure dictionaries, which hold the scale of an annotation or a viewport.
+import {
+  getArray,
+  getDict,
+  getNumber,
+  getText,
+} from '../../pdf/pdf-objects.js';
+import {
+  createScale,
+  formatScale,
+  isMeasurable,
+  isSameScale,
+  NOT_TO_SCALE,
+} from '../../scale/scale.js';
+import {
+  INCHES_PER_FOOT,
+  MM_PER_FOOT,
+  MM_PER_INCH,
+  MM_PER_UNIT,
+} from '../../units/constants.js';
+import { encodeText } from './entry-values.js';
+
+const UNIT_LABELS = [
+  { pattern: /^("|''|″|in|inch|inches)$/, unit: 'in', mmPerUnit: MM_PER_INCH },
+  { pattern: /^('|′|ft|foot|feet)$/, unit: 'in', mmPerUnit: MM_PER_FOOT },
+  { pattern: /^(yd|yards?)$/, unit: 'in', mmPerUnit: 3 * MM_PER_FOOT },
+  {
+    pattern: /^(mm|millimet(er|re)s?)$/,
+    unit: 'mm',
+    mmPerUnit: MM_PER_UNIT.mm,
+  },
+  {
+    pattern: /^(cm|centimet(er|re)s?)$/,
+    unit: 'mm',
+    mmPerUnit: MM_PER_UNIT.cm,
+  },
+  { pattern: /^(m|met(er|re)s?)$/, unit: 'mm', mmPerUnit: MM_PER_UNIT.m },
+];
+const AREA_DENOMINATOR = 100;
+
+export const REVU_MEASUREMENT_TYPES = { count: 128, area: 129, length: 130 };
+
+const createNumberFormat = (label, factor, entries) => ({
+  Type: 'NumberFormat',
+  U: encodeText(label),
+  C: factor,
+  ...entries,
+});
+
+const createFractionFormat = (label, factor, precision, suffix = '') =>
+  createNumberFormat(label, factor, {
+    F: 'F',
+    D: precision,
+    PS: encodeText(''),
+    SS: encodeText(suffix),
+  });
+
+function createNumberFormats(mmPerPoint, { unit, precision }) {
+  if (unit === 'mm') {
+    return {
+      X: [createNumberFormat('mm', mmPerPoint, { D: 1 })],
+      D: [createNumberFormat('mm', 1, { D: 1 })],
+      A: [
+        createNumberFormat('sq m', 1 / MM_PER_UNIT.m ** 2, {
+          D: AREA_DENOMINATOR,
+        }),
+      ],
+    };
+  }
+  if (unit === 'in') {
+    return {
+      X: [createFractionFormat('"', mmPerPoint / MM_PER_INCH, precision)],
+      D: [createFractionFormat('"', 1, precision)],
+      A: [
+        createNumberFormat('sf', 1 / INCHES_PER_FOOT ** 2, {
+          D: AREA_DENOMINATOR,
+        }),
+      ],
+    };
+  }
+  return {
+    X: [createFractionFormat("'", mmPerPoint / MM_PER_FOOT, precision)],
+    D: [
+      createFractionFormat("'", 1, precision, '-'),
+      createFractionFormat('"', INCHES_PER_FOOT, precision),
+    ],
+    A: [createNumberFormat('sf', 1, { D: AREA_DENOMINATOR })],
+  };
+}
+
+/** Returns the /Measure literal that shows lengths in `units`, or undefined if `scale` cannot measure. */
+export function writeMeasure(scale, units) {
+  if (!isMeasurable(scale)) return undefined;
+  return {
+    Type: 'Measure',
+    Subtype: 'RL',
+    R: encodeText(formatScale(scale)),
+    ...createNumberFormats(scale.mmPerPoint, units),
+  };
+}
+
+/** Returns the entries that make an annotation a measurement of `quantity`, 'length' or 'area'. */
+export function writeMeasurementEntries(quantity, scale, units) {
+  const measure = writeMeasure(scale, units);
+  return {
+    Measure: measure,
+    MeasurementTypes: measure && REVU_MEASUREMENT_TYPES[quantity],
+  };
+}
+
+/** Returns the factor and the normalized unit label of the first number format under `key`. */
+export function readNumberFormat(measure, key) {
+  const numberFormat = getArray(measure, key)?.[0];
+  return {
+    factor: getNumber(numberFormat, 'C'),
+    label: (getText(numberFormat, 'U') ?? '')
+      .replace(/[\s.\0]/g, '')
+      .toLowerCase(),
+  };
+}
+
+/**
+ * Returns the Scale of `measure`, or null if its unit is unknown or it differs between x and y.
+ * `blankLabel` names the unit of a dictionary that has none.
+ */
+export function readMeasure(measure, { userUnit }, blankLabel = '') {
+  const x = readNumberFormat(measure, 'X');
+  const distance = readNumberFormat(measure, 'D');
+  const yFactor = readNumberFormat(measure, 'Y').factor ?? x.factor;
+  // A caption is the length times the factor of /X and then of /D, in the unit of /D.
+  const unitsPerPoint = x.factor * (distance.factor ?? 1);
+  const label = distance.label || x.label || blankLabel;
+  const { unit, mmPerUnit } =
+    UNIT_LABELS.find(({ pattern }) => pattern.test(label)) ?? {};
+  if (!unit || !(unitsPerPoint > 0) || yFactor !== x.factor) return null;
+  return createScale({
+    source: 'calibrated',
+    mmPerPoint: unitsPerPoint * mmPerUnit,
+    unit,
+    userUnit,
+  });
+}
+
+function restoreScale(storedScale, { userUnit }) {
+  if (storedScale?.source === NOT_TO_SCALE.source)
+    return { ...NOT_TO_SCALE, unit: storedScale.unit ?? NOT_TO_SCALE.unit };
+  if (!(storedScale?.mmPerPoint > 0)) return null;
+  return createScale({
+    ...storedScale,
+    source: storedScale.source === 'note' ? 'note' : 'calibrated',
+    userUnit,
+  });
+}
+
+/**
+ * Returns the Scale of an annotation or a viewport, or null. The private copy adds the source and
+ * the calibration, and yields to a /Measure that a desktop program has changed.
+ */
+export function readScale({ dict, privateData }, page) {
+  const storedScale = restoreScale(privateData.scale, page);
+  const measure = getDict(dict, 'Measure');
+  if (!measure) return storedScale;
+  const scale = readMeasure(measure, page);
+  return isSameScale(scale, storedScale) ? storedScale : scale;
+}

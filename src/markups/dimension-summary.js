@@ -1,0 +1,123 @@
+import { getDisplayAxes } from '../geometry/page-transform.js';
+import { getDotProduct } from '../geometry/point.js';
+import { isMeasurable } from '../scale/scale.js';
+import { MM_PER_INCH, MM_PER_POINT } from '../units/constants.js';
+import {
+  formatDeviation,
+  formatExactLength,
+  formatLength,
+} from '../units/format-length.js';
+import { getDimensionLine } from './dimension-geometry.js';
+
+export const END_TAGS = ['VIF', 'AFF', 'CL', 'TYP', 'EQ'];
+
+const IMPERIAL_TOLERANCE_MM = MM_PER_INCH / 16;
+const METRIC_TOLERANCE_MM = 1;
+const PLOT_ACCURACY_PT = 0.25;
+const FLOAT_TOLERANCE_MM = 1e-6;
+
+function createMeasuredReading({ geometry, scale }) {
+  if (!isMeasurable(scale)) return null;
+  const lengthMm = Math.abs(getDimensionLine(geometry).span) * scale.mmPerPoint;
+  return { id: 'measured', label: 'Drawing', lengthMm, source: 'measured' };
+}
+
+function getToleranceMm(scale, readings) {
+  // Without a scale, only the readings can show that the work is metric.
+  const isMetric = isMeasurable(scale)
+    ? scale.unit === 'mm'
+    : readings.every(({ lengthMm }) => Number.isInteger(lengthMm));
+  return isMetric ? METRIC_TOLERANCE_MM : IMPERIAL_TOLERANCE_MM;
+}
+
+function getDeviation(leading, reference, scale) {
+  if (!leading || !reference) return null;
+  const deltaMm = leading.lengthMm - reference.lengthMm;
+  if (
+    Math.abs(deltaMm) <=
+    getToleranceMm(scale, [leading, reference]) + FLOAT_TOLERANCE_MM
+  ) {
+    return null;
+  }
+  // Plot accuracy excuses the sheet's own geometry, never a difference from the tape.
+  const isWithinPlotAccuracy =
+    leading.source === 'measured' &&
+    Math.abs(deltaMm) < PLOT_ACCURACY_PT * MM_PER_POINT * scale.ratio;
+  return {
+    deltaMm,
+    reference: reference.source === 'captured' ? 'printed' : 'measured',
+    level: isWithinPlotAccuracy ? 'quiet' : 'flagged',
+  };
+}
+
+/**
+ * Derives everything that is shown about a dimension. The leading reading is the governing typed
+ * one (the smallest, unless the user picked another), else the measured one, else the printed one.
+ */
+export function summarizeDimension(markup) {
+  const captured = markup.readings.filter(
+    ({ source }) => source === 'captured',
+  );
+  const typed = markup.readings.filter(({ source }) => source === 'typed');
+  const measured = createMeasuredReading(markup);
+  const ascending = [...typed].sort((a, b) => a.lengthMm - b.lengthMm);
+  const governing =
+    typed.find(({ id }) => id === markup.governingReadingId) ?? ascending[0];
+  const leadingReading = governing ?? measured ?? captured[0] ?? null;
+  const drawingReading = captured[0] ?? measured;
+  const smallestMm = ascending[0]?.lengthMm ?? null;
+  const largestMm = ascending.at(-1)?.lengthMm ?? null;
+  return {
+    lengthMm: leadingReading?.lengthMm ?? null,
+    isField: Boolean(governing),
+    measuredMm: measured?.lengthMm ?? null,
+    printedMm: captured[0]?.lengthMm ?? null,
+    drawingMm: drawingReading?.lengthMm ?? null,
+    leadingReading,
+    drawingReading,
+    readings: [...captured, measured, ...typed]
+      .filter(Boolean)
+      .map(reading => ({ ...reading, isGoverning: reading === governing })),
+    smallestMm,
+    largestMm,
+    spreadMm: governing ? largestMm - smallestMm : null,
+    deviation: getDeviation(leadingReading, drawingReading, markup.scale),
+  };
+}
+
+/** Only a measured reading is rounded to the user's precision. */
+export const formatReading = ({ source, lengthMm }, units) =>
+  source === 'measured'
+    ? formatLength(lengthMm, units)
+    : formatExactLength(lengthMm, units);
+
+export const formatLeadingValue = ({ leadingReading }, units) =>
+  leadingReading ? formatReading(leadingReading, units) : 'No reading';
+
+/** Returns the value as it reads on the sheet, such as `10'-5 5/8" FIELD`. */
+export const formatCaption = (summary, units) =>
+  formatLeadingValue(summary, units) + (summary.isField ? ' FIELD' : '');
+
+/** Uses a true minus sign, which cannot be mistaken for the hyphen in 10'-6". */
+export const formatSignedDeviation = ({ deltaMm }, units) =>
+  formatDeviation(deltaMm, units).replace(/^-/, '−');
+
+/** Returns '' for a draft without a number. */
+export function formatDNumber({ dNumber, previousDNumber }) {
+  if (!dNumber) return '';
+  return previousDNumber
+    ? `D${dNumber}, was D${previousDNumber}`
+    : `D${dNumber}`;
+}
+
+/** Returns the names of `legs[0]` and `legs[1]` as the sheet is displayed. */
+export function getEndNames({ geometry }) {
+  const { axis, span } = getDimensionLine(geometry);
+  const { right, up } = getDisplayAxes(geometry.rotation);
+  const run = span * getDotProduct(axis, right);
+  const rise = span * getDotProduct(axis, up);
+  if (Math.abs(run) >= Math.abs(rise)) {
+    return run >= 0 ? ['Left', 'Right'] : ['Right', 'Left'];
+  }
+  return rise >= 0 ? ['Bottom', 'Top'] : ['Top', 'Bottom'];
+}

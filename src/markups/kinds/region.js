@@ -1,0 +1,59 @@
+import { getRectCorners } from '../../geometry/rect.js';
+import { readContents, readInnerRect } from '../annotations/entry-values.js';
+import {
+  readShapeStyle,
+  writeShapeStyle,
+} from '../annotations/style-entries.js';
+import { hasCloudyBorder } from '../annotations/vertex-entries.js';
+import { INK_COLORS } from '../colors.js';
+import { createShapeItems } from '../display-list.js';
+import {
+  getBoxPoints,
+  getBoxRect,
+  getCornerHandles,
+  getOppositeCorner,
+  setBoxCorners,
+} from '../handles.js';
+import { createPolygonCommands } from '../path-commands.js';
+
+export const REGION_KIND = {
+  label: 'Region',
+  defaultStyle: {
+    color: INK_COLORS.red,
+    width: 2,
+    opacity: 1,
+    fillOpacity: 0.12,
+  },
+  styleFields: ['color', 'width', 'opacity', 'fillOpacity'],
+  completeDraft: draft =>
+    setBoxCorners({ text: '', ...draft }, draft.geometry.points),
+  buildDisplayList: markup =>
+    createShapeItems(
+      createPolygonCommands(getRectCorners(getBoxRect(markup))),
+      markup.style,
+      { isRound: false },
+    ),
+  getHandles: markup => getCornerHandles(getBoxRect(markup), true),
+  moveHandle: (markup, handleId, point) =>
+    setBoxCorners(markup, [
+      getOppositeCorner(getBoxRect(markup), handleId),
+      point,
+    ]),
+  getText: markup => markup.text,
+  writeAnnotation: markup => ({
+    entries: {
+      Subtype: 'Square',
+      Rotation: undefined,
+      ...writeShapeStyle(markup.style),
+    },
+    innerRect: getBoxRect(markup),
+  }),
+  readAnnotation({ dict, subtype, intent }) {
+    if (subtype !== 'Square' || intent || hasCloudyBorder(dict)) return null;
+    return {
+      geometry: { points: getBoxPoints(readInnerRect(dict)) },
+      style: readShapeStyle(dict),
+      text: readContents(dict),
+    };
+  },
+};

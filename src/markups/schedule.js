@@ -1,0 +1,135 @@
+import Papa from 'papaparse';
+import {
+  formatDifference,
+  formatExactLength,
+  formatLength,
+} from '../units/format-length.js';
+import {
+  formatDNumber,
+  formatLeadingValue,
+  formatReading,
+  formatSignedDeviation,
+  getEndNames,
+  summarizeDimension,
+} from './dimension-summary.js';
+import { describeMarkup } from './markup.js';
+import { getUnitsKey, memoizeByMarkup } from './markup-cache.js';
+
+// Excel reads a CSV file as UTF-8 only if it starts with a byte order mark.
+const BYTE_ORDER_MARK = '\ufeff';
+const FORMULA_PATTERN = /^\s*[=+\-@]|^[\t\r]/;
+const SOURCE_NAMES = {
+  typed: 'Field',
+  measured: 'Measured on sheet',
+  captured: 'Printed',
+};
+
+const listDimensions = markups =>
+  markups
+    .filter(({ kind }) => kind === 'dimension')
+    .sort((a, b) => a.dNumber - b.dNumber);
+
+const buildScheduleRow = memoizeByMarkup((markup, units) => {
+  const summary = summarizeDimension(markup);
+  const { deviation } = summary;
+  return {
+    id: markup.id,
+    pageIndex: markup.pageIndex,
+    dNumber: markup.dNumber,
+    numberText: formatDNumber(markup),
+    valueText: formatLeadingValue(summary, units),
+    isField: summary.isField,
+    tags: [...new Set(markup.legs.flatMap(({ tags }) => tags))],
+    deviationText: deviation && formatSignedDeviation(deviation, units),
+    deviationLevel: deviation?.level ?? null,
+    isFlagged: deviation?.level === 'flagged',
+  };
+}, getUnitsKey);
+
+/** Returns a row per dimension, by D-number. An unchanged markup keeps its row object. */
+export const buildScheduleRows = (markups, units) =>
+  listDimensions(markups).map(markup => buildScheduleRow(markup, units));
+
+const buildMarkupRow = memoizeByMarkup((markup, units) => {
+  const { id, pageIndex, kind, authorName, authorInitials, style } = markup;
+  return {
+    id,
+    pageIndex,
+    kind,
+    authorName,
+    authorInitials,
+    color: style.color,
+    ...describeMarkup(markup, units),
+  };
+}, getUnitsKey);
+
+/** Returns a row per markup other than a dimension, by sheet. */
+export const buildMarkupRows = (markups, units) =>
+  markups
+    .filter(({ kind }) => kind !== 'dimension')
+    .sort((a, b) => a.pageIndex - b.pageIndex || a.createdAt - b.createdAt)
+    .map(markup => buildMarkupRow(markup, units));
+
+// Worded without a sign, because a spreadsheet reads a cell that starts with + or - as a formula.
+function describeDeviation({ deltaMm, reference }, units) {
+  return `${formatDifference(deltaMm, units)} ${deltaMm < 0 ? 'under' : 'over'} ${reference}`;
+}
+
+// The name of the end also keeps a custom tag such as 1/2 from being read as a date.
+function describeTags(markup) {
+  const endNames = getEndNames(markup);
+  return markup.legs
+    .flatMap(({ tags }, index) =>
+      tags.length > 0 ? `${endNames[index]}: ${tags.join(', ')}` : [],
+    )
+    .join('; ');
+}
+
+const describeTypedReadings = (readings, units) =>
+  readings
+    .filter(({ source }) => source === 'typed')
+    .map(
+      reading =>
+        `${reading.label}: ${formatReading(reading, units)}${reading.isGoverning ? ' (governs)' : ''}`,
+    )
+    .join('; ');
+
+const createLengthColumn = (key, formatValue) => (markup, summary, units) =>
+  summary[key] === null ? '' : formatValue(summary[key], units);
+
+// Each function takes (markup, summary, units) and returns the cell.
+const CSV_COLUMNS = {
+  'D-number': formatDNumber,
+  Sheet: markup => markup.pageIndex + 1,
+  Value: (markup, summary, units) => formatLeadingValue(summary, units),
+  Source: (markup, { leadingReading }) => SOURCE_NAMES[leadingReading?.source],
+  Tags: describeTags,
+  Printed: createLengthColumn('printedMm', formatExactLength),
+  'Measured on sheet': createLengthColumn('measuredMm', formatLength),
+  'Field readings': (markup, { readings }, units) =>
+    describeTypedReadings(readings, units),
+  Smallest: createLengthColumn('smallestMm', formatExactLength),
+  Largest: createLengthColumn('largestMm', formatExactLength),
+  Spread: createLengthColumn('spreadMm', formatDifference),
+  Deviation: (markup, { deviation }, units) =>
+    deviation && describeDeviation(deviation, units),
+  Flag: (markup, { deviation }) =>
+    deviation &&
+    (deviation.level === 'quiet' ? 'Within plot accuracy' : 'Flagged'),
+  Author: markup => markup.authorName,
+};
+
+export function buildScheduleCsv(markups, units) {
+  const rows = listDimensions(markups).map(markup => {
+    const summary = summarizeDimension(markup);
+    return Object.values(CSV_COLUMNS).map(getCell =>
+      getCell(markup, summary, units),
+    );
+  });
+  return (
+    BYTE_ORDER_MARK +
+    Papa.unparse([Object.keys(CSV_COLUMNS), ...rows], {
+      escapeFormulae: FORMULA_PATTERN,
+    })
+  );
+}
