@@ -17,6 +17,7 @@ const VARIANTS = {
   danger: { color: 'onAccent', style: { backgroundColor: colors.danger } },
   brand: { color: 'text', style: { backgroundColor: colors.brand } },
   ghost: { color: 'accent' },
+  mutedGhost: { color: 'textMuted' },
   dangerGhost: { color: 'danger' },
 };
 

@@ -3,23 +3,24 @@ import { useEffect, useState } from 'react';
 const LOADING_RESULT = { status: 'loading' };
 
 /**
- * Calls `loadValue`, a memoized async function, and returns `{ status, value }` with a status of
- * 'loading', 'ready' or 'failed'. The result of an earlier `loadValue` is never returned.
+ * Calls `loadValue({ signal })`, a memoized async function, and returns `{ status, value, error }`
+ * with a status of 'loading', 'ready' or 'failed'. A replaced `loadValue` is aborted and ignored.
  */
 export function useAsyncValue(loadValue) {
   const [result, setResult] = useState(LOADING_RESULT);
 
   useEffect(() => {
-    let isCurrent = true;
-    loadValue()
+    const controller = new AbortController();
+    loadValue({ signal: controller.signal })
       .then(
         value => ({ status: 'ready', value }),
         error => ({ status: 'failed', error }),
       )
-      .then(outcome => isCurrent && setResult({ ...outcome, loadValue }));
-    return () => {
-      isCurrent = false;
-    };
+      .then(
+        outcome =>
+          !controller.signal.aborted && setResult({ ...outcome, loadValue }),
+      );
+    return () => controller.abort();
   }, [loadValue]);
 
   return result.loadValue === loadValue ? result : LOADING_RESULT;
