@@ -1,0 +1,123 @@
+function mergeTimes(localTimes, remoteTimes) {
+  const times = { ...localTimes };
+  for (const [key, time] of Object.entries(remoteTimes)) {
+    times[key] = Math.max(times[key] ?? 0, time);
+  }
+  return times;
+}
+
+function chooseVersion(local, remote) {
+  const [later, earlier] =
+    remote.updatedAt > local.updatedAt ? [remote, local] : [local, remote];
+  // Renumbering only raises a D-number, and an edit on the other device does not take it back.
+  return earlier.dNumber > later.dNumber
+    ? {
+        ...later,
+        dNumber: earlier.dNumber,
+        previousDNumber: earlier.previousDNumber,
+      }
+    : later;
+}
+
+function mergeMarkups(localMarkups, remoteMarkups, deletedAtById) {
+  const markupsById = new Map(localMarkups.map(markup => [markup.id, markup]));
+  for (const remote of remoteMarkups) {
+    const local = markupsById.get(remote.id);
+    markupsById.set(remote.id, local ? chooseVersion(local, remote) : remote);
+  }
+  return [...markupsById.values()].filter(
+    ({ id, updatedAt }) =>
+      !(id in deletedAtById) || updatedAt > deletedAtById[id],
+  );
+}
+
+/** Of dimensions with one D-number, another author's keeps it, and then the earliest. */
+function renumberDuplicates(markups, firstFreeDNumber, userId) {
+  const getRank = ({ authorId }) => (authorId === userId ? 1 : 0);
+  const dimensions = markups
+    .filter(({ kind }) => kind === 'dimension')
+    .sort(
+      (a, b) =>
+        getRank(a) - getRank(b) ||
+        a.createdAt - b.createdAt ||
+        (a.id < b.id ? -1 : 1),
+    );
+  const usedDNumbers = new Set();
+  const renumberedById = new Map();
+  for (const dimension of dimensions) {
+    if (usedDNumbers.has(dimension.dNumber)) {
+      renumberedById.set(dimension.id, {
+        ...dimension,
+        dNumber: firstFreeDNumber + renumberedById.size,
+        previousDNumber: dimension.dNumber,
+      });
+    }
+    usedDNumbers.add(dimension.dNumber);
+  }
+  return {
+    markups: markups.map(markup => renumberedById.get(markup.id) ?? markup),
+    nextDNumber: firstFreeDNumber + renumberedById.size,
+  };
+}
+
+/** A sheet's scale and regions merge as one value: regions from two calibrations would not agree. */
+function mergeSheetScales(local, remote) {
+  const sheetScales = { ...local.sheetScales };
+  const localTimes = local.syncState.scaleUpdatedAtByPage;
+  const remoteTimes = remote.syncState.scaleUpdatedAtByPage;
+  for (const [pageIndex, time] of Object.entries(remoteTimes)) {
+    if (time > (localTimes[pageIndex] ?? 0)) {
+      sheetScales[pageIndex] = remote.sheetScales[pageIndex];
+    }
+  }
+  return Object.fromEntries(
+    Object.entries(sheetScales).filter(([, sheetScale]) => sheetScale),
+  );
+}
+
+/**
+ * Merges two copies of a check set's content by markup id. Each copy's `syncState`
+ * records what it deleted since their common ancestor, so a markup that is merely
+ * absent from one copy is kept, and copies can be merged repeatedly in any order.
+ */
+export function mergeContent({ local, remote, userId }) {
+  const syncState = {
+    checkSetRevision: Math.max(
+      local.syncState.checkSetRevision,
+      remote.syncState.checkSetRevision,
+    ),
+    deletedAtById: mergeTimes(
+      local.syncState.deletedAtById,
+      remote.syncState.deletedAtById,
+    ),
+    scaleUpdatedAtByPage: mergeTimes(
+      local.syncState.scaleUpdatedAtByPage,
+      remote.syncState.scaleUpdatedAtByPage,
+    ),
+  };
+  return {
+    ...renumberDuplicates(
+      mergeMarkups(local.markups, remote.markups, syncState.deletedAtById),
+      Math.max(local.nextDNumber, remote.nextDNumber),
+      userId,
+    ),
+    sheetScales: mergeSheetScales(local, remote),
+    syncState,
+  };
+}
+
+function listVersions({ markups, nextDNumber, syncState }) {
+  return [
+    nextDNumber,
+    markups
+      .map(({ id, updatedAt, dNumber }) => `${id} ${updatedAt} ${dNumber}`)
+      .sort(),
+    Object.entries(syncState.deletedAtById).sort(),
+    Object.entries(syncState.scaleUpdatedAtByPage).sort(),
+  ];
+}
+
+/** Returns whether two copies hold the same versions of their markups, deletions and scales. */
+export function hasSameVersions(a, b) {
+  return JSON.stringify(listVersions(a)) === JSON.stringify(listVersions(b));
+}
