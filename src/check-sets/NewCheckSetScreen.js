@@ -1,0 +1,162 @@
+import { usePreventRemove } from '@react-navigation/native';
+import FileText from 'lucide-react-native/icons/file-text';
+import Send from 'lucide-react-native/icons/send';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Button } from '../ui/Button.js';
+import { ConfirmDialog } from '../ui/ConfirmDialog.js';
+import { EmptyState } from '../ui/EmptyState.js';
+import { FieldError } from '../ui/FieldError.js';
+import { colors, spacing } from '../ui/theme.js';
+import { useLayout } from '../ui/use-layout.js';
+import { useWorkspace } from '../ui/workspace-context.js';
+import { getFirstRecipientId, validateForm } from './form/check-set-form.js';
+import { CheckSetForm, getDocumentValues } from './form/CheckSetForm.js';
+import { ScreenFrame } from './ScreenFrame.js';
+import { useUserLookup } from './sync-hooks.js';
+import { TransferProgress } from './TransferProgress.js';
+
+function getFooterError(status, request) {
+  if (status === 'failed') {
+    return "Couldn't prepare the drawing. Check that this device has free storage, then try again.";
+  }
+  return status === 'invalid' && !request
+    ? 'Fix the fields marked above.'
+    : null;
+}
+
+export function NewCheckSetScreen({ navigation, route }) {
+  const { library, sync, user } = useWorkspace();
+  const { isCompact } = useLayout();
+  const getUser = useUserLookup();
+  const allRecords = useStore(library.store, state => state.records);
+  const [initialForm] = useState(() => ({
+    ...getDocumentValues(library.getRecord(route.params?.documentId)),
+    route: [user.id],
+    workOrders: [],
+    note: '',
+  }));
+  const [form, setForm] = useState(initialForm);
+  // status is 'editing', 'invalid', 'preparing', 'failed' or 'queued'.
+  const [submission, setSubmission] = useState({ status: 'editing' });
+  const [leaveAction, setLeaveAction] = useState(null);
+
+  const { status, progress, checkSetId } = submission;
+  const records = allRecords.filter(
+    record => !record.checkSetId || record.id === form.documentId,
+  );
+  const { errors, request } = validateForm(form, user.id);
+  const recipientId = getFirstRecipientId(form.route, user.id);
+
+  usePreventRemove(form !== initialForm && status !== 'queued', ({ data }) => {
+    if (status !== 'preparing') {
+      setLeaveAction(data.action);
+    }
+  });
+
+  useEffect(() => {
+    if (checkSetId) {
+      navigation.popTo('CheckSets', { checkSetId });
+    }
+  }, [navigation, checkSetId]);
+
+  async function submitForm() {
+    if (!request) {
+      setSubmission({ status: 'invalid' });
+      return;
+    }
+    const onProgress = fraction =>
+      setSubmission({ status: 'preparing', progress: fraction });
+    onProgress(null);
+    try {
+      const id = await sync.createCheckSet({ ...request, onProgress });
+      setSubmission({ status: 'queued', checkSetId: id });
+    } catch (error) {
+      console.warn('createCheckSet failed', error);
+      setSubmission({ status: 'failed' });
+    }
+  }
+
+  if (records.length === 0) {
+    return (
+      <ScreenFrame title="New check set" onBack={navigation.goBack}>
+        <EmptyState
+          icon={FileText}
+          title="No drawing to send"
+          message="Import a PDF drawing first. A drawing can be in only one check set."
+          action={{
+            label: 'Go to Library',
+            onPress: () => navigation.popTo('Library'),
+          }}
+        />
+      </ScreenFrame>
+    );
+  }
+
+  return (
+    <ScreenFrame title="New check set" onBack={navigation.goBack}>
+      <CheckSetForm
+        form={form}
+        errors={status === 'invalid' ? errors : {}}
+        records={records}
+        onChange={patch =>
+          setForm(currentForm => ({ ...currentForm, ...patch }))
+        }
+      />
+      <View style={[styles.footer, !isCompact && styles.footerRow]}>
+        <View style={!isCompact && styles.footerStatus}>
+          {status === 'preparing' && (
+            <TransferProgress
+              label="Preparing the drawing"
+              progress={progress}
+            />
+          )}
+          <FieldError message={getFooterError(status, request)} />
+        </View>
+        <Button
+          icon={Send}
+          label={
+            recipientId
+              ? `Create and send to ${getUser(recipientId).displayName}`
+              : 'Create and send'
+          }
+          isLoading={status === 'preparing'}
+          onPress={submitForm}
+        />
+      </View>
+      <ConfirmDialog
+        isDestructive
+        isVisible={leaveAction !== null}
+        title="Discard this check set?"
+        message="It hasn't been created yet. What you entered will be lost."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        onConfirm={() => {
+          setLeaveAction(null);
+          navigation.dispatch(leaveAction);
+        }}
+        onClose={() => setLeaveAction(null)}
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    borderTopColor: colors.border,
+    borderTopWidth: 1,
+    gap: spacing.sm,
+    paddingBottom: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+  },
+  footerRow: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.xl,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.lg,
+  },
+  footerStatus: { flex: 1 },
+});

@@ -1,0 +1,78 @@
+import { applyRouteAction } from '../../functions/shared/routing.js';
+import { isUnsent } from '../sync/selectors.js';
+
+export const NOT_SENT_TEXT = 'Not sent yet';
+export const SEND_FAILED_TEXT = "Couldn't send; retry";
+export const NOT_FOUND_TEXT = "This check set isn't available to your account.";
+export const NOT_UPLOADED_TEXT =
+  'The drawing is only on the device that started this check set.';
+export const STORAGE_FAILED_TEXT =
+  "Couldn't save on this device. Free up some storage and try again.";
+
+const MOVED_ON_TEXT = 'This check set had already moved on.';
+
+const REFUSAL_TEXTS = {
+  NOT_YOUR_TURN: MOVED_ON_TEXT,
+  STALE_REVISION: MOVED_ON_TEXT,
+  ACTION_NOT_ALLOWED: MOVED_ON_TEXT,
+  RECIPIENT_DISABLED:
+    'An account on the route is disabled. Ask your administrator.',
+  CHECK_SET_NOT_FOUND: NOT_FOUND_TEXT,
+  PERMISSION_DENIED:
+    "Your account isn't allowed to do this. Ask your administrator.",
+  NOT_UPLOADED: NOT_UPLOADED_TEXT,
+};
+
+export const getRefusalText = errorCode =>
+  REFUSAL_TEXTS[errorCode] ?? "The server didn't accept it.";
+
+export const getNameOrYou = ({ isSelf, displayName }) =>
+  isSelf ? 'You' : displayName;
+
+export function getRecipientName(checkSet, type, getUser) {
+  return getUser(applyRouteAction(checkSet, type).assigneeId).displayName;
+}
+
+/** Returns the label of a route action, such as "Send on to Shop Foreman". */
+export function getActionLabel(checkSet, type, getUser) {
+  if (type === 'completed') {
+    return 'Complete';
+  }
+  const verb = type === 'sent' ? 'Send on' : 'Return';
+  return `${verb} to ${getRecipientName(checkSet, type, getUser)}`;
+}
+
+/** Returns where the set is, such as "Step 2 of 3" or "With Shop Foreman". */
+export function getPositionText(
+  { status, assigneeId, stepIndex, route },
+  getUser,
+) {
+  if (status === 'complete') {
+    return 'Completed';
+  }
+  const assignee = getUser(assigneeId);
+  if (!assignee.isSelf) {
+    return `With ${assignee.displayName}`;
+  }
+  if (status === 'inReview') {
+    return `Step ${stepIndex + 1} of ${route.length}`;
+  }
+  return status === 'returned' ? 'Returned' : 'Ready to send';
+}
+
+/** Returns why the user cannot mark the set, or null if they can. */
+export function getReadOnlyReason(checkSet, action, getUser) {
+  if (!checkSet) {
+    return NOT_FOUND_TEXT;
+  }
+  if (checkSet.status === 'complete') {
+    return 'View only: this check set is complete.';
+  }
+  const assignee = getUser(checkSet.assigneeId);
+  if (!assignee.isSelf) {
+    return `View only: this check set is with ${assignee.displayName}.`;
+  }
+  return isUnsent(action)
+    ? 'View only: this check set is waiting to be sent.'
+    : null;
+}

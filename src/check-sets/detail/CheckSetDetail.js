@@ -1,0 +1,107 @@
+import { useEffect } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { hasUnsentMarks } from '../../sync/check-set-documents.js';
+import { Button } from '../../ui/Button.js';
+import { Notice } from '../../ui/Notice.js';
+import { spacing } from '../../ui/theme.js';
+import { useLayout } from '../../ui/use-layout.js';
+import { useWorkspace } from '../../ui/workspace-context.js';
+import { RouteDialog } from '../RouteDialog.js';
+import {
+  useCheckSet,
+  useCheckSetRecord,
+  useQueuedAction,
+  useSyncState,
+} from '../sync-hooks.js';
+import { useRouteActions } from '../use-route-actions.js';
+import { ActionNotice } from './ActionNotice.js';
+import { DetailHeader } from './DetailHeader.js';
+import { MissingCheckSet } from './MissingCheckSet.js';
+import { RouteHistory } from './RouteHistory.js';
+import { RouteSteps } from './RouteSteps.js';
+import { WorkOrderList } from './WorkOrderList.js';
+
+/** `onRemoved` is called when the user discards a set that never reached the server. */
+export function CheckSetDetail({ checkSetId, onRemoved }) {
+  const checkSet = useCheckSet(checkSetId);
+  return checkSet ? (
+    <LoadedDetail checkSet={checkSet} onRemoved={onRemoved} />
+  ) : (
+    <MissingCheckSet checkSetId={checkSetId} />
+  );
+}
+
+function LoadedDetail({ checkSet, onRemoved }) {
+  const { sync, user } = useWorkspace();
+  const { isCompact, isWide } = useLayout();
+  const action = useQueuedAction(checkSet.id);
+  const record = useCheckSetRecord(checkSet.id);
+  const isOnServer = useSyncState(state => checkSet.id in state.checkSets);
+  const { items, dialogProps } = useRouteActions(checkSet);
+  const padding = isCompact ? spacing.lg : spacing.xl;
+  const hasMarksLeftBehind =
+    !action &&
+    checkSet.assigneeId !== user.id &&
+    record &&
+    hasUnsentMarks(record);
+
+  useEffect(
+    () => (isOnServer ? sync.watchDetail(checkSet.id) : undefined),
+    [sync, checkSet.id, isOnServer],
+  );
+
+  return (
+    <>
+      <ScrollView contentContainerStyle={[styles.content, { padding }]}>
+        <DetailHeader checkSet={checkSet} documentId={record?.id} />
+        {action && (
+          <ActionNotice
+            action={action}
+            onDiscarded={isOnServer ? undefined : onRemoved}
+          />
+        )}
+        {hasMarksLeftBehind && (
+          <Notice tone="warning">
+            The set moved on without some of your marks. They are kept on this
+            device
+            {checkSet.assigneeId
+              ? ', and go with the set if it comes back to you.'
+              : '.'}
+          </Notice>
+        )}
+        <RouteSteps checkSet={checkSet} />
+        <WorkOrderList
+          checkSet={checkSet}
+          unsentWorkOrders={action?.newWorkOrders}
+        />
+        <RouteHistory checkSet={checkSet} />
+      </ScrollView>
+      {items.length > 0 && (
+        <View style={[styles.actions, { padding }]}>
+          {items.map(item => (
+            <Button
+              key={item.label}
+              variant="secondary"
+              style={[styles.action, !isWide && styles.stretched]}
+              {...item}
+            />
+          ))}
+        </View>
+      )}
+      {dialogProps && <RouteDialog {...dialogProps} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.xl },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.md,
+    justifyContent: 'flex-end',
+    paddingTop: spacing.md,
+  },
+  action: { maxWidth: '100%' },
+  stretched: { flexGrow: 1 },
+});

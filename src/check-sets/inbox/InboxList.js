@@ -1,0 +1,79 @@
+import { SectionList, StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { INBOX_GROUPS, listGroupCheckSets } from '../../sync/selectors.js';
+import { Button } from '../../ui/Button.js';
+import { Card } from '../../ui/Card.js';
+import { ListRow } from '../../ui/ListRow.js';
+import { SectionLabel } from '../../ui/SectionLabel.js';
+import { spacing } from '../../ui/theme.js';
+import { useWorkspace } from '../../ui/workspace-context.js';
+import { useSyncState } from '../sync-hooks.js';
+import { InboxRow } from './InboxRow.js';
+
+const GROUP_TITLES = { waiting: 'Waiting on me', sent: 'Sent', done: 'Done' };
+
+const selectListState = ({ checkSets, actions, pages, userId }) => ({
+  checkSets,
+  actions,
+  pages,
+  userId,
+});
+
+export function InboxList({ paddingPx, canLoadMore, selectedId, onSelect }) {
+  const { sync } = useWorkspace();
+  const listState = useSyncState(useShallow(selectListState));
+  const sections = INBOX_GROUPS.map(group => {
+    const checkSets = listGroupCheckSets(listState, group);
+    const { limit, hasMore } = listState.pages[group];
+    return {
+      key: group,
+      data: checkSets.slice(0, limit),
+      hasMore: checkSets.length > limit || (hasMore && canLoadMore),
+    };
+  }).filter(({ key, data }) => key === 'waiting' || data.length > 0);
+
+  return (
+    <SectionList
+      sections={sections}
+      stickySectionHeadersEnabled={false}
+      contentContainerStyle={[styles.content, { paddingHorizontal: paddingPx }]}
+      renderSectionHeader={({ section }) => (
+        <SectionLabel style={styles.label}>
+          {GROUP_TITLES[section.key]}
+        </SectionLabel>
+      )}
+      renderItem={({ item, index, section }) => (
+        <InboxRow
+          checkSet={item}
+          isFirst={index === 0}
+          isLast={index === section.data.length - 1}
+          isSelected={item.id === selectedId}
+          onPress={() => onSelect(item.id)}
+        />
+      )}
+      renderSectionFooter={({ section }) => (
+        <View style={styles.footer}>
+          {section.data.length === 0 && (
+            <Card>
+              <ListRow title="Nothing is waiting on you." color="textMuted" />
+            </Card>
+          )}
+          {section.hasMore && (
+            <Button
+              variant="ghost"
+              label="Show more"
+              aria-label={`Show more in ${GROUP_TITLES[section.key]}`}
+              onPress={() => sync.loadNextPage(section.key)}
+            />
+          )}
+        </View>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.xl },
+  label: { paddingBottom: spacing.sm, paddingTop: spacing.lg },
+  footer: { paddingBottom: spacing.xs },
+});

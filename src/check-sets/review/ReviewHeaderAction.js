@@ -1,0 +1,53 @@
+import Send from 'lucide-react-native/icons/send';
+import { useEditor } from '../../editor/editor-context.js';
+import { Button } from '../../ui/Button.js';
+import { IconButton } from '../../ui/IconButton.js';
+import { Menu, useMenu } from '../../ui/Menu.js';
+import { useLayout } from '../../ui/use-layout.js';
+import { RouteDialog } from '../RouteDialog.js';
+import { useCheckSet } from '../sync-hooks.js';
+import { useRouteActions } from '../use-route-actions.js';
+
+/** Send on, Return and Complete in the editor's header. */
+export function ReviewHeaderAction({ checkSetId, onQueued }) {
+  const checkSet = useCheckSet(checkSetId);
+  return checkSet ? (
+    <RouteMenu checkSet={checkSet} onQueued={onQueued} />
+  ) : null;
+}
+
+function RouteMenu({ checkSet, onQueued }) {
+  const editor = useEditor();
+  const menu = useMenu();
+  const { isWide } = useLayout();
+  const { items, dialogProps } = useRouteActions(checkSet);
+
+  function openMenu() {
+    // Typed text or a half-drawn outline goes with the set.
+    editor.commitPendingWork();
+    menu.open();
+  }
+
+  const buttonProps = {
+    ref: menu.anchorRef,
+    icon: Send,
+    label: 'Finish review',
+    onPress: openMenu,
+  };
+  return (
+    <>
+      {items.length > 0 &&
+        (isWide ? (
+          <Button variant="brand" {...buttonProps} />
+        ) : (
+          <IconButton color="brand" {...buttonProps} />
+        ))}
+      <Menu
+        anchor={menu.anchor}
+        items={[...items].reverse()}
+        onClose={menu.close}
+      />
+      {dialogProps && <RouteDialog {...dialogProps} onQueued={onQueued} />}
+    </>
+  );
+}
