@@ -10,7 +10,7 @@ import {
 } from '../geometry/rect.js';
 import { isMeasurable, isSameScale } from './scale.js';
 
-const MIN_REGION_SIZE_PT = 10;
+export const MIN_REGION_SIZE_PT = 10;
 
 export const createSheetScale = scale => ({ scale, regions: [] });
 
