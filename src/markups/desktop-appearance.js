@@ -29,8 +29,8 @@ const getFingerprint = ({
   ]);
 
 /** `bounds` is the annotation's /Rect. A duplicate keeps `sourceId`, and so shares the stream. */
-export const createAppearance = (markup, bounds) => ({
-  sourceId: markup.id,
+export const createAppearance = (markup, { bounds, sourceId }) => ({
+  sourceId,
   bounds,
   points: markup.geometry.points,
   fingerprint: getFingerprint(markup),

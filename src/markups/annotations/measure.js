@@ -109,7 +109,7 @@ export function writeMeasurementEntries(quantity, scale, units) {
 }
 
 /** Returns the factor and the normalized unit label of the first number format under `key`. */
-export function readNumberFormat(measure, key) {
+function readNumberFormat(measure, key) {
   const numberFormat = getArray(measure, key)?.[0];
   return {
     factor: getNumber(numberFormat, 'C'),

@@ -12,23 +12,26 @@ import { readShapeStyle, writeShapeStyle } from './style-entries.js';
 const CURVE_RECORD_LENGTH = 5;
 const CURVE_SEGMENT_COUNT = 24;
 
-/** Revu's /Curves holds, for each curved vertex, its index and its incoming and outgoing control point. */
-function readControlPoints(dict) {
+/** Returns the records of Revu's /Curves: a vertex index, then its incoming and its outgoing control point. */
+export function readCurves(dict) {
   const numbers = getNumbers(dict, 'Curves') ?? [];
-  const controlPoints = new Map();
-  for (
-    let offset = 0;
-    offset + CURVE_RECORD_LENGTH <= numbers.length;
-    offset += CURVE_RECORD_LENGTH
-  ) {
-    const [vertexIndex, x1, y1, x2, y2] = numbers.slice(
-      offset,
-      offset + CURVE_RECORD_LENGTH,
-    );
-    controlPoints.set(vertexIndex, { incoming: [x1, y1], outgoing: [x2, y2] });
-  }
-  return controlPoints;
+  return Array.from(
+    { length: Math.floor(numbers.length / CURVE_RECORD_LENGTH) },
+    (_, index) =>
+      numbers.slice(
+        index * CURVE_RECORD_LENGTH,
+        (index + 1) * CURVE_RECORD_LENGTH,
+      ),
+  );
 }
+
+const readControlPoints = dict =>
+  new Map(
+    readCurves(dict).map(([vertexIndex, x1, y1, x2, y2]) => [
+      vertexIndex,
+      { incoming: [x1, y1], outgoing: [x2, y2] },
+    ]),
+  );
 
 /** Returns points on the cubic Bézier `curve`, from its start to just before its end. */
 function flattenCurve(curve) {

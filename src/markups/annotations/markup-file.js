@@ -1,0 +1,140 @@
+// The markups, scales and D-number counter of one opened PDF. docs/pdf-format.md describes the format.
+import { createTimeSlicer } from '../../core/time-slicer.js';
+import { getRawEntry, patchDict } from '../../pdf/pdf-objects.js';
+import { hasDesktopAppearance } from '../desktop-appearance.js';
+import { createMarkupWriter } from './markup-writer.js';
+import { loadPrivateData, writePrivateData } from './private-data.js';
+import { readStoredPage } from './read-page.js';
+import { createSharedObjects } from './shared-objects.js';
+import { listAppearanceDicts } from './write-markup.js';
+import { writePage } from './write-page.js';
+
+const FIRST_D_NUMBER = 1;
+
+/** `allocateRef()` returns an unused reference, and is needed only to write. Calls must not overlap. */
+export function createMarkupFile({ pdfFile, allocateRef }) {
+  const sharedObjects = createSharedObjects({ pdfFile, allocateRef });
+  const writeIfEdited = createMarkupWriter({ sharedObjects, allocateRef });
+  const storedPagesByIndex = new Map();
+  const usedIds = new Set();
+
+  /** A dimension that a desktop program made or copied has a null `dNumber` until one is saved for it. */
+  async function readPage(page) {
+    if (!storedPagesByIndex.has(page.pageIndex)) {
+      storedPagesByIndex.set(
+        page.pageIndex,
+        await readStoredPage({
+          pdfFile,
+          page,
+          usedIds,
+          slicer: createTimeSlicer(),
+        }),
+      );
+    }
+    const { sources, viewports } = storedPagesByIndex.get(page.pageIndex);
+    const markups = [];
+    sources.forEach(({ markup, group }) => {
+      markups.push(markup);
+      if (markup.image)
+        sharedObjects.registerImage(
+          markup.image.id,
+          group[0].privateData.imageRefs,
+        );
+    });
+    return {
+      markups,
+      sheetScale: viewports.sheetScale,
+      desktopViewports: viewports.desktopViewports,
+    };
+  }
+
+  async function readNextDNumber() {
+    const { nextDNumber } = await loadPrivateData(pdfFile, pdfFile.catalog);
+    return Number.isSafeInteger(nextDNumber) && nextDNumber > FIRST_D_NUMBER
+      ? nextDNumber
+      : FIRST_D_NUMBER;
+  }
+
+  function groupByPageIndex(markups) {
+    const markupsByPageIndex = new Map(
+      [...storedPagesByIndex.keys()].map(pageIndex => [pageIndex, []]),
+    );
+    Object.values(markups).forEach(markup =>
+      markupsByPageIndex.get(markup.pageIndex).push(markup),
+    );
+    return markupsByPageIndex;
+  }
+
+  function writeCatalog(nextDNumber) {
+    const { catalog, trailer } = pdfFile;
+    const entries = writePrivateData(catalog, {
+      nextDNumber,
+      fontRefs: sharedObjects.fontRefs,
+    });
+    return [getRawEntry(trailer, 'Root'), patchDict(catalog, entries)];
+  }
+
+  /**
+   * Returns every [ref, object] in which the given state differs from `pdfFile`. The page of each
+   * markup and scale must have been read. A markup that was read and is not in `markups` is deleted.
+   */
+  async function writeObjects({
+    markups,
+    sheetScales,
+    nextDNumber,
+    units,
+    userId,
+  }) {
+    const slicer = createTimeSlicer();
+    sharedObjects.registerFonts(
+      (await loadPrivateData(pdfFile, pdfFile.catalog)).fontRefs,
+    );
+    const objectLists = [];
+    for (const [pageIndex, pageMarkups] of groupByPageIndex(markups)) {
+      const storedPage = storedPagesByIndex.get(pageIndex);
+      const writtenById = new Map();
+      for (const markup of pageMarkups) {
+        const written = writeIfEdited(markup, storedPage, { units, userId });
+        if (written) writtenById.set(markup.id, written);
+        if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+      }
+      objectLists.push(
+        writePage({
+          storedPage,
+          markups: pageMarkups,
+          writtenById,
+          sheetScale: sheetScales[pageIndex],
+          units,
+        }),
+      );
+      if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+    }
+    return [
+      ...objectLists.flat(),
+      ...sharedObjects.objects,
+      writeCatalog(nextDNumber),
+    ];
+  }
+
+  /** Returns the annotation dictionaries, at their current positions, of the `markups` that have a desktop appearance. */
+  function listDesktopAnnotations(markups) {
+    return markups
+      .filter(hasDesktopAppearance)
+      .flatMap(markup =>
+        listAppearanceDicts(
+          markup,
+          storedPagesByIndex.get(markup.pageIndex).sources,
+        ),
+      );
+  }
+
+  const { addPhoto, loadImage } = sharedObjects;
+  return {
+    readPage,
+    readNextDNumber,
+    writeObjects,
+    listDesktopAnnotations,
+    addPhoto,
+    loadImage,
+  };
+}

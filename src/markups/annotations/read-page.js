@@ -1,0 +1,81 @@
+import { getRawEntry, getText } from '../../pdf/pdf-objects.js';
+import { isCountMarker } from '../kinds/count.js';
+import { loadAnnotations } from './markup-annotation.js';
+import { loadPrivateData } from './private-data.js';
+import { readMarkup } from './read-markup.js';
+import { readViewports } from './viewports.js';
+
+/** Returns the annotations of each markup. Only the markers of one count form a group of several. */
+function groupAnnotations(annotations) {
+  const groups = new Map();
+  for (const annotation of annotations.filter(({ isMarkup }) => isMarkup)) {
+    const { dict, ref } = annotation;
+    const primaryRef = getRawEntry(dict, 'IRT') ?? ref;
+    const key =
+      isCountMarker(annotation) && primaryRef
+        ? `${primaryRef} ${getText(dict, 'Subj')}`
+        : annotation;
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key).push(annotation);
+  }
+  return [...groups.values()];
+}
+
+/** A desktop copy has the private data of its original and another /NM. A duplicated page repeats both. */
+function ownsPrivateId({ dict, privateData: { id, name } }, usedIds) {
+  return (
+    Boolean(id) && !usedIds.has(id) && (getText(dict, 'NM') ?? name) === name
+  );
+}
+
+/** Returns an id that stays the same while the annotation is unedited, also if objects are renumbered. */
+function deriveId({ dict, rect }, { pageIndex }, usedIds) {
+  const baseId = `desktop-${pageIndex}-${getText(dict, 'NM') || rect.join('_')}`;
+  let id = baseId;
+  for (let suffix = 2; usedIds.has(id); suffix++) id = `${baseId}-${suffix}`;
+  return id;
+}
+
+/** Returns the key of a derived id in its page's D-number table, which must survive reordered pages. */
+export const getPageLocalId = id => id.replace(/^desktop-\d+-/, '');
+
+/** Returns the identity of each group, and adds the ids to `usedIds`. Stored ids take precedence over derived ones. */
+function assignIdentities({ groups, page, pageData, usedIds }) {
+  const storedIdentities = groups.map(([annotation]) => {
+    if (!ownsPrivateId(annotation, usedIds)) return null;
+    usedIds.add(annotation.privateData.id);
+    return annotation.privateData;
+  });
+  const dNumbersByLocalId = new Map(
+    pageData.dNumbers?.map(({ id, dNumber }) => [id, dNumber]),
+  );
+  return storedIdentities.map((identity, index) => {
+    if (identity) return identity;
+    const id = deriveId(groups[index][0], page, usedIds);
+    usedIds.add(id);
+    return {
+      id,
+      isFromDesktop: true,
+      dNumber: dNumbersByLocalId.get(getPageLocalId(id)),
+    };
+  });
+}
+
+/**
+ * Returns the page as the file has it. `sources` maps each markup id to { markup, group },
+ * against which the writer finds what was edited. `usedIds` is shared by all pages of the file.
+ */
+export async function readStoredPage({ pdfFile, page, usedIds, slicer }) {
+  const annotations = await loadAnnotations({ pdfFile, page, slicer });
+  const pageData = await loadPrivateData(pdfFile, page.dict);
+  const viewports = await readViewports(pdfFile, page);
+  const groups = groupAnnotations(annotations);
+  const identities = assignIdentities({ groups, page, pageData, usedIds });
+  const sources = new Map();
+  for (const [index, group] of groups.entries()) {
+    const markup = readMarkup(group, identities[index], page);
+    sources.set(markup.id, { markup, group });
+    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+  }
+  return { page, annotations, pageData, viewports, sources };
+}

@@ -1,0 +1,234 @@
+// Turns one new or edited markup into annotation objects. A part describes one annotation:
+// { source?, entries, privateData, displayList?, rect? }, where `source` is the loaded annotation
+// whose other keys are kept.
+import { transformPoint } from '../../geometry/matrix.js';
+import { transformRect } from '../../geometry/rect.js';
+import {
+  asNumbers,
+  getArray,
+  getNumbers,
+  getRawEntry,
+  getText,
+  patchDict,
+} from '../../pdf/pdf-objects.js';
+import {
+  getAppearanceMatrix,
+  matchesAppearance,
+} from '../desktop-appearance.js';
+import { getDisplayListBounds } from '../display-list.js';
+import { KINDS } from '../kind-registry.js';
+import { getUnitsKey } from '../markup-cache.js';
+import { createAppearanceStream } from './appearance-stream.js';
+import {
+  decodePoints,
+  encodeContents,
+  encodeRectDifferences,
+  encodeText,
+  encodeTime,
+  readContents,
+} from './entry-values.js';
+import { writePrivateData } from './private-data.js';
+import { readCurves } from './vertex-entries.js';
+
+const PRINT_FLAG = 4;
+const POINT_ARRAY_KEYS = ['L', 'Vertices', 'CL', 'QuadPoints'];
+const DETACHED_ENTRIES = {
+  Popup: undefined,
+  IRT: undefined,
+  RT: undefined,
+  GroupNesting: undefined,
+  StructParent: undefined,
+};
+
+/** Returns the entries that move a loaded annotation by `matrix`. Its appearance follows its /Rect. */
+function transformEntries({ dict, rect }, matrix) {
+  const transformNumbers = numbers =>
+    decodePoints(numbers).flatMap(point => transformPoint(matrix, point));
+  const entries = { Rect: transformRect(matrix, rect) };
+  for (const key of POINT_ARRAY_KEYS.filter(candidate =>
+    getNumbers(dict, candidate),
+  )) {
+    entries[key] = transformNumbers(getNumbers(dict, key));
+  }
+  entries.InkList = getArray(dict, 'InkList')?.map(stroke =>
+    transformNumbers(asNumbers(stroke)),
+  );
+  const curves = readCurves(dict).flatMap(([vertexIndex, ...numbers]) => [
+    vertexIndex,
+    ...transformNumbers(numbers),
+  ]);
+  return curves.length > 0 ? { ...entries, Curves: curves } : entries;
+}
+
+/** Returns the parts that show `markup` with the appearance streams of `appearanceSource`. */
+function createMovedParts(markup, appearanceSource) {
+  const matrix = getAppearanceMatrix(
+    markup,
+    appearanceSource.markup.appearance,
+  );
+  const { dNumber, previousDNumber } = markup;
+  return appearanceSource.group.map(source => ({
+    source,
+    entries: transformEntries(source, matrix),
+    privateData: {
+      ...source.privateData,
+      appearanceSourceId: appearanceSource.markup.appearance.sourceId,
+      dNumber,
+      previousDNumber,
+    },
+  }));
+}
+
+/** Returns the stored markup whose appearance streams depict `markup`: itself, or the original of a duplicate. */
+const findAppearanceSource = (markup, sources) =>
+  [sources.get(markup.id), sources.get(markup.appearance?.sourceId)].find(
+    source => matchesAppearance(markup, source?.markup.appearance),
+  );
+
+/** Returns the annotation dictionaries that draw the desktop appearance of `markup` at its current position. */
+export function listAppearanceDicts(markup, sources) {
+  const appearanceSource = findAppearanceSource(markup, sources);
+  if (!appearanceSource) return [];
+  return markup.geometry === appearanceSource.markup.geometry
+    ? appearanceSource.group.map(({ dict }) => dict)
+    : createMovedParts(markup, appearanceSource).map(({ source, entries }) =>
+        patchDict(source.dict, entries),
+      );
+}
+
+function createDrawnParts(markup, sourceGroup, context) {
+  const kind = KINDS[markup.kind];
+  const text = kind.getText(markup, context.units);
+  return [kind.writeAnnotation(markup, context)].flat().map((part, index) => {
+    const source = sourceGroup[index];
+    const displayList =
+      part.displayList ?? kind.buildDisplayList(markup, context);
+    const rect =
+      part.rect ??
+      getDisplayListBounds(displayList, [
+        ...markup.geometry.points,
+        ...decodePoints(part.innerRect),
+      ]);
+    const entries = {
+      Subj: getRawEntry(source?.dict, 'Subj') ?? encodeText(kind.label),
+      Contents: encodeContents(text),
+      // Desktop programs prefer the rich text to /Contents.
+      ...(readContents(source?.dict) !== text && { RC: undefined }),
+      Rect: rect,
+      RD: part.innerRect && encodeRectDifferences(rect, part.innerRect),
+      ...part.entries,
+    };
+    const privateData = {
+      ...part.privateData,
+      kind: markup.kind,
+      units: kind.getValueText && getUnitsKey(context.units),
+      position: { point: markup.geometry.points[0], rect },
+    };
+    return { source, entries, privateData, displayList, rect };
+  });
+}
+
+function createParts(markup, { sources, page, units }) {
+  const appearanceSource = findAppearanceSource(markup, sources);
+  if (appearanceSource) return createMovedParts(markup, appearanceSource);
+  // A duplicate from another revision can outlive the annotation whose appearance it shared.
+  if (markup.kind === 'desktop') return [];
+  return createDrawnParts(markup, sources.get(markup.id)?.group ?? [], {
+    page,
+    units,
+  });
+}
+
+function buildAnnotationDict({
+  markup,
+  part,
+  name,
+  page,
+  extraEntries,
+  imageRefs,
+}) {
+  const {
+    id,
+    authorId,
+    authorName,
+    authorInitials,
+    createdAt,
+    updatedAt,
+    isFromDesktop,
+  } = markup;
+  const dict =
+    part.source?.dict ??
+    page.dict.context.obj({ Type: 'Annot', F: PRINT_FLAG });
+  const identity = {
+    id,
+    name,
+    authorId,
+    authorInitials,
+    createdAt,
+    updatedAt,
+    isFromDesktop,
+  };
+  return patchDict(dict, {
+    ...part.entries,
+    ...extraEntries,
+    P: page.ref,
+    NM: encodeText(name),
+    T: authorName ? encodeText(authorName) : undefined,
+    CreationDate: encodeTime(createdAt),
+    M: encodeTime(updatedAt),
+    ...writePrivateData(dict, { imageRefs, ...part.privateData, ...identity }),
+  });
+}
+
+/**
+ * Returns { annotations: [{ ref, dict }], streams: [[ref, stream]] }. The annotation at each index
+ * replaces the one at that index of the markup's group in the file, under the same reference.
+ */
+export function writeMarkup(
+  markup,
+  { sources, page, units, sharedObjects, allocateRef },
+) {
+  const ownGroup = sources.get(markup.id)?.group ?? [];
+  const imageRefs = markup.image && sharedObjects.getImageRefs(markup.image.id);
+  const annotations = [];
+  const streams = [];
+  createParts(markup, { sources, page, units }).forEach((part, index) => {
+    const replaced = ownGroup[index];
+    const extraEntries = {};
+    if (!replaced) {
+      Object.assign(extraEntries, DETACHED_ENTRIES);
+    }
+    if (!replaced && index > 0) {
+      const [first] = annotations;
+      Object.assign(extraEntries, {
+        IRT: getRawEntry(first.dict, 'IRT') ?? first.ref,
+        RT: 'Group',
+      });
+    }
+    if (part.displayList) {
+      const streamRef = allocateRef();
+      streams.push([
+        streamRef,
+        createAppearanceStream({
+          ...part,
+          context: page.dict.context,
+          sharedObjects,
+        }),
+      ]);
+      extraEntries.AP = { N: streamRef };
+    }
+    const name =
+      getText(replaced?.dict, 'NM') ??
+      (index === 0 ? markup.id : `${markup.id}-${index}`);
+    const dict = buildAnnotationDict({
+      markup,
+      part,
+      name,
+      page,
+      extraEntries,
+      imageRefs,
+    });
+    annotations.push({ ref: replaced?.ref ?? allocateRef(), dict });
+  });
+  return { annotations, streams };
+}

@@ -1,0 +1,135 @@
+import { PDFNull } from '@cantoo/pdf-lib';
+import isDeepEqual from 'fast-deep-equal';
+import { getRawEntry, patchDict } from '../../pdf/pdf-objects.js';
+import { isGroupMember } from './markup-annotation.js';
+import { writePrivateData } from './private-data.js';
+import { getPageLocalId } from './read-page.js';
+import { writeViewports } from './viewports.js';
+
+/** Returns the stored annotations with the written ones in their positions or appended, and those to delete. */
+function applyEdits({ annotations, sources }, markups, writtenById) {
+  const replacements = new Map();
+  const added = [];
+  const deleted = [];
+  const markupIds = new Set(markups.map(({ id }) => id));
+  sources.forEach(({ group }, id) => {
+    const keptCount = markupIds.has(id)
+      ? (writtenById.get(id)?.annotations.length ?? group.length)
+      : 0;
+    group.slice(keptCount).forEach(annotation => deleted.push(annotation));
+  });
+  writtenById.forEach((written, id) => {
+    written.annotations.forEach(({ ref, dict }, index) => {
+      const annotation = { element: ref, ref, dict, isChanged: true };
+      const replaced = sources.get(id)?.group[index];
+      if (replaced) replacements.set(replaced, annotation);
+      else added.push(annotation);
+    });
+  });
+  return {
+    annotations: annotations
+      .map(annotation => replacements.get(annotation) ?? annotation)
+      .concat(added),
+    deleted,
+  };
+}
+
+/** Returns `deleted` with the popups and replies that belong to them, at any depth. */
+function addDependents(deleted, annotations) {
+  const all = new Set(deleted);
+  const candidates = annotations.filter(
+    ({ dict, isMarkup, isChanged }) =>
+      dict && !isMarkup && !isChanged && !isGroupMember(dict),
+  );
+  // forEach also visits the elements that are added while it runs.
+  all.forEach(({ element, dict }) => {
+    for (const candidate of candidates) {
+      const ownerRef =
+        getRawEntry(candidate.dict, 'Parent') ??
+        getRawEntry(candidate.dict, 'IRT');
+      if (
+        ownerRef === element ||
+        getRawEntry(dict, 'Popup') === candidate.element
+      )
+        all.add(candidate);
+    }
+  });
+  return all;
+}
+
+/** A member of a group outlives the group's primary annotation as a markup of its own. */
+function detachFromDeleted(annotation, deletedRefs) {
+  if (!annotation.ref || !deletedRefs.has(getRawEntry(annotation.dict, 'IRT')))
+    return annotation;
+  return {
+    ...annotation,
+    dict: patchDict(annotation.dict, { IRT: undefined, RT: undefined }),
+    isChanged: true,
+  };
+}
+
+function writeAnnotations(storedPage, markups, writtenById) {
+  const edits = applyEdits(storedPage, markups, writtenById);
+  const deleted = addDependents(edits.deleted, edits.annotations);
+  const deletedRefs = new Set(
+    [...deleted].map(({ ref }) => ref).filter(Boolean),
+  );
+  const annotations = edits.annotations
+    .filter(annotation => !deleted.has(annotation))
+    .map(annotation => detachFromDeleted(annotation, deletedRefs));
+  return {
+    elements: annotations.map(({ element }) => element),
+    objects: annotations
+      .filter(({ isChanged }) => isChanged)
+      .map(({ ref, dict }) => [ref, dict])
+      .concat(
+        [...deletedRefs].map(ref => [ref, PDFNull]),
+        [...writtenById.values()].flatMap(({ streams }) => streams),
+      ),
+  };
+}
+
+/** The page holds the D-numbers of desktop dimensions, so that numbering them rewrites no annotation. */
+const listDesktopDNumbers = (markups, writtenById) =>
+  markups
+    .filter(
+      ({ id, dNumber, appearance }) =>
+        dNumber && appearance && !writtenById.has(id),
+    )
+    .map(({ id, dNumber }) => ({ id: getPageLocalId(id), dNumber }));
+
+/**
+ * Returns the [ref, object] pairs in which the page differs from `storedPage`.
+ * `writtenById` holds the result of writeMarkup for each of `markups` that is new or edited.
+ */
+export function writePage({
+  storedPage,
+  markups,
+  writtenById,
+  sheetScale,
+  units,
+}) {
+  const { page, annotations, pageData, viewports } = storedPage;
+  const { elements, objects } = writeAnnotations(
+    storedPage,
+    markups,
+    writtenById,
+  );
+  const dNumbers = listDesktopDNumbers(markups, writtenById);
+  const changes = {};
+  if (
+    elements.length !== annotations.length ||
+    elements.some((element, index) => element !== annotations[index].element)
+  ) {
+    changes.Annots = elements.length > 0 ? elements : undefined;
+  }
+  if (!isDeepEqual(sheetScale, viewports.sheetScale)) {
+    changes.VP = writeViewports({ sheetScale, viewports, page, units });
+  }
+  if (!isDeepEqual(dNumbers, pageData.dNumbers ?? [])) {
+    Object.assign(changes, writePrivateData(page.dict, { dNumbers }));
+  }
+  return Object.keys(changes).length > 0
+    ? [...objects, [page.ref, patchDict(page.dict, changes)]]
+    : objects;
+}
