@@ -120,6 +120,7 @@ describe('objects', () => {
     ['[1 % comment ]\n 2]', asNumbers, [1, 2]],
     ['(a (b) \\) \\101)', asText, 'a (b) ) A'],
     ['<FE FF 00\nBD>', asText, '½'],
+    ['<EFBBBFC2BD>', asText, '½'],
     ['/A#20B#2fC', asName, 'A B/C'],
     ['/Stamp#Two', asName, 'Stamp#Two'],
   ])('parses %j', async (text, convert, expected) => {

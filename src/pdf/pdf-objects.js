@@ -11,8 +11,10 @@ import {
   PDFStream,
   PDFString,
 } from '@cantoo/pdf-lib';
+import { strFromU8 } from 'fflate';
 import { getBoundingRect } from '../geometry/rect.js';
 
+const UTF8_MARKER = '\xEF\xBB\xBF';
 const namesByText = new Map();
 
 /** PDFName.of without its regular expression on repeated calls. */
@@ -40,10 +42,16 @@ export const asNumber = object =>
 export const asName = object =>
   object instanceof PDFName ? object.decodeText() : undefined;
 
-export const asText = object =>
-  object instanceof PDFString || object instanceof PDFHexString
-    ? object.decodeText()
-    : undefined;
+export function asText(object) {
+  if (!(object instanceof PDFString || object instanceof PDFHexString)) {
+    return undefined;
+  }
+  // pdf-lib decodes UTF-16 and PDFDocEncoding, but not the UTF-8 of PDF 2.0.
+  const text = object.decodeText();
+  return text.startsWith(UTF8_MARKER)
+    ? strFromU8(object.asBytes().subarray(UTF8_MARKER.length))
+    : text;
+}
 
 /** Returns the elements with loaded references followed. */
 export const asArray = object =>

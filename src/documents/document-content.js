@@ -1,0 +1,122 @@
+import { createTaskQueue } from '../core/task-queue.js';
+import { createTimeSlicer } from '../core/time-slicer.js';
+import { createMarkupFile } from '../markups/annotations/markup-file.js';
+import { preparePhoto } from '../markups/photos/prepare-photo.js';
+import { createUpdateWriter } from '../pdf/update-writer.js';
+import { buildSyncStateEntries, readSyncState } from './sync-state-entry.js';
+import { applyUpdate } from './working-copy.js';
+
+/** Moves markups and scales between a working copy and the store `document`, page by page. */
+export async function openDocumentContent({
+  basePdfFile,
+  updateBytes,
+  document,
+  crypto,
+  userId,
+  getUnits,
+}) {
+  const pdfFile = await applyUpdate(basePdfFile, updateBytes);
+  const updateWriter = createUpdateWriter({ basePdfFile, pdfFile });
+  const { allocateRef } = updateWriter;
+  const markupFile = createMarkupFile({ pdfFile, allocateRef });
+  const loadedPagesByIndex = new Map();
+  // A markup that was read from the file and is not in the store counts as deleted,
+  // so reading a page must not overlap building an update.
+  const enqueueTask = createTaskQueue();
+
+  document.loadContent({
+    nextDNumber: await markupFile.readNextDNumber(),
+    syncState: readSyncState(pdfFile),
+  });
+
+  async function readPageIntoStore(pageIndex) {
+    const page = await pdfFile.getPage(pageIndex);
+    const { markups, sheetScale, desktopViewports } =
+      await markupFile.readPage(page);
+    if (markups.length > 0 || sheetScale) {
+      const sheetScales = sheetScale && { [pageIndex]: sheetScale };
+      document.loadContent({ markups, sheetScales });
+    }
+    loadedPagesByIndex.set(pageIndex, { ...page, desktopViewports });
+    return loadedPagesByIndex.get(pageIndex);
+  }
+
+  const loadPage = async pageIndex =>
+    loadedPagesByIndex.get(pageIndex) ??
+    enqueueTask(
+      () => loadedPagesByIndex.get(pageIndex) ?? readPageIntoStore(pageIndex),
+    );
+
+  function findEditedUnloadedPageIndex() {
+    const { markups, sheetScales } = document.store.getState();
+    return Object.values(markups)
+      .map(markup => markup.pageIndex)
+      .concat(Object.keys(sheetScales).map(Number))
+      .find(pageIndex => !loadedPagesByIndex.has(pageIndex));
+  }
+
+  async function serializeState() {
+    // A page is written as a whole, so its existing markups must be in the store first.
+    let pageIndex;
+    while ((pageIndex = findEditedUnloadedPageIndex()) !== undefined) {
+      await readPageIntoStore(pageIndex);
+    }
+    const { markups, sheetScales, nextDNumber, syncState, revision } =
+      document.store.getState();
+    const objects = await markupFile.writeObjects({
+      markups,
+      sheetScales,
+      nextDNumber,
+      units: getUnits(),
+      userId,
+    });
+    const trailerEntries = buildSyncStateEntries(syncState);
+    const bytes = await updateWriter.buildUpdate(objects, { trailerEntries });
+    return { updateBytes: bytes, objects, revision };
+  }
+
+  /** Returns { updateBytes, objects, revision } for the store's current state. */
+  const buildUpdate = () => enqueueTask(serializeState);
+
+  /** Returns the content of another update to the same base, and makes its photos available here. */
+  async function readRevisionContent(revisionUpdateBytes) {
+    const revisionFile = await applyUpdate(basePdfFile, revisionUpdateBytes);
+    const revisionMarkups = createMarkupFile({ pdfFile: revisionFile });
+    const slicer = createTimeSlicer();
+    const sheetScales = {};
+    let markups = [];
+    for (let pageIndex = 0; pageIndex < revisionFile.pageCount; pageIndex++) {
+      const page = await revisionFile.getPage(pageIndex);
+      const pageContent = await revisionMarkups.readPage(page);
+      markups = markups.concat(pageContent.markups);
+      if (pageContent.sheetScale) {
+        sheetScales[pageIndex] = pageContent.sheetScale;
+      }
+      if (slicer.isSliceExpired()) {
+        await slicer.yieldToEventLoop();
+      }
+    }
+    const localMarkups = document.store.getState().markups;
+    for (const { id, kind, image } of markups) {
+      if (kind === 'photo' && !localMarkups[id]) {
+        const imageBytes = await revisionMarkups.loadImage(image.id);
+        markupFile.addPhoto(await preparePhoto(imageBytes, { crypto }));
+      }
+    }
+    return {
+      markups,
+      sheetScales,
+      nextDNumber: await revisionMarkups.readNextDNumber(),
+      syncState: readSyncState(revisionFile),
+    };
+  }
+
+  return {
+    pdfFile,
+    markupFile,
+    loadPage,
+    isFullyLoaded: () => loadedPagesByIndex.size === pdfFile.pageCount,
+    buildUpdate,
+    readRevisionContent,
+  };
+}

@@ -1,0 +1,101 @@
+import { throwIfAborted } from '../core/time-slicer.js';
+import { verifyFileSize } from '../pdf/file-sink.js';
+import { writePdfFile } from '../pdf/file-writer.js';
+import { buildFlattenedOverlay } from './flatten-document.js';
+import { createProgressStages } from './progress.js';
+import { ignoreError, toStorageError } from './storage-errors.js';
+import { applyUpdate, copyVerifiedFile } from './working-copy.js';
+
+export const EXPORT_WARNING_BYTE_COUNT = 200_000_000;
+
+// The receiving app can still be reading an earlier export.
+const KEPT_EXPORT_COUNT = 3;
+// At up to four UTF-8 bytes a character, a name stays below the file systems' 255 bytes.
+const MAX_TITLE_LENGTH = 56;
+const FLATTEN_PROGRESS_SHARE = 0.3;
+
+function toFileName(title) {
+  const safeTitle = title.replace(/[\\/:*?"<>|%#\p{Cc}]|^\./gu, '_');
+  return Array.from(safeTitle).slice(0, MAX_TITLE_LENGTH).join('').trim();
+}
+
+/** Writes files for the share sheet, each in a directory of its own so that its name can be the title. */
+export function createExporter({ storage, sessions }) {
+  const { services, paths, records, workingCopies } = storage;
+  const { fileSystem, crypto } = services;
+  const directories = [];
+
+  async function createExportFile(id, suffix, writeFile) {
+    const fileName = toFileName(records.requireRecord(id).title) + suffix;
+    const directory = `${paths.exportDirectory}/${id}/${crypto.createUuid()}`;
+    const path = `${directory}/${fileName}`;
+    if (directories.push(directory) > KEPT_EXPORT_COUNT) {
+      await fileSystem.removePath(directories.shift()).catch(ignoreError);
+    }
+    try {
+      await fileSystem.makeDirectory(directory);
+      await writeFile(path);
+      return path;
+    } catch (error) {
+      await fileSystem.removePath(directory).catch(ignoreError);
+      throw toStorageError(error);
+    }
+  }
+
+  function copyOriginal({ id, path }) {
+    const { originalPath, originalHash } = records.requireRecord(id);
+    return copyVerifiedFile({
+      fileSystem,
+      sourcePath: paths.resolvePath(originalPath),
+      destinationPath: path,
+      expectedHash: originalHash,
+    });
+  }
+
+  async function writeCompactedFile({ id, path, mode, onProgress, signal }) {
+    const getStageReporter = createProgressStages(onProgress);
+    const { version, updateBytes } = await sessions.readCurrentVersion(id);
+    const basePdfFile = await workingCopies.openBase(version);
+    const pdfFile = await applyUpdate(basePdfFile, updateBytes);
+    const overlay =
+      mode === 'flattened'
+        ? await buildFlattenedOverlay({
+            pdfFile,
+            onProgress: getStageReporter(0, FLATTEN_PROGRESS_SHARE),
+            signal,
+          })
+        : undefined;
+    await writePdfFile({
+      pdfFile,
+      overlay,
+      fileSystem,
+      path,
+      onProgress: getStageReporter(overlay ? FLATTEN_PROGRESS_SHARE : 0, 1),
+      signal,
+    });
+  }
+
+  return {
+    /** An upper estimate: compaction only removes objects. */
+    getExportSize(id, mode) {
+      const { originalByteCount, byteCount } = records.requireRecord(id);
+      return mode === 'clean' ? originalByteCount : byteCount;
+    },
+
+    /** `mode` is 'flattened', 'editable' or 'clean'. Returns the file's path. */
+    exportDocument: (id, { mode, onProgress, signal }) =>
+      createExportFile(id, ` - ${mode}.pdf`, async path => {
+        const writeFile = mode === 'clean' ? copyOriginal : writeCompactedFile;
+        await writeFile({ id, path, mode, onProgress, signal });
+        throwIfAborted(signal);
+        onProgress?.(1);
+      }),
+
+    /** Writes `bytes` to a file called by the document's title and `suffix`. Returns its path. */
+    writeExportFile: (id, { suffix, bytes }) =>
+      createExportFile(id, suffix, async path => {
+        await fileSystem.writeFile(path, bytes);
+        await verifyFileSize({ fileSystem, path, byteCount: bytes.length });
+      }),
+  };
+}

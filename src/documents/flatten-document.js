@@ -1,0 +1,100 @@
+import { PDFRef } from '@cantoo/pdf-lib';
+import { createTimeSlicer } from '../core/time-slicer.js';
+import { isMarkupAnnotation } from '../markups/annotations/markup-annotation.js';
+import { PRIVATE_KEY } from '../markups/annotations/private-data.js';
+import { createObjectOverlay } from '../pdf/file-writer.js';
+import {
+  findAppearance,
+  flattenAnnotations,
+  isAnnotationHidden,
+} from '../pdf/flatten-annotations.js';
+import { listRawElements } from '../pdf/page-content.js';
+import {
+  asArray,
+  asDict,
+  getName,
+  getRawEntry,
+  patchDict,
+} from '../pdf/pdf-objects.js';
+
+const removePrivateData = dict =>
+  patchDict(dict, { [PRIVATE_KEY.decodeText()]: undefined });
+
+/** Returns { element, dict } for each annotation of `page`, with its objects loaded. */
+export async function loadAnnotations(pdfFile, page) {
+  await pdfFile.loadObjectGraph(getRawEntry(page.dict, 'Annots'));
+  const elements = await listRawElements(pdfFile, page.dict, 'Annots');
+  return elements
+    .map(element => ({
+      element,
+      dict: asDict(pdfFile.context.lookup(element)),
+    }))
+    .filter(({ dict }) => dict);
+}
+
+/**
+ * Links, form fields and AutoCAD's searchable text stay annotations. So does a desktop markup
+ * without an appearance, which viewers draw themselves. Popups and replies go with their markup.
+ */
+function shouldKeepAnnotation(dict) {
+  if (isMarkupAnnotation(dict)) {
+    return !findAppearance(dict) && !isAnnotationHidden(dict);
+  }
+  return getName(dict, 'Subtype') !== 'Popup' && !getRawEntry(dict, 'IRT');
+}
+
+async function flattenPage({ pdfFile, page, overlay, signal }) {
+  const keptElements = [];
+  const annotations = [];
+  for (const { element, dict } of await loadAnnotations(pdfFile, page)) {
+    const keptDict = shouldKeepAnnotation(dict)
+      ? removePrivateData(dict)
+      : null;
+    if (element instanceof PDFRef) {
+      // Also for the structure tree and others that refer to the annotation.
+      overlay.setObject(element, keptDict);
+    }
+    if (keptDict) {
+      keptElements.push(element instanceof PDFRef ? element : keptDict);
+    } else if (isMarkupAnnotation(dict)) {
+      annotations.push(dict);
+    }
+  }
+  const viewports = await pdfFile.loadObjectGraph(getRawEntry(page.dict, 'VP'));
+  overlay.setObject(
+    page.ref,
+    patchDict(removePrivateData(page.dict), {
+      ...(await flattenAnnotations({
+        pdfFile,
+        page,
+        annotations,
+        overlay,
+        signal,
+      })),
+      Annots: keptElements.length > 0 ? keptElements : undefined,
+      VP: asArray(viewports)
+        ?.map(asDict)
+        .filter(Boolean)
+        .map(removePrivateData),
+    }),
+  );
+}
+
+/** Returns the overlay that draws every markup into its page's content and removes our private data. */
+export async function buildFlattenedOverlay({ pdfFile, onProgress, signal }) {
+  const overlay = createObjectOverlay(pdfFile);
+  const slicer = createTimeSlicer({ signal });
+  overlay.setObject(
+    getRawEntry(pdfFile.trailer, 'Root'),
+    removePrivateData(pdfFile.catalog),
+  );
+  for (let pageIndex = 0; pageIndex < pdfFile.pageCount; pageIndex++) {
+    const page = await pdfFile.getPage(pageIndex);
+    await flattenPage({ pdfFile, page, overlay, signal });
+    onProgress((pageIndex + 1) / pdfFile.pageCount);
+    if (slicer.isSliceExpired()) {
+      await slicer.yieldToEventLoop();
+    }
+  }
+  return overlay;
+}

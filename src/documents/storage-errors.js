@@ -1,0 +1,11 @@
+import { CodedError } from '../core/coded-error.js';
+
+/** Returns an expected failure unchanged, and any other as STORAGE_FAILED. */
+export function toStorageError(error) {
+  return error instanceof CodedError
+    ? error
+    : new CodedError('STORAGE_FAILED', error.message, { cause: error });
+}
+
+/** A `catch` handler for work that a later save, open or start repeats, such as removing a stale file. */
+export function ignoreError() {}
