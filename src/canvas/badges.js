@@ -1,0 +1,115 @@
+// Display lists for labels that keep their screen size and are never saved.
+import { getDisplayAxes } from '../geometry/page-transform.js';
+import {
+  getDotProduct,
+  offsetPoint,
+  subtractPoints,
+} from '../geometry/point.js';
+import { getRectCorners, isPointInRect } from '../geometry/rect.js';
+import { getLegibleColor } from '../markups/colors.js';
+import {
+  createCenteredTextItem,
+  createFillItem,
+} from '../markups/display-list.js';
+import { measureText } from '../markups/fonts/font.js';
+import {
+  createCenteredRect,
+  createUprightFrame,
+  moveFrame,
+} from '../markups/frames.js';
+import { getMarkupBounds } from '../markups/markup.js';
+import {
+  createRoundedRectCommands,
+  transformCommands,
+} from '../markups/path-commands.js';
+import { formatScale } from '../scale/scale.js';
+import { colors, typography } from '../ui/theme.js';
+
+const BADGE_HEIGHT_PX = 18;
+const BADGE_FONT_SIZE_PX = typography.toolLabel.fontSize;
+const BADGE_PADDING_PX = 7;
+const REGION_LABEL_INSET_PX = 16;
+// Handwriting is many markups. One author gets at most one badge in a square of this size.
+const BADGE_SPACING_PX = 120;
+
+/** Returns a pill whose text starts at `start`, on its centre line. */
+function buildBadge({ text, start, color }, { page, pixelSize }) {
+  const font = {
+    fontSize: BADGE_FONT_SIZE_PX * pixelSize,
+    weight: 'bold',
+    color: colors.onAccent,
+    opacity: 1,
+  };
+  const textWidth = measureText(text, font);
+  const height = BADGE_HEIGHT_PX * pixelSize;
+  const frame = moveFrame(createUprightFrame(start, page.rotation), [
+    textWidth / 2,
+    0,
+  ]);
+  const pillRect = createCenteredRect(
+    textWidth + 2 * BADGE_PADDING_PX * pixelSize,
+    height,
+  );
+  const commands = transformCommands(
+    frame,
+    createRoundedRectCommands(pillRect, height / 2),
+  );
+  return [
+    createFillItem(commands, { color, opacity: 1 }),
+    createCenteredTextItem(text, frame, font),
+  ];
+}
+
+function getTopLeftCorner(rect, page) {
+  const { right, up } = getDisplayAxes(page.rotation);
+  const upLeft = subtractPoints(up, right);
+  return getRectCorners(rect).sort(
+    (a, b) => getDotProduct(b, upLeft) - getDotProduct(a, upLeft),
+  )[0];
+}
+
+/** Returns the author's initials at each of `markups` that is near `visibleRect`. */
+export function buildInitialsBadges({
+  markups,
+  context,
+  pixelSize,
+  visibleRect,
+}) {
+  const { page } = context;
+  const occupiedCells = new Set();
+  return markups.flatMap(markup => {
+    const start = getTopLeftCorner(getMarkupBounds(markup, context), page);
+    const cell = start.map(value =>
+      Math.floor(value / (BADGE_SPACING_PX * pixelSize)),
+    );
+    const cellKey = `${markup.authorId}/${cell}`;
+    if (!isPointInRect(start, visibleRect) || occupiedCells.has(cellKey)) {
+      return [];
+    }
+    occupiedCells.add(cellKey);
+    const badge = {
+      text: markup.authorInitials,
+      start,
+      color: getLegibleColor(markup.style.color),
+    };
+    return buildBadge(badge, { page, pixelSize });
+  });
+}
+
+/** Returns the scale of each of `regions` that has one, inside its top left corner. */
+export function buildRegionBadges({ regions, page, pixelSize }) {
+  const { right, up } = getDisplayAxes(page.rotation);
+  const downRight = subtractPoints(right, up);
+  return regions
+    .filter(({ scale }) => scale)
+    .flatMap(({ rect, scale }) => {
+      const corner = getTopLeftCorner(rect, page);
+      const start = offsetPoint(
+        corner,
+        downRight,
+        REGION_LABEL_INSET_PX * pixelSize,
+      );
+      const badge = { text: formatScale(scale), start, color: colors.accent };
+      return buildBadge(badge, { page, pixelSize });
+    });
+}
