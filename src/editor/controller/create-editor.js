@@ -1,0 +1,102 @@
+import { createStore } from 'zustand/vanilla';
+import { selectPageMarkups } from '../../documents/store/document-store.js';
+import { TOOLS } from '../tools/tool-registry.js';
+import { publishDerivedState } from './derived-state.js';
+import { INITIAL_STATE } from './editor-state.js';
+import { createHistoryActions } from './history-actions.js';
+import { createMeasurementActions } from './measurement-actions.js';
+import { createPageActions } from './page-actions.js';
+import { createPanelActions } from './panel-actions.js';
+import { createPointerActions } from './pointer-actions.js';
+import { createScaleActions } from './scale-actions.js';
+import { createSelectionActions } from './selection-actions.js';
+import { createStyleActions } from './style-actions.js';
+import { createTextActions } from './text-actions.js';
+import { createToolActions } from './tool-actions.js';
+import { createViewActions } from './view-actions.js';
+
+const ACTION_FACTORIES = [
+  createHistoryActions,
+  createMeasurementActions,
+  createPageActions,
+  createPanelActions,
+  createPointerActions,
+  createScaleActions,
+  createSelectionActions,
+  createStyleActions,
+  createTextActions,
+  createToolActions,
+  createViewActions,
+];
+
+/** Undo, redo and a merge can remove what the editor's state refers to. */
+function dropStaleReferences(editor) {
+  const { selectedMarkupId, selectedRegionId, activeCount, toolId } =
+    editor.getState();
+  if (selectedMarkupId && !editor.getMarkup(selectedMarkupId)) {
+    editor.selectMarkup(null);
+  }
+  if (selectedRegionId && !editor.getSelectedRegion()) {
+    editor.selectRegion(null);
+  }
+  if (activeCount && !editor.getMarkup(activeCount.markupId)) {
+    editor.setState({ activeCount: null });
+  }
+  if (!editor.isToolEnabled(toolId)) {
+    editor.activateTool('select');
+  }
+}
+
+/**
+ * Returns the controller of one open document: a store and the actions of ACTION_FACTORIES.
+ * It holds no React. Call `openView` to show the first page and `dispose` when leaving.
+ */
+export function createEditor({ session, settings, user, showToast }) {
+  const { document } = session;
+  const store = createStore(() => INITIAL_STATE);
+  const { getState, setState } = store;
+  const getDocumentState = document.store.getState;
+  const getUnits = () => settings.store.getState().units;
+
+  const editor = {
+    store,
+    session,
+    document,
+    settings,
+    user,
+    showToast,
+    getState,
+    setState,
+    getUnits,
+    getTool: () => TOOLS[getState().toolId],
+    getMarkup: markupId => getDocumentState().markups[markupId],
+    getPageMarkups: () =>
+      selectPageMarkups(getDocumentState(), getState().pageIndex),
+    getSheetScale: () => getDocumentState().sheetScales[getState().pageIndex],
+    getMarkupContext: () => ({ page: getState().page, units: getUnits() }),
+    dispose,
+  };
+  for (const createActions of ACTION_FACTORIES) {
+    Object.assign(editor, createActions(editor));
+  }
+
+  publishDerivedState(editor);
+  store.subscribe(() => publishDerivedState(editor));
+  const unsubscribeFromDocument = document.store.subscribe(
+    (state, previousState) => {
+      if (state.revision !== previousState.revision) {
+        editor.handlePointerCancel();
+        dropStaleReferences(editor);
+      }
+      publishDerivedState(editor);
+    },
+  );
+
+  function dispose() {
+    editor.commitPendingWork();
+    editor.abortPageLoad();
+    unsubscribeFromDocument();
+  }
+
+  return editor;
+}

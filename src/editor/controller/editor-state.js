@@ -1,0 +1,56 @@
+/** The active tool's progress. It is reset whenever the tool or the page changes. */
+export const EMPTY_TOOL_STATE = {
+  draftPoints: [],
+  // What the drag in progress would commit: { markup?, cursor?, points?, region? }.
+  preview: null,
+  prompt: null,
+  // A printed dimension whose two ends the user is placing.
+  unclearDimension: null,
+  // { markupId, initialPoints } of the count that taps add markers to.
+  activeCount: null,
+  // { time, screenPoint } of the tap that may be the first of a double tap.
+  backgroundTap: null,
+};
+
+export const EMPTY_REGION_SELECTION = {
+  selectedRegionId: null,
+  pendingRegion: null,
+};
+
+export const EMPTY_PAGE_STATE = {
+  page: null,
+  pageStatus: 'loading',
+  renderStatus: 'loading',
+  linework: null,
+  lineworkStatus: 'loading',
+  analysis: null,
+  analysisStatus: 'loading',
+  // The viewport at rest. During a gesture only the canvas knows the current one.
+  viewport: null,
+  // The last viewport that the controller chose. The canvas animates to it.
+  requestedViewport: null,
+  isFitted: true,
+  flash: null,
+};
+
+export const INITIAL_STATE = {
+  ...EMPTY_TOOL_STATE,
+  ...EMPTY_REGION_SELECTION,
+  ...EMPTY_PAGE_STATE,
+  pageIndex: 0,
+  canvasSize: null,
+  viewInsets: { top: 0, right: 0, bottom: 0, left: 0 },
+  keyboardHeight: 0,
+  toolId: 'select',
+  orientation: 'aligned',
+  isSnapEnabled: true,
+  hasUsedStylus: false,
+  isStylusOnly: false,
+  panel: null,
+  selectedMarkupId: null,
+  lockNoticeMarkupId: null,
+  stampType: null,
+  photo: null,
+  inkColor: null,
+  readOnlyReason: null,
+};

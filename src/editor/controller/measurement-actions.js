@@ -1,0 +1,76 @@
+import { isMeasurable } from '../../scale/scale.js';
+import {
+  describeMeasurementChange,
+  getMeasuredText,
+} from './markup-messages.js';
+import {
+  getScaleFields,
+  hasMovedPoints,
+  resolveMarkupScale,
+} from './measurement-scale.js';
+
+const needsTypedReading = markup =>
+  markup.kind === 'dimension' &&
+  !isMeasurable(markup.scale) &&
+  markup.readings.length === 0;
+
+export function createMeasurementActions(editor) {
+  const { document, getState, setState } = editor;
+
+  function updateMarkup(markup, original) {
+    const storedMarkup = document.updateMarkup(markup.id, () => markup);
+    if (hasMovedPoints(markup, original)) {
+      editor.showUndoToast(
+        describeMeasurementChange(original, markup, editor.getUnits()),
+      );
+    }
+    return storedMarkup;
+  }
+
+  function storeMarkup(markup, { original, onCommit }) {
+    editor.resetTool();
+    const storedMarkup = markup.id
+      ? updateMarkup(markup, original)
+      : document.addMarkup(markup);
+    onCommit?.(storedMarkup);
+    if (needsTypedReading(storedMarkup)) {
+      setState({ selectedMarkupId: storedMarkup.id, panel: 'keypad' });
+    }
+  }
+
+  /**
+   * Adds `markup` to the document, or replaces the markup that has its id, in one history entry.
+   * A measurement whose scale is in doubt waits for `chooseScale`. `options` are the `original`
+   * that it was dragged or copied from, and `onCommit(storedMarkup)`.
+   */
+  function commitMarkup(markup, options = {}) {
+    const resolution = resolveMarkupScale(editor, markup, options.original);
+    if (resolution.fields) {
+      storeMarkup({ ...markup, ...resolution.fields }, options);
+      return;
+    }
+    const candidates = resolution.candidates.map(({ scale, regionId }) => ({
+      scale,
+      regionId,
+      valueText: getMeasuredText({ ...markup, scale }, editor.getUnits()),
+    }));
+    setState({
+      prompt: {
+        type: 'scale-choice',
+        candidates,
+        markup: { ...markup, scale: null },
+        options,
+      },
+    });
+  }
+
+  function chooseScale({ scale }) {
+    const { prompt } = getState();
+    if (prompt?.type === 'scale-choice') {
+      const { markup, options } = prompt;
+      storeMarkup({ ...markup, ...getScaleFields(markup, scale) }, options);
+    }
+  }
+
+  return { commitMarkup, chooseScale };
+}

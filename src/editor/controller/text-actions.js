@@ -1,0 +1,62 @@
+export function createTextActions(editor) {
+  const { document, getState, setState } = editor;
+
+  function openTextPrompt(markup) {
+    setState({
+      draftPoints: [],
+      prompt: {
+        type: 'text',
+        kind: markup.kind,
+        text: markup.text,
+        isNew: !markup.id,
+        markup,
+      },
+    });
+  }
+
+  function getTextPrompt() {
+    const { prompt } = getState();
+    return prompt?.type === 'text' ? prompt : null;
+  }
+
+  function setPromptText(text) {
+    const prompt = getTextPrompt();
+    if (prompt) {
+      openTextPrompt({ ...prompt.markup, text });
+    }
+  }
+
+  function storeText(markup, text) {
+    if (!editor.getMarkup(markup.id)) {
+      return document.addMarkup({ ...markup, text });
+    }
+    return document.updateMarkup(markup.id, draft => {
+      draft.text = text;
+    });
+  }
+
+  /** Puts the text typed so far into the document and leaves the prompt open. */
+  function saveTypedText() {
+    const prompt = getTextPrompt();
+    if (prompt?.text.trim()) {
+      openTextPrompt(storeText(prompt.markup, prompt.text));
+    }
+  }
+
+  /** Closes the text prompt, if one is open. Empty text deletes the markup. */
+  function submitText() {
+    const prompt = getTextPrompt();
+    if (!prompt) {
+      return;
+    }
+    const text = prompt.text.trim();
+    editor.cancelPrompt();
+    if (text) {
+      storeText(prompt.markup, text);
+    } else if (editor.getMarkup(prompt.markup.id)) {
+      editor.deleteMarkup(prompt.markup.id);
+    }
+  }
+
+  return { openTextPrompt, setPromptText, saveTypedText, submitText };
+}

@@ -1,0 +1,190 @@
+import { shallow } from 'zustand/vanilla/shallow';
+import {
+  createViewport,
+  fitRect,
+  getDisplayRect,
+  getUserToScreenMatrix,
+  revealRect,
+} from '../../canvas/viewport.js';
+import { invertMatrix, transformPoint } from '../../geometry/matrix.js';
+import { getPageTransform } from '../../geometry/page-transform.js';
+import {
+  expandRect,
+  getRectCenter,
+  getRectHeight,
+  getRectWidth,
+} from '../../geometry/rect.js';
+import { getMarkupBounds } from '../../markups/markup.js';
+import {
+  getFitViewport,
+  getScaleLimits,
+  getUncoveredArea,
+  getWholeSheetScale,
+} from './view-layout.js';
+
+const ZOOM_STEP = 2;
+// A jump shows this share of the markup's size around it, and at most this many pixels per point.
+const JUMP_MARGIN_RATIO = 0.25;
+const MAX_JUMP_SCALE = 3;
+
+export function createViewActions(editor) {
+  const { getState, setState } = editor;
+  // Applied once both the page and the canvas size are known.
+  let initialView = null;
+
+  function requestViewport(viewport, isFitted = false) {
+    setState({ viewport, requestedViewport: viewport, isFitted });
+  }
+
+  function fitPage() {
+    if (getState().viewport) {
+      requestViewport(getFitViewport(getState()), true);
+    }
+  }
+
+  function showPoint(userPoint, screenPoint, scale) {
+    const { minScale, maxScale } = getScaleLimits(getState());
+    const { userToDisplay } = getPageTransform(getState().page);
+    requestViewport(
+      createViewport(
+        transformPoint(userToDisplay, userPoint),
+        screenPoint,
+        Math.min(Math.max(scale, minScale), maxScale),
+      ),
+    );
+  }
+
+  function getUserPoint(screenPoint) {
+    const { page, viewport } = getState();
+    const screenToUser = invertMatrix(getUserToScreenMatrix(page, viewport));
+    return transformPoint(screenToUser, screenPoint);
+  }
+
+  const getAreaCenter = () => getRectCenter(getUncoveredArea(getState()));
+
+  function zoomBy(factor, screenPoint) {
+    const { viewport } = getState();
+    if (viewport) {
+      const focus = screenPoint ?? getAreaCenter();
+      showPoint(getUserPoint(focus), focus, viewport.scale * factor);
+    }
+  }
+
+  function getDisplayBounds(markup) {
+    const bounds = getMarkupBounds(markup, editor.getMarkupContext());
+    return getDisplayRect(getState().page, bounds);
+  }
+
+  function focusMarkup(markup) {
+    const state = getState();
+    const bounds = getDisplayBounds(markup);
+    const margin =
+      JUMP_MARGIN_RATIO * Math.max(getRectWidth(bounds), getRectHeight(bounds));
+    const maxScale = Math.max(MAX_JUMP_SCALE, getWholeSheetScale(state));
+    requestViewport(
+      fitRect(expandRect(bounds, margin), getUncoveredArea(state), maxScale),
+    );
+    setState({
+      flash: { rect: getMarkupBounds(markup, editor.getMarkupContext()) },
+    });
+    const isEditable = editor.document.canEditMarkup(markup);
+    editor.selectMarkup(isEditable ? markup.id : null);
+  }
+
+  function initializeViewport(view) {
+    initialView = view;
+    const state = getState();
+    if (!state.canvasSize || !state.page) {
+      return;
+    }
+    requestViewport(getFitViewport(state), true);
+    const markup = editor.getMarkup(view.markupId);
+    if (markup) {
+      focusMarkup(markup);
+    } else if (view.center) {
+      const scale = view.zoom * getWholeSheetScale(state);
+      showPoint(view.center, getAreaCenter(), scale);
+    }
+  }
+
+  async function jumpToMarkup(markupId) {
+    editor.activateTool('select');
+    const markup = editor.getMarkup(markupId);
+    const { pageIndex, viewport } = getState();
+    if (markup.pageIndex === pageIndex && viewport) {
+      focusMarkup(markup);
+    } else {
+      await editor.openView({ pageIndex: markup.pageIndex, markupId });
+    }
+  }
+
+  /** Moves the sheet just enough to uncover the markup that is selected or being typed. */
+  function revealActiveMarkup() {
+    const state = getState();
+    const markup =
+      state.prompt?.markup ?? editor.getMarkup(state.selectedMarkupId);
+    if (!markup) {
+      return false;
+    }
+    const area = getUncoveredArea(state);
+    const viewport = revealRect(state.viewport, getDisplayBounds(markup), area);
+    if (viewport !== state.viewport) {
+      requestViewport(viewport, state.isFitted);
+    }
+    return true;
+  }
+
+  function updateLayout(layoutPatch) {
+    const previousState = getState();
+    setState(layoutPatch);
+    const state = getState();
+    if (!state.viewport) {
+      initializeViewport(initialView);
+      return;
+    }
+    const isUserPlacingPoints =
+      editor.isPointerDown() || state.draftPoints.length > 0;
+    const isSameArea = shallow(
+      getUncoveredArea(previousState),
+      getUncoveredArea(state),
+    );
+    if (isUserPlacingPoints || isSameArea) {
+      return;
+    }
+    if (!revealActiveMarkup() && state.isFitted) {
+      fitPage();
+    }
+  }
+
+  /** Records where a gesture left the sheet. */
+  function settleViewport(viewport) {
+    if (!shallow(viewport, getState().viewport)) {
+      setState({ viewport, isFitted: false });
+    }
+  }
+
+  /** Returns the position in a form that holds on a device of another size. */
+  function getView() {
+    const state = getState();
+    return {
+      pageIndex: state.pageIndex,
+      zoom: state.viewport.scale / getWholeSheetScale(state),
+      center: getUserPoint(getAreaCenter()),
+    };
+  }
+
+  return {
+    fitPage,
+    zoomBy,
+    zoomIn: () => zoomBy(ZOOM_STEP),
+    zoomOut: () => zoomBy(1 / ZOOM_STEP),
+    initializeViewport,
+    jumpToMarkup,
+    settleViewport,
+    getView,
+    setCanvasSize: canvasSize => updateLayout({ canvasSize }),
+    setKeyboardHeight: keyboardHeight => updateLayout({ keyboardHeight }),
+    setViewInsets: patch =>
+      updateLayout({ viewInsets: { ...getState().viewInsets, ...patch } }),
+  };
+}

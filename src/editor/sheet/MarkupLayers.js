@@ -1,0 +1,105 @@
+import { memo, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { buildInitialsBadges } from '../../canvas/badges.js';
+import { LiveStroke } from '../../canvas/LiveStroke.js';
+import { PictureLayer } from '../../canvas/PictureLayer.js';
+import { recordDisplayList } from '../../canvas/skia-renderer.js';
+import { useMarkupPictures } from '../../canvas/use-markup-pictures.js';
+import { usePhotoImages } from '../../canvas/use-photo-images.js';
+import { getVisibleRect } from '../../canvas/viewport.js';
+import { expandRect } from '../../geometry/rect.js';
+import { useEditor, useEditorState } from '../editor-context.js';
+import { ToolLayer } from './ToolLayer.js';
+
+const selectEditedMarkupId = ({ preview, prompt }) =>
+  (preview?.markup ?? prompt?.markup)?.id;
+
+/** Returns a picture of other authors' initials, out to one canvas width around the view. */
+function useBadgePicture(markups, context) {
+  const userId = useEditor().user.id;
+  const viewport = useEditorState(state => state.viewport);
+  const canvasSize = useEditorState(state => state.canvasSize);
+  return useMemo(() => {
+    const lockedMarkups = markups.filter(
+      ({ authorId, authorInitials }) =>
+        authorId && authorId !== userId && authorInitials,
+    );
+    const rect = getVisibleRect({ page: context.page, viewport, canvasSize });
+    if (lockedMarkups.length === 0 || !rect) {
+      return null;
+    }
+    const pixelSize = 1 / viewport.scale;
+    const visibleRect = expandRect(rect, canvasSize.width * pixelSize);
+    const badges = buildInitialsBadges({
+      markups: lockedMarkups,
+      context,
+      pixelSize,
+      visibleRect,
+    });
+    return recordDisplayList(badges, visibleRect);
+  }, [markups, context, userId, viewport, canvasSize]);
+}
+
+/** From the bottom up: highlighter strokes, the other markups at rest, and the active tool. */
+export const MarkupLayers = memo(function MarkupLayers({
+  markups,
+  liveViewport,
+  liveStrokes,
+}) {
+  const editor = useEditor();
+  const page = useEditorState(state => state.page);
+  const toolId = useEditorState(state => state.toolId);
+  const editedMarkupId = useEditorState(selectEditedMarkupId);
+  const { units } = useStore(editor.settings.store);
+
+  const context = useMemo(() => ({ page, units }), [page, units]);
+  const restingMarkups = useMemo(
+    () => markups.filter(({ id }) => id !== editedMarkupId),
+    [markups, editedMarkupId],
+  );
+  const imagesById = usePhotoImages(editor.session, markups);
+  const { normalPicture, multipliedPicture } = useMarkupPictures({
+    markups: restingMarkups,
+    context,
+    imagesById,
+  });
+  const badgePicture = useBadgePicture(markups, context);
+
+  const isHighlighting = toolId === 'highlighter';
+  const liveStroke = editor.getTool().isInkTool && (
+    <LiveStroke
+      {...editor.getDraftStyle(toolId)}
+      liveViewport={liveViewport}
+      liveStrokes={liveStrokes}
+    />
+  );
+
+  return (
+    <>
+      {(multipliedPicture || isHighlighting) && (
+        <PictureLayer
+          isMultiplied
+          page={page}
+          liveViewport={liveViewport}
+          picture={multipliedPicture}
+        >
+          {isHighlighting && liveStroke}
+        </PictureLayer>
+      )}
+      <PictureLayer
+        page={page}
+        liveViewport={liveViewport}
+        picture={normalPicture}
+        badgePicture={badgePicture}
+      />
+      <ToolLayer
+        context={context}
+        liveViewport={liveViewport}
+        markupPicture={normalPicture}
+        imagesById={imagesById}
+      >
+        {!isHighlighting && liveStroke}
+      </ToolLayer>
+    </>
+  );
+});

@@ -1,0 +1,126 @@
+import { getDistance } from '../../geometry/point.js';
+import { moveHandle } from '../../markups/markup.js';
+import { resolvePrintedLength } from '../../scale/printed-length.js';
+import { findMarkupAt } from '../controller/markup-index.js';
+import { applyPreviewScale } from '../controller/measurement-scale.js';
+import { startDimensionPlacement } from './dimension-tool.js';
+import { getPlacementScale } from './point-placement.js';
+import { findLabelAt } from './touch-targets.js';
+
+// Covers the rounding of coordinates in the saved file.
+const SAME_POINT_TOLERANCE_PT = 0.01;
+
+function listPrintedDimensions(editor) {
+  const { analysis } = editor.getState();
+  return analysis
+    ? [...analysis.printedDimensions, ...analysis.unclearDimensions]
+    : [];
+}
+
+function commitCapture(editor, printed, dimension) {
+  const lengthMm = resolvePrintedLength(printed, {
+    scale: dimension.scale,
+    points: dimension.geometry.points,
+    units: editor.getUnits(),
+  });
+  const reading = {
+    id: 'captured',
+    label: 'Printed',
+    lengthMm,
+    source: 'captured',
+    createdAt: Date.now(),
+  };
+  const [startLeg, endLeg] = dimension.legs;
+  const legs = [startLeg, { ...endLeg, tags: printed.tags }];
+  editor.commitMarkup(
+    { ...dimension, readings: [reading], legs },
+    { onCommit: ({ id }) => editor.selectMarkup(id) },
+  );
+}
+
+function findExistingCapture(editor, { witnessPoints }) {
+  return editor
+    .getPageMarkups()
+    .filter(editor.document.canEditMarkup)
+    .filter(({ readings }) =>
+      readings?.some(({ source }) => source === 'captured'),
+    )
+    .find(({ geometry }) =>
+      geometry.points.every(
+        (point, index) =>
+          getDistance(point, witnessPoints[index]) < SAME_POINT_TOLERANCE_PT,
+      ),
+    );
+}
+
+function capturePrintedSpan(editor, printed) {
+  const existingCapture = findExistingCapture(editor, printed);
+  if (existingCapture) {
+    editor.selectMarkup(existingCapture.id);
+    return;
+  }
+  const draft = editor.createDraft('dimension', {
+    points: printed.witnessPoints,
+    orientation: 'aligned',
+  });
+  const dimension = moveHandle(draft, 'offset', printed.start);
+  commitCapture(editor, printed, applyPreviewScale(editor, dimension));
+}
+
+function handleTap(editor, pointer) {
+  const printed = findLabelAt(listPrintedDimensions(editor), pointer);
+  if (printed?.witnessPoints) {
+    capturePrintedSpan(editor, printed);
+  } else {
+    editor.selectMarkup(null);
+    editor.setState({ unclearDimension: printed ?? null });
+  }
+}
+
+function startDrag(editor) {
+  const { unclearDimension } = editor.getState();
+  if (!unclearDimension) {
+    return null;
+  }
+  return startDimensionPlacement(editor, dimension =>
+    commitCapture(editor, unclearDimension, dimension),
+  );
+}
+
+function getHint(editor) {
+  const { unclearDimension, draftPoints, analysisStatus } = editor.getState();
+  if (unclearDimension) {
+    const ordinal = draftPoints.length === 0 ? 'first' : 'second';
+    return `Tap the ${ordinal} end of ${unclearDimension.text}`;
+  }
+  if (analysisStatus === 'loading') {
+    return 'Reading the printed dimensions…';
+  }
+  return listPrintedDimensions(editor).length > 0
+    ? 'Tap a highlighted dimension'
+    : 'No printed dimensions can be read here. Use Dimension.';
+}
+
+function getOverlay(editor) {
+  const { unclearDimension, draftPoints } = editor.getState();
+  const dimensions = unclearDimension
+    ? [unclearDimension]
+    : listPrintedDimensions(editor);
+  return {
+    handlePoints: draftPoints,
+    highlightRects: dimensions.map(({ bounds }) => bounds),
+  };
+}
+
+export const captureTool = {
+  needsScale: true,
+  getHint,
+  startDrag,
+  handleTap,
+  findMenuTarget: (editor, pointer) =>
+    editor.getState().unclearDimension
+      ? undefined
+      : findMarkupAt(editor, pointer),
+  getOverlay,
+  getActiveScale: getPlacementScale,
+};

@@ -1,0 +1,42 @@
+import { getDistance } from '../../geometry/point.js';
+import { getDistanceToRect, getRectCenter } from '../../geometry/rect.js';
+import { TOUCH_TARGET_PX } from '../../ui/theme.js';
+import { findMarkupAt } from '../controller/markup-index.js';
+
+const getTouchRadius = pointer => TOUCH_TARGET_PX / 2 / pointer.pixelsPerPoint;
+
+/** Returns the nearest of `handles` (`{ point }`) within a finger's radius, or undefined. */
+export function findHandleAt(handles, pointer) {
+  const getGap = ({ point }) => getDistance(point, pointer.point);
+  return handles
+    .filter(handle => getGap(handle) <= getTouchRadius(pointer))
+    .sort((a, b) => getGap(a) - getGap(b))[0];
+}
+
+/** Returns the nearest of `labels` (`{ bounds }`) within a finger's radius, or undefined. */
+export function findLabelAt(labels, pointer) {
+  const getGap = ({ bounds }) => getDistanceToRect(pointer.point, bounds);
+  const getCenterGap = ({ bounds }) =>
+    getDistance(pointer.point, getRectCenter(bounds));
+  return labels
+    .filter(label => getGap(label) <= getTouchRadius(pointer))
+    .sort(
+      (a, b) => getGap(a) - getGap(b) || getCenterGap(a) - getCenterGap(b),
+    )[0];
+}
+
+/** A drawing tool opens the menu of its own kind only, since users pause over other markups before drawing. */
+export function findOwnKindAt(editor, pointer) {
+  const markup = findMarkupAt(editor, pointer);
+  return markup?.kind === editor.getState().toolId ? markup : undefined;
+}
+
+/** Like `findOwnKindAt`, except where the user is holding still to place a point. */
+export function findPointToolMenuTarget(editor, pointer) {
+  const markup = findOwnKindAt(editor, pointer);
+  if (!markup || editor.getState().draftPoints.length > 0) {
+    return undefined;
+  }
+  const vertices = markup.geometry.points.map(point => ({ point }));
+  return findHandleAt(vertices, pointer) ? undefined : markup;
+}
