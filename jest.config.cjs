@@ -1,38 +1,35 @@
-const ES_MODULE_PACKAGES = ['flatbush', 'flatqueue'];
-const REACT_NATIVE_PACKAGES = [
-  '[^/]*react-native[^/]*',
-  '@react-navigation',
-  '@shopify',
-  '@dr.pogodin',
-];
+const COMMON_OPTIONS = {
+  modulePathIgnorePatterns: ['<rootDir>/build/'],
+  // These packages ship only ES modules.
+  transformIgnorePatterns: [
+    '/node_modules/(?!(flatbush|flatqueue|@?react-native)/)',
+  ],
+};
+const STACK_OPTIONS = {
+  globalSetup: '<rootDir>/test-utils/global-setup.cjs',
+  globalTeardown: '<rootDir>/test-utils/global-teardown.cjs',
+};
 
-function createProject(displayName, testMatch, transformedPackages = []) {
-  const packagePattern = [...ES_MODULE_PACKAGES, ...transformedPackages].join(
-    '|',
-  );
+function createProject(displayName, directory, options) {
   return {
     displayName,
-    testMatch,
-    modulePathIgnorePatterns: ['<rootDir>/build/'],
-    transformIgnorePatterns: [`/node_modules/(?!(${packagePattern})/)`],
+    testMatch: [`<rootDir>/${directory}/**/*.test.js`],
+    ...COMMON_OPTIONS,
+    ...options,
   };
 }
 
 module.exports = {
-  testTimeout: 120_000,
+  testTimeout: 240_000,
+  // A browser and the emulators run beside each worker.
+  maxWorkers: '50%',
   projects: [
-    createProject('unit', [
-      '<rootDir>/__tests__/!(native|backend)/**/*.test.js',
-    ]),
-    {
-      ...createProject(
-        'native',
-        ['<rootDir>/__tests__/native/**/*.test.js'],
-        REACT_NATIVE_PACKAGES,
-      ),
+    createProject('unit', '__tests__/!(platform|backend)'),
+    createProject('platform', '__tests__/platform', {
       preset: '@react-native/jest-preset',
-    },
-    createProject('backend', ['<rootDir>/__tests__/backend/**/*.test.js']),
-    createProject('e2e', ['<rootDir>/e2e/**/*.test.js']),
+      setupFilesAfterEnv: ['<rootDir>/test-utils/native-module-setup.js'],
+    }),
+    createProject('backend', '__tests__/backend', STACK_OPTIONS),
+    createProject('e2e', 'e2e', STACK_OPTIONS),
   ],
 };

@@ -1,0 +1,1 @@
+module.exports = require('../dev/test-stack.cjs').startTestStack;
