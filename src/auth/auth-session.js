@@ -1,0 +1,91 @@
+import { createStore } from 'zustand/vanilla';
+
+const PROFILE_KEY = 'profile';
+// The request outlives the process: the system can end the app while the user reads their mail.
+const SIGN_IN_REQUEST_KEY = 'sign-in-request';
+
+/** True once the backend reports that it no longer accepts the stored user. Editing continues. */
+export function selectIsSignInExpired({ user, backendUserId }) {
+  return (
+    user !== null && backendUserId !== undefined && backendUserId !== user.id
+  );
+}
+
+/** The signed-in user, read from `secureStore` so that a start needs no network. */
+export function createAuthSession({ backend, secureStore }) {
+  const store = createStore(() => ({
+    user: null,
+    signInRequest: null,
+    // Undefined until the backend has restored its session, which can take a minute offline.
+    backendUserId: undefined,
+  }));
+
+  const readValue = async key => JSON.parse(await secureStore.getItem(key));
+
+  async function saveUser(user) {
+    await secureStore.setItem(PROFILE_KEY, JSON.stringify(user));
+    store.setState({ user });
+  }
+
+  async function cancelSignInRequest() {
+    await secureStore.removeItem(SIGN_IN_REQUEST_KEY);
+    store.setState({ signInRequest: null });
+  }
+
+  return {
+    store,
+    cancelSignInRequest,
+
+    async loadSession() {
+      const [user, signInRequest] = await Promise.all([
+        readValue(PROFILE_KEY),
+        readValue(SIGN_IN_REQUEST_KEY),
+      ]);
+      store.setState({ user, signInRequest });
+    },
+
+    /** Tracks expiry and profile changes of `userId`. Returns the function that unsubscribes. */
+    subscribeToUser(userId) {
+      const unsubscribeFromAuthState = backend.subscribeToAuthState(
+        backendUserId => store.setState({ backendUserId }),
+      );
+      const unsubscribeFromProfile = backend.subscribeToProfile(
+        userId,
+        saveUser,
+      );
+      return () => {
+        unsubscribeFromAuthState();
+        unsubscribeFromProfile();
+      };
+    },
+
+    async requestCode(email) {
+      const signInRequest = await backend.requestSignInCode({ email });
+      await secureStore.setItem(
+        SIGN_IN_REQUEST_KEY,
+        JSON.stringify(signInRequest),
+      );
+      store.setState({ signInRequest });
+    },
+
+    async verifyCode(code) {
+      const user = await backend.verifySignInCode({
+        signInRequest: store.getState().signInRequest,
+        code,
+      });
+      store.setState({ backendUserId: user.id });
+      await saveUser(user);
+      await cancelSignInRequest();
+    },
+
+    saveDisplayName: async displayName =>
+      saveUser(await backend.setDisplayName(displayName)),
+
+    async signOut() {
+      await backend.signOut();
+      await cancelSignInRequest();
+      await secureStore.removeItem(PROFILE_KEY);
+      store.setState({ user: null });
+    },
+  };
+}

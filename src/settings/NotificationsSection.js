@@ -1,0 +1,47 @@
+import { useStore } from 'zustand';
+import { ListGroup } from '../ui/ListGroup.js';
+import { ListRow } from '../ui/ListRow.js';
+import { Section } from '../ui/Section.js';
+import { Toggle } from '../ui/Toggle.js';
+import { useWorkspace } from '../ui/workspace-context.js';
+
+const TOGGLES = [
+  {
+    key: 'isPushEnabled',
+    title: 'Banners',
+    subtitle: 'When a check set reaches you while Storypole is open.',
+  },
+  {
+    key: 'isEmailEnabled',
+    title: 'Email',
+    subtitle: 'When a check set reaches you, or yours is complete.',
+  },
+];
+
+export function NotificationsSection() {
+  const { settings } = useWorkspace();
+  const notifications = useStore(settings.store, state => state.notifications);
+  return (
+    <Section title="Notifications">
+      <ListGroup>
+        {TOGGLES.map(({ key, title, subtitle }) => (
+          <ListRow
+            key={key}
+            title={title}
+            titleVariant="body"
+            subtitle={subtitle}
+            trailing={
+              <Toggle
+                label={title}
+                value={notifications[key]}
+                onChange={isEnabled =>
+                  settings.setNotifications({ [key]: isEnabled })
+                }
+              />
+            }
+          />
+        ))}
+      </ListGroup>
+    </Section>
+  );
+}
