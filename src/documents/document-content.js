@@ -55,7 +55,7 @@ export async function openDocumentContent({
       .find(pageIndex => !loadedPagesByIndex.has(pageIndex));
   }
 
-  async function serializeState() {
+  async function serializeState({ isAppearanceRequired }) {
     // A page is written as a whole, so its existing markups must be in the store first.
     let pageIndex;
     while ((pageIndex = findEditedUnloadedPageIndex()) !== undefined) {
@@ -69,6 +69,7 @@ export async function openDocumentContent({
       nextDNumber,
       units: getUnits(),
       userId,
+      isAppearanceRequired,
     });
     const trailerEntries = buildSyncStateEntries(syncState);
     const bytes = await updateWriter.buildUpdate(objects, { trailerEntries });
@@ -76,7 +77,8 @@ export async function openDocumentContent({
   }
 
   /** Returns { updateBytes, objects, revision } for the store's current state. */
-  const buildUpdate = () => enqueueTask(serializeState);
+  const buildUpdate = (options = {}) =>
+    enqueueTask(() => serializeState(options));
 
   /** Returns the content of another update to the same base, and makes its photos available here. */
   async function readRevisionContent(revisionUpdateBytes) {

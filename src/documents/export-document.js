@@ -12,7 +12,6 @@ export const EXPORT_WARNING_BYTE_COUNT = 200_000_000;
 const KEPT_EXPORT_COUNT = 3;
 // At up to four UTF-8 bytes a character, a name stays below the file systems' 255 bytes.
 const MAX_TITLE_LENGTH = 56;
-const FLATTEN_PROGRESS_SHARE = 0.3;
 
 function toFileName(title) {
   const safeTitle = title.replace(/[\\/:*?"<>|%#\p{Cc}]|^\./gu, '_');
@@ -53,30 +52,34 @@ export function createExporter({ storage, sessions }) {
   }
 
   async function writeCompactedFile({ id, path, mode, onProgress, signal }) {
+    const isFlattened = mode === 'flattened';
     const getStageReporter = createProgressStages(onProgress);
-    const { version, updateBytes } = await sessions.readCurrentVersion(id);
+    const { version, updateBytes } = await sessions.readCurrentVersion(id, {
+      isAppearanceRequired: isFlattened,
+      onProgress: getStageReporter(0, 0.25),
+      signal,
+    });
     const basePdfFile = await workingCopies.openBase(version);
     const pdfFile = await applyUpdate(basePdfFile, updateBytes);
-    const overlay =
-      mode === 'flattened'
-        ? await buildFlattenedOverlay({
-            pdfFile,
-            onProgress: getStageReporter(0, FLATTEN_PROGRESS_SHARE),
-            signal,
-          })
-        : undefined;
+    const overlay = isFlattened
+      ? await buildFlattenedOverlay({
+          pdfFile,
+          onProgress: getStageReporter(0.25, 0.5),
+          signal,
+        })
+      : undefined;
     await writePdfFile({
       pdfFile,
       overlay,
       fileSystem,
       path,
-      onProgress: getStageReporter(overlay ? FLATTEN_PROGRESS_SHARE : 0, 1),
+      onProgress: getStageReporter(isFlattened ? 0.5 : 0.25, 1),
       signal,
     });
   }
 
   return {
-    /** An upper estimate: compaction only removes objects. */
+    /** An estimate, except for 'clean'. */
     getExportSize(id, mode) {
       const { originalByteCount, byteCount } = records.requireRecord(id);
       return mode === 'clean' ? originalByteCount : byteCount;

@@ -9,11 +9,12 @@ export function createPagePreloader({ pageCount, loadPage, onLoaded }) {
   const priorityTasks = new Set();
   let timerId = setTimeout(preloadPages, PRELOAD_DELAY_MS);
 
-  async function loadPages({ signal, pausingTasks = [] } = {}) {
+  async function loadAllPages({ onProgress, signal, pausingTasks = [] } = {}) {
     const slicer = createTimeSlicer();
     for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
       throwIfAborted(signal);
       await loadPage(pageIndex);
+      onProgress?.((pageIndex + 1) / pageCount);
       if (slicer.isSliceExpired()) {
         await Promise.allSettled([...pausingTasks]);
         await slicer.yieldToEventLoop();
@@ -24,7 +25,7 @@ export function createPagePreloader({ pageCount, loadPage, onLoaded }) {
 
   function preloadPages() {
     const { signal } = abortController;
-    loadPages({ signal, pausingTasks: priorityTasks }).catch(() => {
+    loadAllPages({ signal, pausingTasks: priorityTasks }).catch(() => {
       if (!signal.aborted) {
         timerId = setTimeout(preloadPages, RETRY_DELAY_MS);
       }
@@ -32,7 +33,7 @@ export function createPagePreloader({ pageCount, loadPage, onLoaded }) {
   }
 
   return {
-    loadAllPages: () => loadPages(),
+    loadAllPages,
     prioritizeTask(promise) {
       priorityTasks.add(promise);
       return promise.finally(() => priorityTasks.delete(promise));

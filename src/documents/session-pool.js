@@ -70,12 +70,12 @@ export function createSessionPool({ storage, user, getUnits, store }) {
     storage.enqueueDocumentTask(documentId, () => createHandle(documentId));
 
   /** Returns { version, updateBytes } for what the editor would show: unsaved edits, and labels in the current units. */
-  async function readCurrentVersion(documentId) {
+  async function readCurrentVersion(documentId, options) {
     const handle = await openDocument(documentId);
     const entry = entriesById.get(documentId);
     try {
-      await handle.loadAllPages();
-      return await entry.readCurrentVersion();
+      await handle.loadAllPages(options);
+      return await entry.readCurrentVersion(options);
     } finally {
       await handle.close();
     }

@@ -160,9 +160,9 @@ export async function openSession({ storage, documentId, user, getUnits }) {
           await readUpdateFile(fileSystem, updatePath),
         ),
     },
-    readCurrentVersion: async () => ({
+    readCurrentVersion: async options => ({
       version,
-      updateBytes: (await content.buildUpdate()).updateBytes,
+      updateBytes: (await content.buildUpdate(options)).updateBytes,
     }),
     stopSession() {
       autosave.stopAutosave();

@@ -1,0 +1,162 @@
+import { readFileSync } from 'node:fs';
+import { basename } from 'node:path';
+import { PDFString } from '@cantoo/pdf-lib';
+import { createSheetScale } from '../../src/scale/sheet-scale.js';
+import {
+  createDimensionDraft,
+  installFakeTimers,
+  listDNumbers,
+  listFileNames,
+  openTestDocument,
+  readAfterRestart,
+  TEST_SCALE,
+  TEST_USER,
+} from '../../test-utils/library-fixtures.js';
+import {
+  createForm,
+  createIndirectObject,
+} from '../../test-utils/pdf-fixtures.js';
+import {
+  dumpPdf,
+  findPdfFaults,
+  getInkBounds,
+  renderPage,
+} from '../../test-utils/pdf-tools.js';
+
+installFakeTimers();
+
+async function openWithDimension(page = {}) {
+  const app = await openTestDocument([page]);
+  app.document.setSheetScales({ 0: createSheetScale(TEST_SCALE) });
+  app.document.addMarkup(createDimensionDraft({ rotation: page.rotation }));
+  return {
+    ...app,
+    exportAs: (mode, options) =>
+      app.library.exportDocument(app.id, { mode, ...options }),
+  };
+}
+
+/** A desktop stamp that a popup, a reply and another part of the page also refer to. */
+function createStampedPage() {
+  const Rect = [300, 300, 400, 400];
+  const stamp = createIndirectObject({
+    Subtype: 'Stamp',
+    Rect,
+    Contents: PDFString.of('private remark'),
+    AP: {
+      N: createForm('% private appearance\n300 300 100 100 re f', {
+        BBox: Rect,
+      }),
+    },
+  });
+  return {
+    annotations: [
+      stamp,
+      { Subtype: 'Popup', Rect, Parent: stamp },
+      {
+        Subtype: 'Text',
+        Rect,
+        F: 30,
+        IRT: stamp,
+        State: PDFString.of('private state'),
+      },
+      { Subtype: 'Link', Rect, Border: [0, 0, 0] },
+    ],
+    entries: { PieceInfo: { Annotation: stamp } },
+  };
+}
+
+test('a clean export has the bytes of the original', async () => {
+  const { session, exportAs, originalBytes } = await openWithDimension();
+  await session.saveNow();
+
+  expect(readFileSync(await exportAs('clean')).equals(originalBytes)).toBe(
+    true,
+  );
+});
+
+test('an editable export, unsaved edits included, imports with its dimension and scale', async () => {
+  const { exportAs, importPdf, services } = await openWithDimension();
+
+  const record = await importPdf(readFileSync(await exportAs('editable')));
+
+  expect(listDNumbers(await readAfterRestart(services, record.id))).toEqual([
+    1,
+  ]);
+  expect(record.scaleStatus).toBe('note');
+});
+
+test.each([0, 90, 180, 270])(
+  'flattened and editable exports draw alike at rotation %d',
+  async rotation => {
+    const { exportAs } = await openWithDimension({
+      ...createStampedPage(),
+      rotation,
+      cropBox: [50, 40, 500, 600],
+    });
+
+    const paths = [await exportAs('flattened'), await exportAs('editable')];
+
+    const [flattenedBounds, editableBounds] = paths.map(path =>
+      getInkBounds(renderPage(path)),
+    );
+    expect(flattenedBounds).toEqual(editableBounds);
+    expect(flattenedBounds).not.toBeNull();
+    expect(paths.map(findPdfFaults)).toEqual(['', '']);
+  },
+);
+
+test('a flattened export holds no private data and no markup annotation', async () => {
+  const { exportAs } = await openWithDimension(createStampedPage());
+
+  const text = dumpPdf(await exportAs('flattened'));
+
+  expect(text).not.toMatch(
+    /Storypole|LineDimension|Popup|private (remark|state)/,
+  );
+  expect(text).not.toContain(TEST_USER.id);
+});
+
+test('a flattened export keeps links', async () => {
+  const { exportAs } = await openWithDimension(createStampedPage());
+
+  expect(dumpPdf(await exportAs('flattened'))).toContain('/Link');
+});
+
+test.each(['flattened', 'editable'])(
+  'the %s export holds nothing of a deleted markup',
+  async mode => {
+    const { document, exportAs } = await openWithDimension(createStampedPage());
+    document.deleteMarkup(document.getContent().markups[0].id);
+
+    expect(dumpPdf(await exportAs(mode))).not.toContain('private');
+  },
+);
+
+test.each([
+  ['Back counter', 'Back counter - clean.pdf'],
+  ['../Plan 1/2"', '_._Plan 1_2_ - clean.pdf'],
+  ['é'.repeat(300), `${'é'.repeat(56)} - clean.pdf`],
+])('makes a safe file name from title %#', async (title, expectedName) => {
+  const { library, id, exportAs } = await openWithDimension();
+  await library.renameDocument(id, title);
+
+  expect(basename(await exportAs('clean'))).toBe(expectedName);
+});
+
+test('an aborted export leaves no file', async () => {
+  const { exportAs, services } = await openWithDimension();
+
+  await expect(
+    exportAs('editable', { signal: AbortSignal.abort() }),
+  ).rejects.toMatchObject({ code: 'ABORTED' });
+  expect(listFileNames(services.fileSystem.cacheDirectory)).toEqual([]);
+});
+
+test('keeps the last three exports', async () => {
+  const { exportAs, services } = await openWithDimension();
+
+  for (let index = 0; index < 5; index++) await exportAs('clean');
+
+  expect(listFileNames(services.fileSystem.cacheDirectory)).toHaveLength(3);
+});
