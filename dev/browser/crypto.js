@@ -1,0 +1,11 @@
+export const browserCrypto = {
+  async hashBytes(bytes) {
+    const digest = new Uint8Array(await crypto.subtle.digest('SHA-256', bytes));
+    return Array.from(digest, byte => byte.toString(16).padStart(2, '0')).join(
+      '',
+    );
+  },
+  getRandomBytes: byteCount =>
+    crypto.getRandomValues(new Uint8Array(byteCount)),
+  createUuid: () => crypto.randomUUID(),
+};

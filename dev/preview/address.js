@@ -1,0 +1,1 @@
+export const PREVIEW_PORT = 8090;

@@ -1,0 +1,24 @@
+import { startDevBackend } from './backend/start-dev-backend.js';
+import { PREVIEW_PORT } from './preview/address.js';
+import { startPreviewServer } from './preview/server.js';
+import { generateSampleSet } from './sample-set/sample-set.js';
+
+/** Starts the emulators, the mailbox and the browser preview. `useFreePorts` lets a second stack run beside the first. */
+export async function startStack({ useFreePorts = false, log } = {}) {
+  const backend = await startDevBackend({ useFreePorts, log });
+  try {
+    const preview = await startPreviewServer({
+      port: useFreePorts ? 0 : PREVIEW_PORT,
+      backendAddresses: backend.addresses,
+      sampleSetBytes: await generateSampleSet(),
+    });
+    return {
+      backend,
+      previewUrl: preview.url,
+      stop: () => Promise.all([preview.stop(), backend.stop()]),
+    };
+  } catch (error) {
+    await backend.stop();
+    throw error;
+  }
+}

@@ -1,0 +1,50 @@
+/** Controls what is outside the app's screens: the process, the network and the stored data. */
+export function createDeviceDriver(page) {
+  const previewUrl = process.env.STORYPOLE_PREVIEW_URL;
+  const previewPattern = `${previewUrl}/**`;
+  const context = page.context();
+
+  // An installed app has its code on the device, so the preview's files stay reachable offline.
+  async function servePreviewFile(route) {
+    const response = await fetch(route.request().url());
+    const body = Buffer.from(await response.arrayBuffer());
+    await route.fulfill({
+      body,
+      contentType: response.headers.get('content-type'),
+    });
+  }
+
+  async function setOffline(isOffline) {
+    await context.unroute(previewPattern);
+    if (isOffline) await context.route(previewPattern, servePreviewFile);
+    await context.setOffline(isOffline);
+  }
+
+  const listStoredFiles = () =>
+    page.evaluate('devServices.fileSystem.listAllFiles()');
+
+  async function readStoredFile(pathSuffix) {
+    const path = (await listStoredFiles()).find(candidate =>
+      candidate.endsWith(pathSuffix),
+    );
+    const script = `devServices.fileSystem.readFile(${JSON.stringify(path)}).then(devServices.base64.encodeBytes)`;
+    return Buffer.from(await page.evaluate(script), 'base64');
+  }
+
+  async function readRecords() {
+    const values = await page.evaluate(
+      "devServices.keyValueStore.getItemsByPrefix('users/')",
+    );
+    return values.filter(value => value?.originalHash);
+  }
+
+  return {
+    setOffline,
+    restartApp: () => page.goto(`${previewUrl}/?empty`),
+    openDeepLink: url =>
+      page.evaluate(`location.hash = ${JSON.stringify(url)}`),
+    listStoredFiles,
+    readStoredFile,
+    readRecords,
+  };
+}
