@@ -5,7 +5,7 @@ import { MM_PER_FOOT, MM_PER_INCH, MM_PER_UNIT } from './constants.js';
 const VULGAR_FRACTION = '[¼-¾⅐-⅞]';
 const FRACTION = `(?:\\d+/\\d+|${VULGAR_FRACTION})`;
 const DECIMAL = '(?:\\d+(?:[.,]\\d+)*|[.,]\\d+)';
-const FOOT_MARK = "(?:'(?!')|(?:feet|foot|ft)(?![a-z])\\.?)";
+const FOOT_MARK = "(?:'(?!')|(?:feet|foot|ft)(?![a-z²]|2$)\\.?)";
 const INCH_MARK = "(?:\"|''|(?:inches|inch|in)(?![a-z])\\.?)";
 const METRIC_UNIT =
   '(?:(?:milli|centi)?met(?:er|re)s?|mm|cm|m)(?![a-z²³\\d])\\.?';

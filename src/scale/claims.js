@@ -1,0 +1,123 @@
+// A claim is one row of the scale panel: a scale, where it comes from, and what the printed dimensions say about it.
+import { getRectArea, isPointInRect } from '../geometry/rect.js';
+import { formatRatio } from '../units/scale-note.js';
+import { getSampleRatio, isAgreeing, selectAgreeing } from './ratio-fit.js';
+import { createScale, formatScale, getPrintPercent } from './scale.js';
+
+// A smaller difference is a drafter's override and says nothing about the scale.
+const MIN_CONTRADICTION = 0.02;
+const SIMILAR_RATIO_TOLERANCE = 0.005;
+const MIN_WHOLE_SHEET_SHARE = 0.9;
+
+export const isSimilarRatio = (a, b) =>
+  Math.abs(a / b - 1) <= SIMILAR_RATIO_TOLERANCE;
+
+/** Returns the `agreeing` dimensions and a `verdict` of 'confirmed', 'contradicted' or 'unverified'. */
+export function verifyRatio(ratio, dimensions) {
+  const agreeing = selectAgreeing(dimensions, ratio);
+  const contradicting = dimensions.filter(
+    dimension =>
+      dimension.isCertain &&
+      !isAgreeing(dimension, ratio) &&
+      Math.abs(getSampleRatio(dimension) / ratio - 1) > MIN_CONTRADICTION,
+  );
+  if (contradicting.length > agreeing.length)
+    return { agreeing, verdict: 'contradicted' };
+  return {
+    agreeing,
+    verdict: agreeing.length > 0 ? 'confirmed' : 'unverified',
+  };
+}
+
+function refineVerdict(verdict, scale, note) {
+  if (verdict === 'confirmed' && getPrintPercent(scale)) return 'corrected';
+  return verdict === 'unverified' && note?.otherPaperSize
+    ? 'other-paper'
+    : verdict;
+}
+
+function createClaim({ ratio, unit, note }, dimensions, userUnit) {
+  const { agreeing, verdict } = verifyRatio(ratio, dimensions);
+  const scale = createScale({
+    source: note ? 'note' : 'calibrated',
+    ratio,
+    unit,
+    userUnit,
+    dimensionCount: agreeing.length,
+    ...(note && { noteRatio: note.ratio }),
+  });
+  const restsOnBareNumbers =
+    agreeing.length > 0 && agreeing.every(({ bareUnit }) => bareUnit);
+  return {
+    source: note ? 'note' : 'dimensions',
+    label: formatRatio(note?.ratio ?? ratio, unit),
+    scale,
+    dimensionCount: agreeing.length,
+    verdict: refineVerdict(verdict, scale, note),
+    ...(restsOnBareNumbers && { bareUnit: agreeing[0].bareUnit }),
+    ...(note?.otherPaperSize && { paperSize: note.otherPaperSize }),
+  };
+}
+
+/** Returns a Map from each hypothesis of `views` to its claim. */
+export function createViewClaims(views, { userUnit }) {
+  const hypotheses = new Set(
+    views.map(({ hypothesis }) => hypothesis).filter(Boolean),
+  );
+  return new Map(
+    [...hypotheses].map((hypothesis, index) => {
+      const dimensions = views
+        .filter(view => view.hypothesis === hypothesis)
+        .flatMap(view => view.dimensions);
+      return [
+        hypothesis,
+        {
+          id: `claim-${index}`,
+          ...createClaim(hypothesis, dimensions, userUnit),
+        },
+      ];
+    }),
+  );
+}
+
+/**
+ * Returns a claim for each desktop scale that is neither 1:1 (the paper itself) nor already among
+ * `otherClaims`. Its `rects` are the viewports at that scale, or null if one covers the page.
+ */
+export function createViewportClaims({
+  desktopViewports,
+  otherClaims,
+  dimensions,
+  page,
+}) {
+  const claims = [];
+  const minSheetArea = MIN_WHOLE_SHEET_SHARE * getRectArea(page.cropBox);
+  for (const { scale } of desktopViewports) {
+    const hasSameRatio = other =>
+      isSimilarRatio(other.scale.ratio, scale.ratio);
+    if (
+      isSimilarRatio(scale.ratio, 1) ||
+      [...otherClaims, ...claims].some(hasSameRatio)
+    )
+      continue;
+    const rects = desktopViewports.filter(hasSameRatio).map(({ rect }) => rect);
+    const { agreeing, verdict } = verifyRatio(
+      scale.ratio,
+      dimensions.filter(({ midpoint }) =>
+        rects.some(rect => isPointInRect(midpoint, rect)),
+      ),
+    );
+    claims.push({
+      id: `viewport-${claims.length}`,
+      source: 'viewport',
+      label: formatScale(scale),
+      scale: { ...scale, dimensionCount: agreeing.length },
+      dimensionCount: agreeing.length,
+      verdict,
+      rects: rects.some(rect => getRectArea(rect) >= minSheetArea)
+        ? null
+        : rects,
+    });
+  }
+  return claims;
+}

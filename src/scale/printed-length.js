@@ -1,0 +1,110 @@
+// Decides the unit of printed numbers that carry none.
+import { getDistance } from '../geometry/point.js';
+import { MM_PER_UNIT } from '../units/constants.js';
+import { findBest } from './find-best.js';
+import {
+  findStandardRatio,
+  fitRatio,
+  isProven,
+  selectAgreeing,
+} from './ratio-fit.js';
+import { isMeasurable } from './scale.js';
+
+const METRIC_UNITS = ['mm', 'cm', 'm'];
+const BARE_UNITS = [...METRIC_UNITS, 'in'];
+const UNIT_MATCH_TOLERANCE = 0.1;
+// Between full size and the usual reductions, on a logarithmic scale.
+const TYPICAL_PRINT_FACTOR = 0.65;
+
+const getCloseness = (a, b) => -Math.abs(Math.log(a / b));
+
+/** Returns 'mm' or 'in' for any length unit or unit setting. */
+export const getUnitSystem = unit =>
+  METRIC_UNITS.includes(unit) ? 'mm' : 'in';
+
+/** Gives each bare number among `dimensions` its `lengthMm` and `unit`. */
+export const applyBareUnit = (dimensions, bareUnit) =>
+  dimensions.map(dimension =>
+    dimension.bareNumber
+      ? {
+          ...dimension,
+          lengthMm: dimension.bareNumber * MM_PER_UNIT[bareUnit],
+          unit: getUnitSystem(bareUnit),
+          bareUnit,
+        }
+      : dimension,
+  );
+
+function chooseUnitWithoutNote(bareDimensions, units) {
+  const preferredUnit = getUnitSystem(units.unit);
+  const givesStandardRatio = unit => {
+    const fit = fitRatio(applyBareUnit(bareDimensions, unit));
+    return isProven(fit) && findStandardRatio(fit);
+  };
+  return (
+    [preferredUnit, 'mm', 'in', 'm'].find(givesStandardRatio) ?? preferredUnit
+  );
+}
+
+/**
+ * Returns the unit of the sheet's bare numbers: the one that agrees with a note or with the other
+ * dimensions, else the one that a resized note suggests, else the user's, unless only another
+ * unit gives a drafting scale.
+ */
+export function chooseBareUnit({ dimensions, notes, units }) {
+  const bareDimensions = dimensions.filter(({ bareNumber }) => bareNumber);
+  const explicitFit = fitRatio(
+    dimensions.filter(({ bareNumber }) => !bareNumber),
+  );
+  const references = notes.map(({ pageRatio, unit }) => ({
+    ratio: pageRatio,
+    unit,
+  }));
+  if (explicitFit) {
+    references.unshift({
+      ratio: explicitFit.ratio,
+      unit: explicitFit.samples[0].unit,
+    });
+  }
+  if (references.length === 0)
+    return chooseUnitWithoutNote(bareDimensions, units);
+
+  const countAgreeing = unit => {
+    const samples = applyBareUnit(bareDimensions, unit);
+    return new Set(
+      references.flatMap(({ ratio }) => selectAgreeing(samples, ratio)),
+    ).size;
+  };
+  const agreeingUnit = findBest(
+    BARE_UNITS,
+    countAgreeing,
+    bareDimensions.length / 2,
+  );
+  if (agreeingUnit) return agreeingUnit;
+
+  const [{ ratio, unit }] = references;
+  const fit = fitRatio(applyBareUnit(bareDimensions, 'mm'));
+  if (unit === 'in' || !fit) return unit;
+  return findBest(METRIC_UNITS, candidate =>
+    getCloseness(
+      fit.ratio * MM_PER_UNIT[candidate],
+      ratio / TYPICAL_PRINT_FACTOR,
+    ),
+  );
+}
+
+/** Returns the millimetres that `dimension` states. For a bare number between `points`, `scale` decides the unit. */
+export function resolvePrintedLength(
+  { bareNumber, printedLengthMm },
+  { scale, points },
+) {
+  if (!bareNumber || !isMeasurable(scale)) return printedLengthMm;
+  const measuredMm = getDistance(points[0], points[1]) * scale.mmPerPoint;
+  return (
+    findBest(
+      BARE_UNITS.map(unit => bareNumber * MM_PER_UNIT[unit]),
+      lengthMm => getCloseness(lengthMm, measuredMm),
+      -UNIT_MATCH_TOLERANCE,
+    ) ?? printedLengthMm
+  );
+}

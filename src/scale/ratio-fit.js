@@ -1,0 +1,159 @@
+// Fits scale ratios to samples of the form { lengthMm, paperPt }: a printed value and its span on paper.
+import { MM_PER_INCH, MM_PER_POINT } from '../units/constants.js';
+import { STANDARD_RATIOS } from '../units/scale-note.js';
+
+/** A ratio is proven once this many distinct values fit it. */
+export const MIN_PROVING_VALUE_COUNT = 3;
+
+const PLOT_ROUNDING_PT = 0.15;
+// Drafters also round the printed value, at best to the nearest 1/16 inch.
+const AGREEMENT_TOLERANCE_PT = 0.6;
+const VALUE_ROUNDING_MM = MM_PER_INCH / 32;
+// A shorter span agrees with too wide a range of ratios to count as evidence.
+const MIN_EVIDENCE_SPAN_PT = 12;
+const MIN_FIT_VALUE_COUNT = 2;
+const MAX_FIT_COUNT = 12;
+
+const getResidualPt = ({ lengthMm, paperPt }, ratio) =>
+  paperPt - lengthMm / (MM_PER_POINT * ratio);
+
+export const getSampleRatio = ({ lengthMm, paperPt }) =>
+  lengthMm / (MM_PER_POINT * paperPt);
+
+/** Returns the [min, max] ratios that `sample` agrees with. */
+function getRatioRange({ lengthMm, paperPt, roundingMm = VALUE_ROUNDING_MM }) {
+  const ratio = getSampleRatio({ lengthMm, paperPt });
+  const tolerance = Math.max(
+    AGREEMENT_TOLERANCE_PT / paperPt,
+    roundingMm / lengthMm,
+  );
+  return [ratio * (1 - tolerance), ratio * (1 + tolerance)];
+}
+
+export function isAgreeing(sample, ratio) {
+  const [min, max] = getRatioRange(sample);
+  return ratio >= min && ratio <= max;
+}
+
+export const selectAgreeing = (samples, ratio) =>
+  samples.filter(sample => isAgreeing(sample, ratio));
+
+const selectExact = (samples, ratio) =>
+  samples.filter(
+    sample => Math.abs(getResidualPt(sample, ratio)) <= PLOT_ROUNDING_PT,
+  );
+
+const countValues = samples =>
+  new Set(samples.map(sample => sample.lengthMm)).size;
+
+/** Sweeps the samples' ranges for the ratio that the most distinct values agree with. */
+function findMostSupportedRatio(samples) {
+  const events = samples
+    .flatMap(sample => {
+      const [min, max] = getRatioRange(sample);
+      return [
+        { ratio: min, value: sample.lengthMm, change: 1 },
+        { ratio: max, value: sample.lengthMm, change: -1 },
+      ];
+    })
+    .sort((a, b) => a.ratio - b.ratio);
+  const openCounts = new Map();
+  let best = { ratio: NaN, valueCount: 0 };
+  events.forEach(({ ratio, value, change }, index) => {
+    const openCount = (openCounts.get(value) ?? 0) + change;
+    if (openCount === 0) openCounts.delete(value);
+    else openCounts.set(value, openCount);
+    if (openCounts.size > best.valueCount) {
+      best = {
+        ratio: (ratio + events[index + 1].ratio) / 2,
+        valueCount: openCounts.size,
+      };
+    }
+  });
+  return best;
+}
+
+function getWeightedMedianRatio(samples) {
+  let remainingPt = samples.reduce((sum, { paperPt }) => sum + paperPt, 0) / 2;
+  const median = [...samples]
+    .sort((a, b) => getSampleRatio(a) - getSampleRatio(b))
+    .find(({ paperPt }) => (remainingPt -= paperPt) <= 0);
+  return getSampleRatio(median);
+}
+
+function getLeastSquaresRatio(samples) {
+  let [numerator, denominator] = [0, 0];
+  for (const { lengthMm, paperPt } of samples) {
+    numerator += lengthMm * lengthMm;
+    denominator += lengthMm * paperPt * MM_PER_POINT;
+  }
+  return numerator / denominator;
+}
+
+/**
+ * Returns `{ ratio, valueCount, samples }` for the best supported ratio, or null. The ratio comes
+ * from the samples around the median, so a rounded or overridden value does not shift it.
+ */
+export function fitRatio(samples) {
+  const evidence = samples.filter(
+    ({ paperPt }) => paperPt >= MIN_EVIDENCE_SPAN_PT,
+  );
+  const { ratio: roughRatio, valueCount } = findMostSupportedRatio(evidence);
+  if (valueCount < MIN_FIT_VALUE_COUNT) return null;
+  const members = selectAgreeing(evidence, roughRatio);
+  const ratio = getLeastSquaresRatio(
+    selectExact(members, getWeightedMedianRatio(members)),
+  );
+  return {
+    ratio,
+    valueCount,
+    samples: samples.filter(
+      sample => isAgreeing(sample, ratio) || isAgreeing(sample, roughRatio),
+    ),
+  };
+}
+
+export const isProven = fit => fit?.valueCount >= MIN_PROVING_VALUE_COUNT;
+
+/** Returns a fit for each group of samples that share a ratio, best supported first. */
+export function fitRatios(samples) {
+  const fits = [];
+  let remaining = samples;
+  while (fits.length < MAX_FIT_COUNT) {
+    const fit = fitRatio(remaining);
+    if (!fit) break;
+    fits.push(fit);
+    const fittedSamples = new Set(fit.samples);
+    remaining = remaining.filter(sample => !fittedSamples.has(sample));
+  }
+  return fits;
+}
+
+/** Tests whether `ratio` misses several distinct values by more than plot rounding where `fit` meets them. */
+export function isDisproved(ratio, fit) {
+  const exactSamples = selectExact(fit.samples, fit.ratio);
+  const missedSamples = exactSamples.filter(
+    sample => Math.abs(getResidualPt(sample, ratio)) > PLOT_ROUNDING_PT,
+  );
+  const isOutvoted =
+    selectAgreeing(fit.samples, ratio).length < fit.samples.length / 2;
+  return (
+    isOutvoted ||
+    (countValues(exactSamples) >= MIN_PROVING_VALUE_COUNT &&
+      countValues(missedSamples) >= MIN_FIT_VALUE_COUNT &&
+      exactSamples.length > selectExact(fit.samples, ratio).length)
+  );
+}
+
+/** Returns the drafting scale that `fit` equals within plot rounding on a sheet printed at `printFactor`, or undefined. */
+export function findStandardRatio(fit, printFactor = 1) {
+  const longestPt = fit.samples.reduce(
+    (max, { paperPt }) => Math.max(max, paperPt),
+    0,
+  );
+  return STANDARD_RATIOS.find(
+    ratio =>
+      Math.abs(ratio / printFactor / fit.ratio - 1) * longestPt <=
+      PLOT_ROUNDING_PT,
+  );
+}

@@ -1,0 +1,107 @@
+// Finds the sheet border and the lines that divide it into cells. A frame line is a rectangle of zero width or height.
+import { expandRect, isPointInRect } from '../../geometry/rect.js';
+import { mergeIntervals } from '../dimensions/axis.js';
+
+// Shares of the page's size.
+const MIN_SEGMENT_SHARE = 0.015;
+const MIN_DIVIDER_SHARE = 0.1;
+const MIN_BORDER_SHARE = 0.75;
+const MAX_BORDER_INSET_SHARE = 0.08;
+const MAX_JOINT_GAP_SHARE = 0.004;
+
+const STRAIGHTNESS_TOLERANCE_PT = 0.25;
+
+/** Returns two maps, for horizontal and vertical segments, from a rounded position to intervals. */
+async function collectIntervals(
+  { coordinates, segmentCount },
+  minLength,
+  slicer,
+) {
+  const intervalsByAxis = [new Map(), new Map()];
+  for (let offset = 0; offset < segmentCount * 4; offset += 4) {
+    if (offset % 0x4000 === 0 && slicer.isSliceExpired())
+      await slicer.yieldToEventLoop();
+    const width = Math.abs(coordinates[offset + 2] - coordinates[offset]);
+    const height = Math.abs(coordinates[offset + 3] - coordinates[offset + 1]);
+    if (
+      width + height < minLength ||
+      Math.min(width, height) > STRAIGHTNESS_TOLERANCE_PT
+    )
+      continue;
+    const axis = width > height ? 0 : 1;
+    const position = Math.round(coordinates[offset + 1 - axis]);
+    const ends = [coordinates[offset + axis], coordinates[offset + 2 + axis]];
+    if (!intervalsByAxis[axis].has(position))
+      intervalsByAxis[axis].set(position, []);
+    intervalsByAxis[axis].get(position).push(ends.sort((a, b) => a - b));
+  }
+  return intervalsByAxis;
+}
+
+function createLine(axis, position, [start, end], pageRect) {
+  const getPageSize = index => pageRect[index + 2] - pageRect[index];
+  const inset = Math.min(
+    position - pageRect[1 - axis],
+    pageRect[3 - axis] - position,
+  );
+  const lengthShare = (end - start) / getPageSize(axis);
+  return {
+    rect:
+      axis === 0
+        ? [start, position, end, position]
+        : [position, start, position, end],
+    lengthShare,
+    isBorder:
+      lengthShare >= MIN_BORDER_SHARE &&
+      inset <= MAX_BORDER_INSET_SHARE * getPageSize(1 - axis),
+  };
+}
+
+/** Returns the border lines, and every long line that ends on other frame lines at both ends. */
+export async function findFrameLines({ linework, pageRect, pageSize, slicer }) {
+  const maxGap = MAX_JOINT_GAP_SHARE * pageSize;
+  const intervalsByAxis = await collectIntervals(
+    linework,
+    MIN_SEGMENT_SHARE * pageSize,
+    slicer,
+  );
+  const lines = intervalsByAxis
+    .flatMap((intervalsByPosition, axis) =>
+      [...intervalsByPosition].flatMap(([position, intervals]) =>
+        mergeIntervals(intervals, maxGap).map(interval =>
+          createLine(axis, position, interval, pageRect),
+        ),
+      ),
+    )
+    .filter(({ lengthShare }) => lengthShare >= MIN_DIVIDER_SHARE);
+
+  const frameLines = new Set(lines.filter(({ isBorder }) => isBorder));
+  const [startsOnFrame, endsOnFrame] = [new Set(), new Set()];
+  // Iterating a Set also visits the lines added meanwhile.
+  for (const frameLine of frameLines) {
+    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+    const joint = expandRect(frameLine.rect, maxGap);
+    for (const line of lines) {
+      if (isPointInRect(line.rect, joint)) startsOnFrame.add(line);
+      if (isPointInRect(line.rect.slice(2), joint)) endsOnFrame.add(line);
+      if (startsOnFrame.has(line) && endsOnFrame.has(line))
+        frameLines.add(line);
+    }
+  }
+  return [...frameLines].map(({ rect }) => rect);
+}
+
+/** Returns the rectangle around `point` that the nearest frame lines, or the edges of `pageRect`, enclose. */
+export function findCell([x, y], frameLines, pageRect) {
+  const cell = [...pageRect];
+  for (const [minX, minY, maxX, maxY] of frameLines) {
+    if (minX < x && x < maxX) {
+      if (minY < y) cell[1] = Math.max(cell[1], minY);
+      else cell[3] = Math.min(cell[3], minY);
+    } else if (minY < y && y < maxY) {
+      if (minX < x) cell[0] = Math.max(cell[0], minX);
+      else cell[2] = Math.min(cell[2], minX);
+    }
+  }
+  return cell;
+}
