@@ -13,7 +13,7 @@ import { useLayout } from '../ui/use-layout.js';
 import { useWorkspace } from '../ui/workspace-context.js';
 import { getFirstRecipientId, validateForm } from './form/check-set-form.js';
 import { CheckSetForm, getDocumentValues } from './form/CheckSetForm.js';
-import { ScreenFrame } from './ScreenFrame.js';
+import { ScreenFrame } from '../ui/ScreenFrame.js';
 import { useUserLookup } from './sync-hooks.js';
 import { TransferProgress } from './TransferProgress.js';
 

@@ -6,7 +6,7 @@ import { DownloadStatus } from './review/DownloadStatus.js';
 import { ReviewHeaderAction } from './review/ReviewHeaderAction.js';
 import { useHandoffReporting } from './review/use-handoff-reporting.js';
 import { useReviewDocument } from './review/use-review-document.js';
-import { ScreenFrame } from './ScreenFrame.js';
+import { ScreenFrame } from '../ui/ScreenFrame.js';
 import { useCheckSet, useQueuedAction, useUserLookup } from './sync-hooks.js';
 
 export function ReviewScreen({ navigation, route }) {

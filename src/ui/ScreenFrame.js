@@ -1,9 +1,9 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { IconButton } from '../ui/IconButton.js';
-import { Text } from '../ui/Text.js';
-import { colors, HEADER_HEIGHT_PX, spacing } from '../ui/theme.js';
+import { IconButton } from './IconButton.js';
+import { Text } from './Text.js';
+import { colors, HEADER_HEIGHT_PX, spacing } from './theme.js';
 
 /** A full screen with a title and a back button. */
 export function ScreenFrame({ title, onBack, children }) {
