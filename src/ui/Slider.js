@@ -2,7 +2,10 @@ import NativeSlider from '@react-native-community/slider';
 import { StyleSheet } from 'react-native';
 import { colors, TOUCH_TARGET_PX } from './theme.js';
 
-export function Slider({ label, style, ...sliderProps }) {
+// The native sliders report single-precision values, such as 0.30000001 for 0.3.
+const roundValue = value => Number(value.toPrecision(6));
+
+export function Slider({ label, style, onValueChange, ...sliderProps }) {
   return (
     <NativeSlider
       aria-label={label}
@@ -11,6 +14,7 @@ export function Slider({ label, style, ...sliderProps }) {
       maximumTrackTintColor={colors.border}
       thumbTintColor={colors.accent}
       style={[styles.slider, style]}
+      onValueChange={value => onValueChange(roundValue(value))}
       {...sliderProps}
     />
   );

@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../ui/Icon.js';
+import { Text } from '../../ui/Text.js';
+import { colors, radii, spacing } from '../../ui/theme.js';
+import { Touchable } from '../../ui/Touchable.js';
+
+/** An unavailable button is greyed but still takes a tap, which explains what the tool needs. */
+export function ToolBarButton({
+  label,
+  icon,
+  isActive,
+  isAvailable = true,
+  children,
+  ...touchableProps
+}) {
+  const inactiveColor = isAvailable ? 'icon' : 'textDisabled';
+  const color = isActive ? 'accent' : inactiveColor;
+  return (
+    <Touchable
+      aria-label={label}
+      aria-selected={isActive}
+      accessibilityHint={isAvailable ? undefined : 'Not available yet'}
+      style={[styles.button, isActive && styles.active]}
+      {...touchableProps}
+    >
+      <View style={styles.glyph}>
+        {children ?? <Icon icon={icon} color={color} />}
+      </View>
+      <Text variant="toolLabel" color={color} numberOfLines={1}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    alignItems: 'center',
+    borderRadius: radii.control,
+    justifyContent: 'center',
+    minHeight: 52,
+    minWidth: 60,
+    paddingHorizontal: spacing.xs,
+  },
+  active: { backgroundColor: colors.accentSoft },
+  glyph: { height: 27, justifyContent: 'center' },
+});

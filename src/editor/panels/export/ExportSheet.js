@@ -1,0 +1,115 @@
+import { useState } from 'react';
+import { EXPORT_WARNING_BYTE_COUNT } from '../../../documents/export-document.js';
+import { ActionSheet } from '../../../ui/ActionSheet.js';
+import { Button } from '../../../ui/Button.js';
+import { formatByteCount } from '../../../ui/format-count.js';
+import { Icon } from '../../../ui/Icon.js';
+import { ListGroup } from '../../../ui/ListGroup.js';
+import { ListRow } from '../../../ui/ListRow.js';
+import { Notice } from '../../../ui/Notice.js';
+import { useServices } from '../../../ui/services-context.js';
+import { useCancellableTask } from '../../../ui/use-cancellable-task.js';
+import { useWorkspace } from '../../../ui/workspace-context.js';
+import { useDocumentRecord } from '../editor-hooks.js';
+import { TaskProgress } from '../TaskProgress.js';
+import { listExportModes } from './export-modes.js';
+
+const STORAGE_ERROR_MESSAGE =
+  "Couldn't write the export. Free some space on this device and try again.";
+const DEFAULT_ERROR_MESSAGE =
+  "Couldn't export this drawing. Your marks are unchanged; try again.";
+
+/** Lets the user choose an export mode, then hands the file to the system's share sheet. */
+export function ExportSheet({ documentId, isVisible, onClose }) {
+  const record = useDocumentRecord(documentId);
+  if (!record) {
+    return null;
+  }
+  return (
+    <ActionSheet
+      title={`Export ${record.title}`}
+      isVisible={isVisible}
+      onClose={onClose}
+    >
+      <ExportSteps record={record} onFinish={onClose} />
+    </ActionSheet>
+  );
+}
+
+function ExportSteps({ record, onFinish }) {
+  const { library } = useWorkspace();
+  const { shareService } = useServices();
+  const task = useCancellableTask();
+  const [largeExport, setLargeExport] = useState(null);
+
+  // The action sheet stays open until sharing ends, because iOS presents the share sheet from it.
+  function startExport(mode) {
+    setLargeExport(null);
+    task.runTask(async ({ signal, onProgress }) => {
+      const path = await library.exportDocument(record.id, {
+        mode,
+        signal,
+        onProgress,
+      });
+      if (!signal.aborted) {
+        await shareService.shareFile({ path, mimeType: 'application/pdf' });
+        onFinish();
+      }
+    });
+  }
+
+  function chooseMode(mode) {
+    const byteCount = library.getExportSize(record.id, mode);
+    if (byteCount > EXPORT_WARNING_BYTE_COUNT) {
+      setLargeExport({ mode, byteCount });
+    } else {
+      startExport(mode);
+    }
+  }
+
+  if (task.status === 'running') {
+    return <TaskProgress label="Preparing the PDF…" task={task} />;
+  }
+  if (largeExport) {
+    return (
+      <>
+        <Notice tone="warning">
+          This file is about {formatByteCount(largeExport.byteCount)}. It can
+          take a while to export, and is too large for most email.
+        </Notice>
+        <Button
+          label="Export anyway"
+          onPress={() => startExport(largeExport.mode)}
+        />
+        <Button
+          label="Cancel"
+          variant="secondary"
+          onPress={() => setLargeExport(null)}
+        />
+      </>
+    );
+  }
+  return (
+    <>
+      {task.status === 'failed' && (
+        <Notice tone="danger">
+          {task.error.code === 'STORAGE_FAILED'
+            ? STORAGE_ERROR_MESSAGE
+            : DEFAULT_ERROR_MESSAGE}
+        </Notice>
+      )}
+      <ListGroup>
+        {listExportModes(record).map(({ mode, title, icon, description }) => (
+          <ListRow
+            key={mode}
+            title={title}
+            subtitle={description}
+            leading={<Icon icon={icon} size={24} color="accent" />}
+            hasChevron
+            onPress={() => chooseMode(mode)}
+          />
+        ))}
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,123 @@
+import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import Check from 'lucide-react-native/icons/check';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Tag from 'lucide-react-native/icons/tag';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { formatReading } from '../../../markups/dimension-summary.js';
+import { ListRow } from '../../../ui/ListRow.js';
+import { Menu, useMenu } from '../../../ui/Menu.js';
+import { Text } from '../../../ui/Text.js';
+import { showToast } from '../../../ui/toast.js';
+import { useEditor } from '../../editor-context.js';
+import { useUnits } from '../editor-hooks.js';
+import { removeReading, renameReading, setReading } from './reading-rules.js';
+import { ReadingLabelDialog } from './ReadingLabelDialog.js';
+
+const SOURCE_NAMES = {
+  captured: 'captured',
+  measured: 'measured on sheet',
+  typed: 'typed',
+};
+
+/** A row of the readings table. A stored reading opens a menu; the measured one is derived and has none. */
+export function ReadingRow({ dimension, reading, isFlagged, onEdit }) {
+  const { document } = useEditor();
+  const menu = useMenu();
+  const [isRenaming, setIsRenaming] = useState(false);
+  const isTyped = reading.source === 'typed';
+  const sourceText =
+    SOURCE_NAMES[reading.source] +
+    (isTyped && reading.isGoverning ? ' · governs' : '');
+  const valueText = formatReading(reading, useUnits());
+
+  const deleteItem = {
+    label: 'Delete reading',
+    icon: Trash,
+    isDestructive: true,
+    onPress: () => deleteReading(document, dimension, reading.id),
+  };
+  const typedItems = [
+    { label: 'Retype value', icon: Pencil, onPress: onEdit },
+    { label: 'Rename', icon: Tag, onPress: () => setIsRenaming(true) },
+    createGoverningItem(document, dimension, reading.id),
+    deleteItem,
+  ];
+
+  return (
+    <>
+      <ListRow
+        ref={menu.anchorRef}
+        accessible
+        aria-label={`${reading.label}, ${sourceText}, ${valueText}`}
+        title={
+          <>
+            {reading.label}{' '}
+            <Text variant="secondary" color="textMuted">
+              {sourceText}
+            </Text>
+          </>
+        }
+        trailing={
+          <Text
+            variant="bodyStrong"
+            color={isFlagged ? 'warning' : 'text'}
+            isTabular
+          >
+            {valueText}
+          </Text>
+        }
+        onPress={reading.source === 'measured' ? undefined : menu.open}
+      />
+      <Menu
+        anchor={menu.anchor}
+        items={isTyped ? typedItems : [deleteItem]}
+        onClose={menu.close}
+      />
+      <ReadingLabelDialog
+        isVisible={isRenaming}
+        initialValue={reading.label}
+        onSubmit={label =>
+          document.updateMarkup(dimension.id, draft =>
+            renameReading(draft, reading.id, label),
+          )
+        }
+        onClose={() => setIsRenaming(false)}
+      />
+    </>
+  );
+}
+
+function createGoverningItem(document, dimension, readingId) {
+  const isChosen = dimension.governingReadingId === readingId;
+  return {
+    label: isChosen ? 'Let the smallest govern' : 'Make this one govern',
+    icon: isChosen ? ArrowDownToLine : Check,
+    onPress: () =>
+      document.updateMarkup(dimension.id, draft => {
+        draft.governingReadingId = isChosen ? null : readingId;
+      }),
+  };
+}
+
+// The toast restores this reading, not the last history entry, since other edits can follow.
+function deleteReading(document, dimension, readingId) {
+  const reading = dimension.readings.find(({ id }) => id === readingId);
+
+  function restoreReading() {
+    if (!document.store.getState().markups[dimension.id]) {
+      return;
+    }
+    document.updateMarkup(dimension.id, draft => {
+      setReading(draft, reading);
+      if (dimension.governingReadingId === readingId) {
+        draft.governingReadingId = readingId;
+      }
+    });
+  }
+
+  document.updateMarkup(dimension.id, draft => removeReading(draft, readingId));
+  showToast('Reading deleted', {
+    action: { label: 'Undo', onPress: restoreReading },
+  });
+}

@@ -1,0 +1,78 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { StyleSheet, View } from 'react-native';
+import { ListGroup } from '../../../ui/ListGroup.js';
+import { ListRow } from '../../../ui/ListRow.js';
+import { Text } from '../../../ui/Text.js';
+import { colors, spacing } from '../../../ui/theme.js';
+import {
+  formatDifference,
+  formatExactLength,
+} from '../../../units/format-length.js';
+import { useUnits } from '../editor-hooks.js';
+import { ReadingRow } from './ReadingRow.js';
+
+/** `onOpenKeypad` receives the id of the reading to retype, or null for a new one. */
+export function ReadingsTable({ dimension, summary, onOpenKeypad }) {
+  const typedCount = summary.readings.filter(
+    ({ source }) => source === 'typed',
+  ).length;
+  return (
+    <ListGroup role="group" aria-label="Readings">
+      {summary.readings.map(reading => (
+        <ReadingRow
+          key={reading.id}
+          dimension={dimension}
+          reading={reading}
+          isFlagged={
+            reading.id === summary.leadingReading.id &&
+            summary.deviation?.level === 'flagged'
+          }
+          onEdit={() => onOpenKeypad(reading.id)}
+        />
+      ))}
+      {typedCount > 1 && <ReadingRange summary={summary} />}
+      <ListRow
+        title="Add reading"
+        titleVariant="bodyStrong"
+        icon={Plus}
+        color="accent"
+        onPress={() => onOpenKeypad(null)}
+      />
+    </ListGroup>
+  );
+}
+
+function ReadingRange({ summary }) {
+  const units = useUnits();
+  const figures = {
+    Smallest: formatExactLength(summary.smallestMm, units),
+    Largest: formatExactLength(summary.largestMm, units),
+    Spread: formatDifference(summary.spreadMm, units),
+  };
+  return (
+    <View style={styles.range}>
+      {Object.entries(figures).map(([label, value]) => (
+        <View key={label} accessible aria-label={`${label} ${value}`}>
+          <Text variant="toolLabel" color="textMuted">
+            {label}
+          </Text>
+          <Text variant="secondaryStrong" isTabular>
+            {value}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  range: {
+    backgroundColor: colors.background,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.md,
+    paddingVertical: 6,
+  },
+});

@@ -1,0 +1,72 @@
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FieldError } from '../../../ui/FieldError.js';
+import { spacing } from '../../../ui/theme.js';
+import { useLayout } from '../../../ui/use-layout.js';
+import { useUnits } from '../editor-hooks.js';
+import { KeyGrid } from './KeyGrid.js';
+import { getDigitKeys, getFractionKeys } from './keypad-keys.js';
+import { LengthDisplay } from './LengthDisplay.js';
+
+// A bottom sheet gets fewer rows than the docked panel, to leave the dimension in view above it.
+const DOCKED_LAYOUT = {
+  digits: { columnCount: 3, rowHeightPx: 64 },
+  fractions: { columnCount: 5, rowHeightPx: 52 },
+};
+const TABLET_SHEET_LAYOUT = {
+  flexDirection: 'row',
+  digits: { columnCount: 3, rowHeightPx: 54, style: { flex: 2 } },
+  fractions: { columnCount: 5, rowHeightPx: 72, style: { flex: 3 } },
+};
+const COMPACT_LAYOUT = {
+  digits: { columnCount: 6, rowHeightPx: 52 },
+  fractions: { columnCount: 8, rowHeightPx: 48 },
+};
+
+/** The length field and its keys. `entry` comes from `useLengthEntry`; `onSubmit` is the Enter key. */
+export function LengthKeypad({ entry, label, placeholder = label, onSubmit }) {
+  const { isWide, isCompact } = useLayout();
+  const { precision } = useUnits();
+  const inputRef = useRef(null);
+  const sheetLayout = isCompact ? COMPACT_LAYOUT : TABLET_SHEET_LAYOUT;
+  const { flexDirection, digits, fractions } = isWide
+    ? DOCKED_LAYOUT
+    : sheetLayout;
+
+  function pressKey(key) {
+    entry.setText(key.editText(entry.text));
+    inputRef.current.focus();
+  }
+
+  return (
+    <>
+      <LengthDisplay
+        ref={inputRef}
+        entry={entry}
+        label={label}
+        placeholder={placeholder}
+        onSubmit={onSubmit}
+      />
+      <FieldError message={entry.errorMessage} />
+      <View style={[styles.keys, { flexDirection }]}>
+        <KeyGrid
+          variant="digit"
+          keys={getDigitKeys({ isMetric: entry.isMetric, isCompact })}
+          onKeyPress={pressKey}
+          {...digits}
+        />
+        {!entry.isMetric && (
+          <KeyGrid
+            variant="fraction"
+            keys={getFractionKeys(precision)}
+            text={entry.text}
+            onKeyPress={pressKey}
+            {...fractions}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ keys: { gap: spacing.md } });

@@ -1,0 +1,136 @@
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import { useState } from 'react';
+import { formatScale } from '../../../scale/scale.js';
+import { Button } from '../../../ui/Button.js';
+import { FieldError } from '../../../ui/FieldError.js';
+import { formatCount } from '../../../ui/format-count.js';
+import { Icon } from '../../../ui/Icon.js';
+import { InlineAction } from '../../../ui/InlineAction.js';
+import { ListRow } from '../../../ui/ListRow.js';
+import { Text } from '../../../ui/Text.js';
+import { showToast } from '../../../ui/toast.js';
+import { useCancellableTask } from '../../../ui/use-cancellable-task.js';
+import {
+  useDocumentState,
+  useEditor,
+  useEditorState,
+} from '../../editor-context.js';
+import { CardList } from '../CardList.js';
+import { useUnits } from '../editor-hooks.js';
+import { Panel } from '../Panel.js';
+import { TaskProgress } from '../TaskProgress.js';
+import { applyScaleToSheets } from './apply-scale-to-sheets.js';
+import { describeTransfer, summarizeScaleInForce } from './scale-text.js';
+
+export function ApplyScalePanel({ scale, onBack }) {
+  const { session } = useEditor();
+  const currentPageIndex = useEditorState(state => state.pageIndex);
+  const otherPageIndices = [...Array(session.pageCount).keys()].filter(
+    pageIndex => pageIndex !== currentPageIndex,
+  );
+  const [pageIndices, setPageIndices] = useState([]);
+  const isEverySheetChosen = pageIndices.length === otherPageIndices.length;
+
+  function toggleSheet(pageIndex) {
+    setPageIndices(
+      pageIndices.includes(pageIndex)
+        ? pageIndices.filter(other => other !== pageIndex)
+        : [...pageIndices, pageIndex],
+    );
+  }
+
+  const selectAllButton = (
+    <InlineAction
+      label={isEverySheetChosen ? 'None' : 'All'}
+      color="accent"
+      onPress={() => setPageIndices(isEverySheetChosen ? [] : otherPageIndices)}
+    />
+  );
+  return (
+    <Panel
+      title={`Apply ${formatScale(scale)}`}
+      actions={selectAllButton}
+      footer={<ApplyButton scale={scale} pageIndices={pageIndices} />}
+      hasOwnList
+      onBack={onBack}
+    >
+      <Text variant="secondary" color="textMuted">
+        A sheet whose own notes or dimensions show another scale gets that one.
+      </Text>
+      <CardList
+        data={otherPageIndices}
+        keyExtractor={String}
+        renderItem={({ item }) => (
+          <SheetCheckbox
+            pageIndex={item}
+            isChecked={pageIndices.includes(item)}
+            onPress={() => toggleSheet(item)}
+          />
+        )}
+      />
+    </Panel>
+  );
+}
+
+function SheetCheckbox({ pageIndex, isChecked, onPress }) {
+  const sheetScale = useDocumentState(state => state.sheetScales[pageIndex]);
+  return (
+    <ListRow
+      role="checkbox"
+      aria-checked={isChecked}
+      title={`Sheet ${pageIndex + 1}`}
+      leading={
+        <Icon
+          icon={isChecked ? SquareCheck : Square}
+          color={isChecked ? 'accent' : 'textMuted'}
+        />
+      }
+      trailing={
+        <Text variant="secondary" color="textMuted">
+          {summarizeScaleInForce(sheetScale).title}
+        </Text>
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+function ApplyButton({ scale, pageIndices }) {
+  const editor = useEditor();
+  const units = useUnits();
+  const task = useCancellableTask();
+
+  async function applyScale({ signal, onProgress }) {
+    const outcomeCounts = await applyScaleToSheets({
+      session: editor.session,
+      scale,
+      pageIndices,
+      units,
+      signal,
+      onProgress,
+    });
+    showToast(describeTransfer(outcomeCounts));
+    editor.closePanel();
+  }
+
+  if (task.status === 'running') {
+    return <TaskProgress label="Checking each sheet…" task={task} />;
+  }
+  return (
+    <>
+      {task.status === 'failed' && (
+        <FieldError message="Couldn't read every sheet. No scale was changed." />
+      )}
+      <Button
+        label={
+          pageIndices.length > 0
+            ? `Apply to ${formatCount(pageIndices.length, 'sheet')}`
+            : 'Choose sheets'
+        }
+        isDisabled={pageIndices.length === 0}
+        onPress={() => task.runTask(applyScale)}
+      />
+    </>
+  );
+}

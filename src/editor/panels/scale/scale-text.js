@@ -1,0 +1,101 @@
+// The user's words for scales and for the evidence behind them.
+import {
+  formatScale,
+  getPrintPercent,
+  isMeasurable,
+} from '../../../scale/scale.js';
+import { getScaleStatus, listScales } from '../../../scale/sheet-scale.js';
+import { formatCount } from '../../../ui/format-count.js';
+import {
+  describePrintCorrection,
+  formatDimensionCount,
+} from '../../controller/scale-messages.js';
+
+const STATUS_LABELS = {
+  uncalibrated: 'Uncalibrated',
+  note: 'From note',
+  calibrated: 'Calibrated',
+  'not-to-scale': 'Not to scale',
+};
+const UNIT_NAMES = {
+  in: 'inches',
+  mm: 'millimetres',
+  cm: 'centimetres',
+  m: 'metres',
+};
+const SCALE_COUNT_WORDS = { 2: 'two', 3: 'three', 4: 'four', 5: 'five' };
+
+/** Returns `{ status, title, detail }`, such as 'note', `1/2" = 1'-0"` and 'From note'. */
+export function summarizeScale(scale) {
+  return {
+    status: scale.source,
+    title: formatScale(scale),
+    detail: isMeasurable(scale) ? STATUS_LABELS[scale.source] : null,
+  };
+}
+
+/** Summarizes `activeScale`, the scale at the point being measured, or else the whole sheet. */
+export function summarizeScaleInForce(sheetScale, activeScale) {
+  const scales = activeScale ? [activeScale] : listScales(sheetScale);
+  if (scales.length === 1) {
+    return summarizeScale(scales[0]);
+  }
+  const status = getScaleStatus(sheetScale);
+  return scales.length === 0
+    ? { status, title: STATUS_LABELS[status], detail: null }
+    : {
+        status,
+        title: `${scales.length} scales`,
+        detail: STATUS_LABELS[status],
+      };
+}
+
+/** Says what the sheet's printed dimensions show about `claim`. */
+export function describeVerdict({ verdict, dimensionCount, scale }) {
+  switch (verdict) {
+    case 'confirmed':
+      return `${formatDimensionCount(dimensionCount)} ${dimensionCount === 1 ? 'agrees' : 'agree'}`;
+    case 'corrected':
+      return `${formatDimensionCount(dimensionCount)} agree at ${getPrintPercent(scale) ?? 100}% size`;
+    case 'contradicted':
+      return 'The printed dimensions disagree';
+    default:
+      return 'No printed dimensions to check it against';
+  }
+}
+
+/** Says where a claim that is no printed note comes from, or returns null for a note. */
+export function describeClaimSource({ source, bareUnit }) {
+  const sentences = [
+    source === 'viewport' && 'Stored by a desktop program.',
+    source === 'dimensions' && 'Worked out from the printed dimensions.',
+    bareUnit && `Numbers are read as ${UNIT_NAMES[bareUnit]}.`,
+  ];
+  return sentences.filter(Boolean).join(' ') || null;
+}
+
+/** Returns the sentences that the user should read before accepting `proposal`. */
+export function describeProposal({ sheetScale, scaleCount }) {
+  const hasNotToScaleView = sheetScale.regions.some(
+    region => !isMeasurable(region.scale),
+  );
+  const sentences = [
+    describePrintCorrection(listScales(sheetScale)),
+    scaleCount > 1 &&
+      `This sheet has ${SCALE_COUNT_WORDS[scaleCount] ?? scaleCount} scales. Each outlined view is measured at its own.`,
+    hasNotToScaleView && 'A view marked NTS takes typed readings only.',
+  ];
+  return sentences.filter(Boolean).join(' ');
+}
+
+/** Reports the outcome counts of `applyScaleToSheets`. */
+export function describeTransfer({ applied, 'own-scale': ownScale, skipped }) {
+  const sentences = [
+    applied && `Scale applied to ${formatCount(applied, 'sheet')}.`,
+    ownScale &&
+      `${formatCount(ownScale, 'sheet')} got the different scale that is printed there.`,
+    skipped &&
+      `${formatCount(skipped, 'sheet')} could not take this scale and did not change.`,
+  ];
+  return sentences.filter(Boolean).join(' ');
+}
