@@ -1,15 +1,22 @@
 // Turns a user's choice into a SheetScale. None of these spreads one view's scale over another view.
 // `analysis` is the result of analyzeSheet, or null if the sheet's linework could not be read.
 import { getMidpoint } from '../geometry/point.js';
-import { expandRect, getBoundingRect } from '../geometry/rect.js';
+import {
+  getBoundingRect,
+  getRectArea,
+  isPointInRect,
+} from '../geometry/rect.js';
 import { isSimilarRatio, verifyRatio } from './claims.js';
+import { selectCertain } from './dimensions/find-dimensions.js';
+import { findBest } from './find-best.js';
 import { fitRatio, isDisproved, isProven } from './ratio-fit.js';
 import { createScale, isMeasurable, isSameScale } from './scale.js';
 import {
   addRegion,
   createSheetScale,
+  ensureRegionSize,
   findRegion,
-  MIN_REGION_SIZE_PT,
+  resolveScale,
   updateRegion,
 } from './sheet-scale.js';
 
@@ -20,7 +27,8 @@ const hasRegions = sheetScale => sheetScale?.regions.length > 0;
 
 const addViewportRegions = (sheetScale, { rects, scale }) =>
   (rects ?? []).reduce(
-    (result, rect) => addRegion(result, { rect, scale }),
+    (result, rect) =>
+      addRegion(result, { rect: ensureRegionSize(rect), scale }),
     sheetScale,
   );
 
@@ -43,8 +51,34 @@ export function adoptNote(analysis, note) {
   );
 }
 
-const findCalibratedRegion = (sheetScale, { calibrationPoints }) =>
-  findRegion(sheetScale, getMidpoint(...calibrationPoints));
+const getCalibrationCenter = ({ calibrationPoints }) =>
+  getMidpoint(...calibrationPoints);
+
+/** Returns the smallest view that holds the calibration. A sheet with one scale is one view with no `rect`. */
+function findCalibratedView(analysis, scale) {
+  const center = getCalibrationCenter(scale);
+  return findBest(
+    (analysis?.views ?? []).filter(
+      ({ rect }) => !rect || isPointInRect(center, rect),
+    ),
+    ({ rect }) => (rect ? -getRectArea(rect) : 0),
+  );
+}
+
+const isContradicted = (scale, { dimensions }) =>
+  verifyRatio(scale.ratio, dimensions).verdict === 'contradicted';
+
+/** Keeps `scale` to its own view if the dimensions of another view, too few for a layout, contradict it. */
+function calibrateUndividedSheet(analysis, scale) {
+  const view = findCalibratedView(analysis, scale);
+  const isLocal =
+    view?.rect &&
+    !isContradicted(scale, view) &&
+    analysis.views.some(other => isContradicted(scale, other));
+  return isLocal
+    ? addRegion(undefined, { rect: ensureRegionSize(view.rect), scale })
+    : createSheetScale(scale);
+}
 
 /** If the calibration shows that the sheet was resized, the notes that nothing confirmed are wrong by the same factor. */
 function resizeUnverifiedNotes(sheetScale, previousScale, scale) {
@@ -80,9 +114,9 @@ function resizeUnverifiedNotes(sheetScale, previousScale, scale) {
 export function adoptCalibration({ analysis, sheetScale, scale, regionId }) {
   if (regionId) return updateRegion(sheetScale, regionId, { scale });
   const current = [sheetScale, analysis?.layout].find(hasRegions);
-  if (!current) return createSheetScale(scale);
+  if (!current) return calibrateUndividedSheet(analysis, scale);
 
-  const region = findCalibratedRegion(current, scale);
+  const region = findRegion(current, getCalibrationCenter(scale));
   const isSheetScale =
     current.scale && (!region || isSameScale(region.scale, current.scale));
   if (isSheetScale) {
@@ -98,35 +132,58 @@ export function adoptCalibration({ analysis, sheetScale, scale, regionId }) {
       { scale },
     );
   }
-  const rect = expandRect(
-    getBoundingRect(scale.calibrationPoints),
-    MIN_REGION_SIZE_PT,
-  );
+  const rect = ensureRegionSize(getBoundingRect(scale.calibrationPoints));
   return addRegion(current, { rect, scale });
 }
 
 /** Compares a calibrated `scale` with the printed dimensions of the view that holds its points. */
 export function checkCalibration(analysis, scale) {
-  const layout = analysis?.layout;
-  const region = findCalibratedRegion(layout, scale);
-  const dimensions = (analysis?.dimensions ?? []).filter(
-    ({ isCertain, midpoint }) =>
-      isCertain && findRegion(layout, midpoint) === region,
+  const dimensions = selectCertain(
+    findCalibratedView(analysis, scale)?.dimensions ?? [],
   );
   const { agreeing, verdict } = verifyRatio(scale.ratio, dimensions);
   const fit = fitRatio(dimensions);
-  const isContradicted =
+  const isWrong =
     verdict === 'contradicted' ||
     (isProven(fit) &&
       agreeing.length < fit.samples.length * MIN_AGREEING_SHARE);
-  const printedScale = region?.scale ?? layout?.scale;
+  const { scale: printedScale } = resolveScale(analysis?.layout, [
+    getCalibrationCenter(scale),
+  ]);
   return {
-    verdict: isContradicted ? 'contradicted' : verdict,
+    verdict: isWrong ? 'contradicted' : verdict,
     agreeingCount: agreeing.length,
     dimensionCount: dimensions.length,
     suggestedScale:
-      isContradicted && printedScale?.dimensionCount > 0 ? printedScale : null,
+      isWrong && printedScale?.dimensionCount > 0 ? printedScale : null,
   };
+}
+
+/** A sheet with the same note as `scale`, and no dimension to check it against, was printed at the same size. */
+const hasSameNote = (layout, { noteRatio }) =>
+  Boolean(noteRatio) &&
+  layout?.scale?.noteRatio === noteRatio &&
+  !layout.scale.dimensionCount;
+
+function conflictsWithSheet(
+  scale,
+  { layout, proposal, views, hasNotToScaleNote },
+) {
+  const ownSheetScale = layout ?? proposal?.sheetScale;
+  if (hasRegions(ownSheetScale) || (hasNotToScaleNote && !layout)) return true;
+  const statesOtherScale =
+    ownSheetScale &&
+    !hasSameNote(layout, scale) &&
+    !isSimilarRatio(ownSheetScale.scale.ratio, scale.ratio);
+  return (
+    statesOtherScale ||
+    views.some(view => {
+      const fit = fitRatio(selectCertain(view.dimensions));
+      return (
+        isContradicted(scale, view) || (fit && isDisproved(scale.ratio, fit))
+      );
+    })
+  );
 }
 
 /**
@@ -135,40 +192,27 @@ export function checkCalibration(analysis, scale) {
  * `scale` and has no proposal.
  */
 export function transferScale({ scale, analysis, page }) {
-  if (!isMeasurable(scale))
+  if (!isMeasurable(scale)) {
     return { outcome: 'applied', sheetScale: createSheetScale(scale) };
-  const { layout, proposal, dimensions = [] } = analysis ?? {};
-  const ownSheetScale = layout ?? proposal?.sheetScale;
-  const fit = fitRatio(dimensions.filter(({ isCertain }) => isCertain));
-  // A sheet with the same note and nothing to check it against was printed like the source sheet.
-  const hasSameNote =
-    scale.noteRatio &&
-    layout?.scale?.noteRatio === scale.noteRatio &&
-    !layout.scale.dimensionCount;
-  const isConflicting =
-    hasRegions(ownSheetScale) ||
-    (ownSheetScale &&
-      !hasSameNote &&
-      !isSimilarRatio(ownSheetScale.scale.ratio, scale.ratio)) ||
-    (fit && isDisproved(scale.ratio, fit)) ||
-    verifyRatio(scale.ratio, dimensions).verdict === 'contradicted' ||
-    (!layout && analysis?.hasNotToScaleNote);
-  if (isConflicting) {
-    return {
-      outcome: proposal ? 'own-scale' : 'skipped',
-      sheetScale: proposal?.sheetScale ?? null,
-    };
   }
-  const transferredScale = createScale({
-    source: hasSameNote ? 'note' : 'calibrated',
+  const { layout, proposal } = analysis ?? {};
+  if (analysis && conflictsWithSheet(scale, analysis)) {
+    return proposal
+      ? { outcome: 'own-scale', sheetScale: proposal.sheetScale }
+      : { outcome: 'skipped', sheetScale: null };
+  }
+  const pageScale = createScale({
+    ...(hasSameNote(layout, scale)
+      ? { source: 'note', noteRatio: scale.noteRatio }
+      : { source: 'calibrated' }),
     ratio: scale.ratio,
     unit: scale.unit,
     userUnit: page.userUnit,
-    ...(hasSameNote && { noteRatio: scale.noteRatio }),
   });
-  const isOwnScale = isSameScale(layout?.scale, transferredScale);
   return {
     outcome: 'applied',
-    sheetScale: isOwnScale ? layout : createSheetScale(transferredScale),
+    sheetScale: isSameScale(layout?.scale, pageScale)
+      ? layout
+      : createSheetScale(pageScale),
   };
 }

@@ -1,9 +1,4 @@
-import {
-  expandRect,
-  getDistanceToRect,
-  getRectCenter,
-  getRectIntersection,
-} from '../geometry/rect.js';
+import { getDistanceToRect, getRectCenter } from '../geometry/rect.js';
 import {
   findScaleNotes,
   isNotToScaleNote,
@@ -13,6 +8,7 @@ import { projectOntoAxis } from './dimensions/axis.js';
 import { findBest } from './find-best.js';
 import { getPaperFactor } from './paper-size.js';
 import { getTextBox } from './text-lines.js';
+import { getGap } from './views/rect-gaps.js';
 
 const MAX_LABEL_DISTANCE_EM = 4;
 const MAX_SUFFIX_DISTANCE_EM = 1;
@@ -21,9 +17,6 @@ const MAX_NOT_TO_SCALE_WORD_COUNT = 7;
 // Cheap tests that spare most lines the full parsers.
 const POSSIBLE_NOTE_PATTERN = /[=:/⁄]\s*\d|full|half|quarter/i;
 const SENTENCE_PATTERN = /\b(is|are|do|if|unless)\b/i;
-
-const isNear = (a, b, distance) =>
-  getRectIntersection(expandRect(a, distance), b) !== null;
 
 /** Returns the line that each "SCALE" label introduces: the nearest one after or below it. */
 function findLabelledLines(lines) {
@@ -100,8 +93,10 @@ export function findNotToScaleNotes(lines, dimensions) {
     .map(line => ({ ...getTextBox(line), pageRatio: null }))
     .filter(
       ({ bounds, fontSize }) =>
-        !dimensions.some(dimension =>
-          isNear(bounds, dimension.bounds, MAX_SUFFIX_DISTANCE_EM * fontSize),
+        !dimensions.some(
+          dimension =>
+            getGap(bounds, dimension.bounds) <=
+            MAX_SUFFIX_DISTANCE_EM * fontSize,
         ),
     );
 }

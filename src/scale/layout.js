@@ -1,39 +1,40 @@
-import { expandRect, getRectArea } from '../geometry/rect.js';
+import { getRectArea } from '../geometry/rect.js';
 import { isMeasurable, isSameScale } from './scale.js';
 import {
   addRegion,
   createSheetScale,
-  MIN_REGION_SIZE_PT,
+  ensureRegionSize,
 } from './sheet-scale.js';
 
-/**
- * Returns the SheetScale for `views` of the form `{ rect, scale, isNoteOnly }`, or null if none is
- * measurable. `scale` is undefined for a view whose dimensions fit no known scale.
- */
-export function buildLayout(views) {
-  const [first, ...others] = views
-    .map(({ scale }) => scale)
-    .filter(isMeasurable);
-  if (!first) return null;
-  const hasOneScale =
-    views.every(({ scale }) => scale) &&
-    others.every(scale => isSameScale(scale, first));
-  if (hasOneScale && views.every(({ scale }) => isMeasurable(scale))) {
-    return createSheetScale(first);
-  }
+function listRegions(views) {
   const needsRegion = (view, index) =>
-    view.scale &&
-    (!view.isNoteOnly ||
-      views.findIndex(({ scale }) => scale === view.scale) === index);
-  return (
-    views
-      .filter(needsRegion)
-      .map(({ rect, scale, isNoteOnly }) => ({
-        rect: isNoteOnly ? expandRect(rect, MIN_REGION_SIZE_PT / 2) : rect,
-        scale,
-      }))
-      // The last region wins, so a view nested in another's rectangle keeps its scale.
-      .sort((a, b) => getRectArea(b.rect) - getRectArea(a.rect))
-      .reduce(addRegion, createSheetScale(hasOneScale ? first : null))
-  );
+    !view.isNoteOnly ||
+    views.findIndex(({ scale }) => scale === view.scale) === index;
+  const regions = views
+    .filter((view, index) => view.scale && needsRegion(view, index))
+    .map(({ rect, scale }) => ({ rect: ensureRegionSize(rect), scale }));
+  // The last region wins, so a view nested in another's rectangle keeps its scale.
+  return regions.sort((a, b) => getRectArea(b.rect) - getRectArea(a.rect));
+}
+
+/**
+ * Returns the SheetScale for `views` of the form `{ rect, note, scale, isNoteOnly }`, or null if none
+ * is measurable. `scale` is undefined for a view whose dimensions fit no known scale.
+ */
+export function buildLayout(views, notToScaleNotes) {
+  const measurableViews = views.filter(({ scale }) => isMeasurable(scale));
+  if (measurableViews.length === 0) return null;
+  const [{ scale: mainScale, isNoteOnly }] = measurableViews;
+  // "NTS" in the title block covers every drawing that has no scale of its own.
+  const isRestNotToScale =
+    !isNoteOnly &&
+    notToScaleNotes.some(note => !views.some(view => view.note === note));
+  const isSheetWide =
+    !isRestNotToScale &&
+    views.every(({ scale }) => scale) &&
+    measurableViews.every(({ scale }) => isSameScale(scale, mainScale));
+  const sheetScale = createSheetScale(isSheetWide ? mainScale : null);
+  return isSheetWide && measurableViews.length === views.length
+    ? sheetScale
+    : listRegions(views).reduce(addRegion, sheetScale);
 }

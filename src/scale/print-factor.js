@@ -1,4 +1,5 @@
 // The print factor is the size of the page relative to the size that its notes were written for.
+import { selectCertain } from './dimensions/find-dimensions.js';
 import { findBest } from './find-best.js';
 import {
   findStandardRatio,
@@ -8,8 +9,6 @@ import {
   isProven,
 } from './ratio-fit.js';
 
-const FULL_SIZE = { printFactor: 1, isSheetWide: true };
-
 /** Pairs each dimension with the note ratios that can govern it: its view's, or else those of notes without a view. */
 function listCandidates(views, notes) {
   const looseRatios = notes
@@ -18,13 +17,11 @@ function listCandidates(views, notes) {
   return views
     .filter(({ note }) => note?.pageRatio !== null)
     .flatMap(view =>
-      view.dimensions
-        .filter(({ isCertain }) => isCertain)
-        .map(dimension => ({
-          view,
-          dimension,
-          noteRatios: view.note ? [view.note.pageRatio] : looseRatios,
-        })),
+      selectCertain(view.dimensions).map(dimension => ({
+        view,
+        dimension,
+        noteRatios: view.note ? [view.note.pageRatio] : looseRatios,
+      })),
     );
 }
 
@@ -48,7 +45,8 @@ function selectSamples(candidates, printFactor) {
 
 /**
  * Fits one factor to all views at once, so a view with few dimensions gains from the others.
- * `isSheetWide` is false if one view with a mistaken note would explain the evidence as well.
+ * `isSheetWide` is false if it cannot be trusted for a view without dimensions, as when one view with
+ * a mistaken note would explain the evidence as well.
  */
 export function findPrintFactor({ views, notes, fits }) {
   const candidates = listCandidates(views, notes);
@@ -61,7 +59,13 @@ export function findPrintFactor({ views, notes, fits }) {
     ({ length }) => length,
   );
   const fit = fitRatio(samples);
-  if (!isProven(fit) || !isDisproved(1, fit)) return FULL_SIZE;
+  if (!isProven(fit) || !isDisproved(1, fit)) {
+    // Dimensions at an odd ratio, with no note confirmed, show a resized sheet but not the factor.
+    const isResized =
+      samples.length === 0 &&
+      fits.some(other => isProven(other) && !findStandardRatio(other));
+    return { printFactor: 1, isSheetWide: !isResized };
+  }
 
   const viewFit = fitRatio(samples.map(({ dimension }) => dimension));
   const isOneView = samples.every(({ view }) => view === samples[0].view);

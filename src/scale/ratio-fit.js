@@ -145,15 +145,19 @@ export function isDisproved(ratio, fit) {
   );
 }
 
-/** Returns the drafting scale that `fit` equals within plot rounding on a sheet printed at `printFactor`, or undefined. */
+/** Returns the drafting scale that `fit` equals within its own scatter on a sheet printed at `printFactor`, or undefined. */
 export function findStandardRatio(fit, printFactor = 1) {
   const longestPt = fit.samples.reduce(
     (max, { paperPt }) => Math.max(max, paperPt),
     0,
   );
+  const meanResidualPt =
+    fit.samples.reduce(
+      (sum, sample) => sum + Math.abs(getResidualPt(sample, fit.ratio)),
+      0,
+    ) / fit.samples.length;
+  const tolerance = Math.max(PLOT_ROUNDING_PT, 2 * meanResidualPt) / longestPt;
   return STANDARD_RATIOS.find(
-    ratio =>
-      Math.abs(ratio / printFactor / fit.ratio - 1) * longestPt <=
-      PLOT_ROUNDING_PT,
+    ratio => Math.abs(ratio / printFactor / fit.ratio - 1) <= tolerance,
   );
 }

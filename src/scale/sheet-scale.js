@@ -1,6 +1,7 @@
 // A SheetScale is { scale, regions: [{ id, rect, scale }] }. An undefined one is Uncalibrated.
 import { CodedError } from '../core/coded-error.js';
 import {
+  expandRect,
   getBoundingRect,
   getDistanceToRect,
   getRectCorners,
@@ -88,12 +89,17 @@ export function resolveScale(sheetScale, points) {
   };
 }
 
+const getShortSide = rect => Math.min(getRectWidth(rect), getRectHeight(rect));
+
+/** Returns `rect`, enlarged if it is too small for a region. */
+export const ensureRegionSize = rect =>
+  getShortSide(rect) < MIN_REGION_SIZE_PT
+    ? expandRect(rect, MIN_REGION_SIZE_PT)
+    : rect;
+
 function normalizeRegionRect(rect) {
   const normalizedRect = getBoundingRect(getRectCorners(rect));
-  const sizePt = Math.min(
-    getRectWidth(normalizedRect),
-    getRectHeight(normalizedRect),
-  );
+  const sizePt = getShortSide(normalizedRect);
   if (!(sizePt >= MIN_REGION_SIZE_PT)) {
     throw new CodedError(
       'REGION_TOO_SMALL',

@@ -112,9 +112,10 @@ function appendRun(line, run) {
 }
 
 /** Returns lines shaped like text runs, with each stacked or diagonal fraction spelled as `22 11/16"`. */
-export function joinTextRuns(textRuns) {
+export async function joinTextRuns(textRuns, slicer) {
   const lines = [];
   for (const run of mergeFractions(textRuns)) {
+    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     const joinedLine = lines.length > 0 && appendRun(lines.at(-1), run);
     if (joinedLine) lines[lines.length - 1] = joinedLine;
     else lines.push(run);

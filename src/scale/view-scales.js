@@ -5,6 +5,7 @@ import {
   getBoundingRect,
   isPointInRect,
 } from '../geometry/rect.js';
+import { selectCertain } from './dimensions/find-dimensions.js';
 import { findBest } from './find-best.js';
 import { findPrintFactor } from './print-factor.js';
 import {
@@ -17,9 +18,8 @@ import {
 } from './ratio-fit.js';
 
 const INSET_MARGIN_EM = 1.5;
-
-const selectCertain = dimensions =>
-  dimensions.filter(({ isCertain }) => isCertain);
+// Shorter spans give a ratio too rough to propose with no note or drafting scale behind it.
+const MIN_FREE_FIT_SPAN_PT = 50;
 
 function createHypothesisList(notes, printFactor) {
   const hypotheses = [];
@@ -35,6 +35,10 @@ function createHypothesisList(notes, printFactor) {
     const known = hypotheses.find(({ ratio }) => !isDisproved(ratio, fit));
     if (known || !isProven(fit)) return known;
     const standardRatio = findStandardRatio(fit, printFactor);
+    const isPrecise = fit.samples.some(
+      ({ paperPt }) => paperPt >= MIN_FREE_FIT_SPAN_PT,
+    );
+    if (!note && !standardRatio && !isPrecise) return undefined;
     const ratio = standardRatio ? standardRatio / printFactor : fit.ratio;
     hypotheses.push({ ratio, unit: fit.samples[0].unit, note });
     return hypotheses.at(-1);
@@ -130,8 +134,15 @@ export function assignViewScales({ views, notes, fits }) {
     .sort((a, b) => b.dimensions.length - a.dimensions.length)
     .flatMap(view => {
       if (view.note?.pageRatio === null) return { ...view, hypothesis: null };
-      if (!isSheetWide && view.dimensions.length === 0) return [];
       const hypothesis = chooseHypothesis(view, list);
+      const needsConfirmation =
+        view.note && view.rect && (view.isGuessed || !isSheetWide);
+      if (
+        needsConfirmation &&
+        selectAgreeing(view.dimensions, hypothesis.ratio).length === 0
+      ) {
+        return [];
+      }
       return hypothesis && view.rect
         ? splitMixedView({ ...view, hypothesis }, list)
         : { ...view, hypothesis };

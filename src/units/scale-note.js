@@ -22,6 +22,7 @@ const RATIO_DIGIT_COUNT = 12;
 
 const LABEL = '(?:scale|escala|scala|[eé]chelle|ma(?:ß|ss)stab|schaal)';
 const LENGTH = `(?:${IMPERIAL_LENGTH}|${METRIC_LENGTH})`;
+const ALTERNATE_UNITS = '(?: *[[(][\\w. ]+[\\])])?';
 const RATIO_TERM = '\\d+(?:,\\d{3}|[.,]\\d+)?';
 const LABEL_PATTERN = new RegExp(LABEL, 'i');
 const BARE_LABEL_PATTERN = new RegExp(
@@ -57,7 +58,10 @@ function parseProportion(match) {
 // `isSelfEvident` tells whether a match counts as a scale without the word "scale".
 const NOTE_FORMS = [
   {
-    pattern: new RegExp(`(${LENGTH}|${NUMBER}) *= *(${LENGTH})`, 'gi'),
+    pattern: new RegExp(
+      `(${LENGTH}|${NUMBER})${ALTERNATE_UNITS} *= *(${LENGTH})`,
+      'gi',
+    ),
     parse: parseEquation,
     isSelfEvident: ({ ratio }, match) => ratio >= 1 && /\D/.test(match[1]),
   },

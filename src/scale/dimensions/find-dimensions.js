@@ -6,6 +6,9 @@ import { findSpanMatches } from './span-matches.js';
 
 const MIN_COST_MARGIN = 0.05;
 
+export const selectCertain = dimensions =>
+  dimensions.filter(({ isCertain }) => isCertain);
+
 function findLabels(line) {
   return findDimensionTexts(line.text).map(
     ({ startIndex, endIndex, ...value }) => ({
@@ -17,7 +20,7 @@ function findLabels(line) {
 }
 
 const isSameSpan = (a, b) =>
-  Math.abs(a.spanPt - b.spanPt) <= COLLINEAR_TOLERANCE_PT &&
+  Math.abs(a.paperPt - b.paperPt) <= COLLINEAR_TOLERANCE_PT &&
   getDistance(a.midpoint, b.midpoint) <= COLLINEAR_TOLERANCE_PT;
 
 /** Gives each label at most one span and each span at most one label, best fit first. A tie gives the label none. */
@@ -48,9 +51,9 @@ async function assignSpans(matchesByLabel, slicer) {
 
 /**
  * Returns every dimension-like label in `lines`. One whose span was found also has `start`, `end`,
- * `midpoint`, `spanPt`, `witnessPoints`, `isCertain` and `hasTerminators`.
+ * `midpoint`, `paperPt`, `witnessPoints`, `isCertain` and `hasTerminators`.
  */
-export async function findDimensions({ linework, lines, slicer }) {
+export async function findDimensions({ linework, lines, page, slicer }) {
   const matchesByLabel = new Map();
   for (const line of lines) {
     if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
@@ -58,7 +61,7 @@ export async function findDimensions({ linework, lines, slicer }) {
       const matches = findSpanMatches(linework, label).map(match => ({
         ...match,
         midpoint: getMidpoint(match.start, match.end),
-        spanPt: getDistance(match.start, match.end),
+        paperPt: getDistance(match.start, match.end) * page.userUnit,
       }));
       matchesByLabel.set(label, matches);
     }

@@ -1,3 +1,4 @@
+// Views are found in reading space, where the titles run to the right and y points down.
 import { transformPoint } from '../../geometry/matrix.js';
 import {
   getDisplayAxes,
@@ -14,13 +15,14 @@ import {
   isPointInRect,
   transformRect,
 } from '../../geometry/rect.js';
+import { selectCertain } from '../dimensions/find-dimensions.js';
 import { findBest } from '../find-best.js';
 import { findFramedViews } from './framed-views.js';
 import { findFrameLines } from './frames.js';
 import { findComponents } from './ink-grid.js';
 import { findOpenViews } from './open-views.js';
+import { isSheetNote } from './sheet-notes.js';
 
-const VIEW_MARGIN_SHARE = 0.008;
 const FRAME_MASK_MARGIN_PT = 1;
 
 /** Returns the page rotation at which `texts` read from left to right. A drawing can lie sideways on an unrotated page. */
@@ -64,7 +66,9 @@ export async function findViews({ linework, page, notes, dimensions, slicer }) {
 
   const frameLines = await findFrameLines(sheet);
   const { framedViews, openTitles } = findFramedViews(
-    notes.map(note => ({ note, rect: toReadingSpace(note.bounds) })),
+    notes
+      .filter(note => !isSheetNote(note, linework.textRuns))
+      .map(note => ({ note, rect: toReadingSpace(note.bounds) })),
     {
       frameLines: frameLines.map(toReadingSpace),
       pageRect: [0, 0, width, height],
@@ -73,8 +77,7 @@ export async function findViews({ linework, page, notes, dimensions, slicer }) {
   );
   const isUnframed = point =>
     !framedViews.some(({ rect }) => isPointInRect(point, rect));
-  const dimensionPoints = dimensions
-    .filter(({ isCertain }) => isCertain)
+  const dimensionPoints = selectCertain(dimensions)
     .map(({ midpoint }) => transformPoint(userToDisplay, midpoint))
     .filter(isUnframed);
 
@@ -86,9 +89,7 @@ export async function findViews({ linework, page, notes, dimensions, slicer }) {
         ...frameLines.map(rect => expandRect(rect, FRAME_MASK_MARGIN_PT)),
         ...linework.textRuns.map(({ bounds }) => bounds),
       ],
-      inkedRects: dimensions
-        .filter(({ isCertain }) => isCertain)
-        .map(getDimensionRect),
+      inkedRects: selectCertain(dimensions).map(getDimensionRect),
     });
     openViews = findOpenViews({
       titles: openTitles,
@@ -97,17 +98,11 @@ export async function findViews({ linework, page, notes, dimensions, slicer }) {
         .filter(rect => isUnframed(getRectCenter(rect))),
       dimensionPoints,
       pageSize,
-    }).map(({ note, rect, titleRect = rect }) => ({
-      note,
-      rect: expandRect(
-        getRectUnion(rect, titleRect),
-        VIEW_MARGIN_SHARE * pageSize,
-      ),
-    }));
+    });
   }
 
-  const views = [...framedViews, ...openViews].map(({ note, rect }) => ({
-    note,
+  const views = [...framedViews, ...openViews].map(({ rect, ...view }) => ({
+    ...view,
     rect: getRectIntersection(transformRect(displayToUser, rect), page.cropBox),
   }));
   return distributeDimensions(

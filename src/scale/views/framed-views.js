@@ -1,4 +1,4 @@
-// Rectangles here are in reading space, where text runs to the right and y points down.
+// Gives each framed view its title. Rectangles are in reading space.
 import {
   getRectArea,
   getRectCenter,

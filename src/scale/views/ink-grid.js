@@ -60,7 +60,8 @@ async function drawLinework(grid, { coordinates, segmentCount }, slicer) {
     const y = (coordinates[offset + 1] - bottom) / cellSize;
     const width = (coordinates[offset + 2] - left) / cellSize - x;
     const height = (coordinates[offset + 3] - bottom) / cellSize - y;
-    const stepCount = Math.floor(Math.abs(width) + Math.abs(height));
+    const length = Math.max(Math.abs(width), Math.abs(height));
+    const stepCount = length < 1 ? 0 : Math.ceil(length);
     for (let step = 0; step <= stepCount; step += 1) {
       const progress = step === 0 ? 0 : step / stepCount;
       const index =

@@ -1,6 +1,6 @@
-// Groups pieces of linework into views by the gaps between them. Rectangles here are in reading
-// space, where text runs to the right and y points down.
+// Groups pieces of linework into views by the gaps between them. Rectangles are in reading space.
 import {
+  expandRect,
   getRectArea,
   getRectCenter,
   getRectHeight,
@@ -10,116 +10,93 @@ import {
   isPointInRect,
 } from '../../geometry/rect.js';
 import { findBest } from '../find-best.js';
+import { getGap } from './rect-gaps.js';
+import { matchTitles } from './title-matches.js';
 
 // Shares of the page's short side.
 const MIN_DRAWING_SHARE = 0.04;
+const MAX_TITLE_HEIGHT_SHARE = 0.05;
 const MAX_TITLE_DISTANCE_SHARE = 0.3;
 const MAX_PIECE_GAP_SHARE = 0.025;
+const VIEW_MARGIN_SHARE = 0.006;
 
 const MAX_TITLE_HEIGHT_EM = 7;
 const MAX_TITLE_GAP_EM = 2;
-const SIDEWAYS_COST = 2;
-// Titles usually stand below their views, so titles above must fit this much better to be believed.
-const TITLE_ABOVE_COST = 2;
-
-const getAxisGap = (a, b, axis) =>
-  Math.max(a[axis] - b[axis + 2], b[axis] - a[axis + 2], 0);
-
-const getGap = (a, b) => Math.hypot(getAxisGap(a, b, 0), getAxisGap(a, b, 1));
-
-const isTitleGraphic = (piece, { rect, note }) =>
-  getRectHeight(piece) <= MAX_TITLE_HEIGHT_EM * note.fontSize &&
-  getGap(piece, rect) <= MAX_TITLE_GAP_EM * note.fontSize;
-
-/** Returns the distance from a title to the near edge of a drawing on its side, or Infinity. `side` is -1 for drawings above their titles. */
-function getTitleDistance({ rect, cell }, drawing, side) {
-  const titleY = getRectCenter(rect)[1];
-  const center = getRectCenter(drawing);
-  const [nearY, farY] =
-    side < 0 ? [drawing[3], drawing[1]] : [drawing[1], drawing[3]];
-  return side * (farY - titleY) > 0 && isPointInRect(center, cell)
-    ? Math.abs(nearY - titleY) + SIDEWAYS_COST * getAxisGap(rect, drawing, 0)
-    : Infinity;
-}
-
-function matchTitles(titles, drawings, maxDistance) {
-  const layouts = [-1, 1].map(side => {
-    let cost = 0;
-    const matches = [];
-    for (const title of titles) {
-      const getDistance = drawing => getTitleDistance(title, drawing, side);
-      const drawing = findBest(
-        drawings,
-        other => -getDistance(other),
-        -maxDistance,
-      );
-      cost += drawing ? getDistance(drawing) : 2 * maxDistance;
-      if (drawing) matches.push({ title, drawing, side });
-    }
-    return { matches, cost: side < 0 ? cost : cost * TITLE_ABOVE_COST };
-  });
-  return findBest(layouts, ({ cost }) => -cost).matches;
-}
-
-/** Returns the part of its drawing that `match` keeps when views touch and other titles caption the same piece. */
-function getOwnPart({ title, drawing, side }, matches) {
-  const part = [...drawing];
-  for (const { title: other, drawing: otherDrawing } of matches) {
-    if (
-      otherDrawing !== drawing ||
-      other.note.pageRatio === title.note.pageRatio
-    )
-      continue;
-    const [center, otherCenter] = [
-      getRectCenter(title.rect),
-      getRectCenter(other.rect),
-    ];
-    const axis =
-      getAxisGap(title.rect, other.rect, 0) >
-      getAxisGap(title.rect, other.rect, 1)
-        ? 0
-        : 1;
-    const isFirst = center[axis] < otherCenter[axis];
-    // Stacked views divide at the title between them. Side by side the boundary is unknown, so the
-    // strip between the titles belongs to neither.
-    const isOtherBetween = axis === 1 && isFirst === side > 0;
-    const boundary = isOtherBetween
-      ? otherCenter[1]
-      : title.rect[axis + (isFirst ? 2 : 0)];
-    if (isFirst) part[axis + 2] = Math.min(part[axis + 2], boundary);
-    else part[axis] = Math.max(part[axis], boundary);
-  }
-  return getRectIntersection(part, drawing);
-}
+// A piece this much larger than a view is a drawing of its own.
+const MAX_PIECE_AREA_RATIO = 2;
 
 const getOverlapArea = (a, b) =>
   getRectArea(getRectIntersection(a, b) ?? [0, 0, 0, 0]);
 
-/** Adds each piece to the view that it nearly touches, unless that would spread the view over another scale. */
+const haveSameScale = (a, b) => a.note?.pageRatio === b.note?.pageRatio;
+
+/** Tests for the bubble, underline or plotted lettering of `title`. */
+function isTitleGraphic(piece, { rect, note }, pageSize) {
+  const maxHeight = Math.max(
+    MAX_TITLE_HEIGHT_EM * note.fontSize,
+    MAX_TITLE_HEIGHT_SHARE * pageSize,
+  );
+  return (
+    getRectHeight(piece) <= maxHeight &&
+    getGap(piece, rect) <= MAX_TITLE_GAP_EM * note.fontSize
+  );
+}
+
+/** Extends `view` over `piece`, unless that would spread it over the drawing of another scale. */
+function extendView(view, piece, views) {
+  const rect = getRectUnion(view.rect, piece);
+  const coversOtherScale = views.some(
+    other =>
+      !haveSameScale(view, other) &&
+      getOverlapArea(rect, other.core) > getOverlapArea(view.rect, other.core),
+  );
+  if (!coversOtherScale) view.rect = rect;
+}
+
+/** Adds each piece to the view that it nearly touches, until none is left in reach. */
 function growViews(views, pieces, maxGap) {
-  const cores = views.map(({ rect }) => rect);
-  let remainingPieces = pieces;
+  const remainingPieces = new Set(pieces);
   let previousCount;
   do {
-    previousCount = remainingPieces.length;
-    remainingPieces = remainingPieces.filter(piece => {
+    previousCount = remainingPieces.size;
+    for (const piece of remainingPieces) {
       const view = findBest(views, ({ rect }) => -getGap(rect, piece), -maxGap);
-      if (!view) return true;
-      const rect = getRectUnion(view.rect, piece);
-      const coversOtherScale = cores.some(
-        (core, index) =>
-          views[index].note?.pageRatio !== view.note?.pageRatio &&
-          getOverlapArea(rect, core) > getOverlapArea(view.rect, core),
-      );
-      if (!coversOtherScale) view.rect = rect;
-      return false;
-    });
-  } while (remainingPieces.length < previousCount);
+      if (
+        !view ||
+        getRectArea(piece) > MAX_PIECE_AREA_RATIO * getRectArea(view.rect)
+      )
+        continue;
+      extendView(view, piece, views);
+      remainingPieces.delete(piece);
+    }
+  } while (remainingPieces.size < previousCount);
+}
+
+/** Returns one view for each drawing and scale among `matches`. */
+function createTitledViews(matches) {
+  const views = [];
+  for (const { title, drawing, part, isGuessed } of matches) {
+    const view = views.find(
+      other =>
+        !isGuessed && other.drawing === drawing && haveSameScale(other, title),
+    );
+    if (view) view.titles.push(title);
+    else
+      views.push({
+        note: title.note,
+        titles: [title],
+        drawing,
+        core: part,
+        rect: part,
+        isGuessed,
+      });
+  }
+  return views;
 }
 
 /**
- * Returns `{ rect, note, titleRect }` for the drawing at each title, and `{ rect }` for each other
- * drawing that holds one of `dimensionPoints`.
+ * Returns `{ rect, note, isGuessed }` for the drawing at each title, and for each untitled drawing
+ * that holds one of `dimensionPoints`.
  */
 export function findOpenViews({
   titles,
@@ -129,44 +106,55 @@ export function findOpenViews({
 }) {
   const hasDimensions = piece =>
     dimensionPoints.some(point => isPointInRect(point, piece));
-  const pieces = components.filter(
-    piece =>
-      !titles.some(title => isTitleGraphic(piece, title)) ||
-      hasDimensions(piece),
+  const graphicsByTitle = new Map(
+    titles.map(title => [
+      title,
+      components.filter(
+        piece =>
+          isTitleGraphic(piece, title, pageSize) && !hasDimensions(piece),
+      ),
+    ]),
   );
+  const titleGraphics = new Set([...graphicsByTitle.values()].flat());
+  const pieces = components.filter(piece => !titleGraphics.has(piece));
   const drawings = pieces.filter(
     piece =>
       Math.max(getRectWidth(piece), getRectHeight(piece)) >=
       MIN_DRAWING_SHARE * pageSize,
   );
-  const matches = matchTitles(
-    titles,
-    drawings,
-    MAX_TITLE_DISTANCE_SHARE * pageSize,
+
+  const titledViews = createTitledViews(
+    matchTitles({
+      titles,
+      drawings,
+      maxDistance: MAX_TITLE_DISTANCE_SHARE * pageSize,
+    }),
   );
-  const titledViews = matches
-    .map(match => ({
-      note: match.title.note,
-      titleRect: match.title.rect,
-      rect: getOwnPart(match, matches),
-    }))
-    .filter(({ rect }) => rect);
-  const untitledDrawings = drawings.filter(
-    drawing =>
-      hasDimensions(drawing) &&
-      !matches.some(match =>
-        isPointInRect(getRectCenter(drawing), match.drawing),
-      ),
-  );
-  const usedPieces = new Set([
-    ...untitledDrawings,
-    ...matches.map(({ drawing }) => drawing),
-  ]);
-  const views = [...titledViews, ...untitledDrawings.map(rect => ({ rect }))];
+  const untitledViews = drawings
+    .filter(hasDimensions)
+    .filter(
+      drawing =>
+        !titledViews.some(view =>
+          isPointInRect(getRectCenter(drawing), view.drawing),
+        ),
+    )
+    .map(drawing => ({ titles: [], drawing, core: drawing, rect: drawing }));
+  const views = [...titledViews, ...untitledViews];
   growViews(
     views,
-    pieces.filter(piece => !usedPieces.has(piece)),
+    pieces.filter(piece => !views.some(({ drawing }) => drawing === piece)),
     MAX_PIECE_GAP_SHARE * pageSize,
   );
-  return views;
+  for (const view of views) {
+    const titleRects = view.titles.flatMap(title => [
+      title.rect,
+      ...graphicsByTitle.get(title),
+    ]);
+    for (const rect of titleRects) extendView(view, rect, views);
+  }
+  return views.map(({ note, rect, isGuessed }) => ({
+    note,
+    isGuessed,
+    rect: expandRect(rect, VIEW_MARGIN_SHARE * pageSize),
+  }));
 }

@@ -1,0 +1,57 @@
+import { isAgreeing } from './ratio-fit.js';
+import { findRegion, listScales } from './sheet-scale.js';
+
+const FONT_SIZE_TOLERANCE = 0.1;
+
+const describeLabel = ({ id, text, bounds, tags, lengthMm, bareNumber }) => ({
+  id,
+  text,
+  bounds,
+  tags,
+  bareNumber,
+  printedLengthMm: lengthMm,
+});
+
+function isConfirmed(label, layout) {
+  const region = findRegion(layout, label.midpoint);
+  return (region ? [region.scale] : listScales(layout)).some(
+    ({ ratio }) => ratio && isAgreeing(label, ratio),
+  );
+}
+
+/**
+ * Splits `labels` into `printedDimensions`, with a span, and `unclearDimensions`. A span that drafting
+ * convention does not settle is kept only if the scale confirms it. The value never selects a span.
+ */
+export function listCaptureTargets(labels, layout) {
+  const clearLabels = new Set(
+    labels.filter(
+      label => label.start && (label.isCertain || isConfirmed(label, layout)),
+    ),
+  );
+  // A bare number is a room, grid or sheet number unless the sheet has dimensions that look like it.
+  const bareLabels = [...clearLabels].filter(({ bareNumber }) => bareNumber);
+  const bareFontSizes = bareLabels.some(({ isCertain }) => isCertain)
+    ? [...new Set(bareLabels.map(({ fontSize }) => fontSize))]
+    : [];
+  const targets = labels.filter(
+    ({ bareNumber, fontSize }) =>
+      !bareNumber ||
+      bareFontSizes.some(
+        size => Math.abs(size / fontSize - 1) <= FONT_SIZE_TOLERANCE,
+      ),
+  );
+  return {
+    printedDimensions: targets
+      .filter(label => clearLabels.has(label))
+      .map(label => ({
+        ...describeLabel(label),
+        start: label.start,
+        end: label.end,
+        witnessPoints: label.witnessPoints,
+      })),
+    unclearDimensions: targets
+      .filter(label => !clearLabels.has(label) && !label.hasDescription)
+      .map(describeLabel),
+  };
+}

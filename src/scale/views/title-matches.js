@@ -1,0 +1,87 @@
+// Pairs view titles with the drawings that they caption. Rectangles are in reading space.
+import {
+  getRectCenter,
+  getRectIntersection,
+  isPointInRect,
+} from '../../geometry/rect.js';
+import { findBest } from '../find-best.js';
+import { getAxisGap } from './rect-gaps.js';
+
+const SIDEWAYS_COST = 2;
+// Titles usually stand below their views, so titles above must fit this much better to be believed.
+const TITLE_ABOVE_COST = 2;
+
+/** Returns the distance from a title to the near edge of `drawing`, or Infinity if it is on the wrong side or in another frame. */
+function getTitleDistance({ rect, cell }, drawing, isTitleBelow) {
+  const titleY = getRectCenter(rect)[1];
+  const [, top, , bottom] = drawing;
+  const isOnSide = isTitleBelow ? top < titleY : bottom > titleY;
+  if (!isOnSide || !isPointInRect(getRectCenter(drawing), cell))
+    return Infinity;
+  const nearY = isTitleBelow ? bottom : top;
+  return (
+    Math.abs(nearY - titleY) + SIDEWAYS_COST * getAxisGap(rect, drawing, 0)
+  );
+}
+
+function matchOnOneSide({ titles, drawings, maxDistance }, isTitleBelow) {
+  const matches = [];
+  let cost = 0;
+  for (const title of titles) {
+    const getDistance = drawing =>
+      getTitleDistance(title, drawing, isTitleBelow);
+    const drawing = findBest(
+      drawings,
+      other => -getDistance(other),
+      -maxDistance,
+    );
+    cost += drawing ? getDistance(drawing) : 2 * maxDistance;
+    if (drawing) matches.push({ title, drawing });
+  }
+  return {
+    matches,
+    isTitleBelow,
+    cost: isTitleBelow ? cost : cost * TITLE_ABOVE_COST,
+  };
+}
+
+const areSideBySide = (a, b) =>
+  getAxisGap(a.rect, b.rect, 0) > getAxisGap(a.rect, b.rect, 1);
+
+/**
+ * Returns the part of `drawing` that `title` keeps against `rivals`, or null. Stacked views divide at
+ * the title between them. Side by side, the strip between the titles belongs to neither.
+ */
+function getOwnPart({ title, drawing }, rivals, isTitleBelow) {
+  const part = [...drawing];
+  for (const rival of rivals) {
+    const axis = areSideBySide(title, rival) ? 0 : 1;
+    const isFirst = title.rect[axis] < rival.rect[axis];
+    const isRivalBetween = axis === 1 && isFirst !== isTitleBelow;
+    const boundary = isRivalBetween
+      ? getRectCenter(rival.rect)[1]
+      : title.rect[isFirst ? axis + 2 : axis];
+    if (isFirst) part[axis + 2] = Math.min(part[axis + 2], boundary);
+    else part[axis] = Math.max(part[axis], boundary);
+  }
+  return getRectIntersection(part, drawing);
+}
+
+/**
+ * Returns `{ title, drawing, part, isGuessed }` for each title with a drawing within `maxDistance`.
+ * Views that touch are one drawing, of which `part` is the title's share.
+ */
+export function matchTitles(options) {
+  const { matches, isTitleBelow } = findBest(
+    [matchOnOneSide(options, true), matchOnOneSide(options, false)],
+    ({ cost }) => -cost,
+  );
+  return matches.flatMap(match => {
+    const rivals = matches
+      .filter(({ drawing }) => drawing === match.drawing)
+      .map(({ title }) => title)
+      .filter(({ note }) => note.pageRatio !== match.title.note.pageRatio);
+    const part = getOwnPart(match, rivals, isTitleBelow);
+    return part ? { ...match, part, isGuessed: rivals.length > 0 } : [];
+  });
+}
