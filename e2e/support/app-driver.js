@@ -24,6 +24,8 @@ async function createAppDriver(
     deviceScaleFactor,
     hasTouch: true,
     locale: 'en-US',
+    // A page that was loaded offline has no address, so Chromium asks before it calls the emulators.
+    permissions: ['local-network-access'],
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const page = await context.newPage();
