@@ -1,4 +1,4 @@
-import Svg, { G, Path } from 'react-native-svg';
+import Svg, { G, Path, Text } from 'react-native-svg';
 import { colors } from '../ui/theme.js';
 
 // Coordinates are inches of a cabinet run, with y pointing down from the top of the wall.
@@ -7,6 +7,15 @@ const CABINETS = [
   { left: 27, width: 36 },
   { left: 63, width: 30 },
   { left: 93, width: 30 },
+];
+const DIMENSION_LABELS = [
+  { text: `2'-6"`, transform: 'translate(-12.4 27) rotate(-90)' },
+  { text: `1'-6"`, transform: 'translate(-12.4 51) rotate(-90)' },
+  { text: `3'-0"`, transform: 'translate(-12.4 78) rotate(-90)' },
+  { text: `2'-0"`, transform: 'translate(15 101.8)' },
+  { text: `3'-0"`, transform: 'translate(45 101.8)' },
+  { text: `2'-6"`, transform: 'translate(78 101.8)' },
+  { text: `10'-6" VIF`, transform: 'translate(63 107.8)' },
 ];
 const HATCH_LINE_COUNT = 46;
 
@@ -55,6 +64,19 @@ export function ElevationIllustration() {
         <Path d="M-11 96h160" strokeWidth={0.65} />
         <Path d={DOOR_SWING_PATH} strokeWidth={0.12} strokeDasharray="1.4 1" />
         <Path d={DIMENSION_PATH + HATCH_PATH} strokeWidth={0.18} />
+      </G>
+      <G fill={colors.onHeaderMuted} opacity={0.6}>
+        {DIMENSION_LABELS.map(({ text, transform }) => (
+          <Text
+            key={transform}
+            transform={transform}
+            fontFamily="Helvetica"
+            fontSize={2.5}
+            textAnchor="middle"
+          >
+            {text}
+          </Text>
+        ))}
       </G>
     </Svg>
   );
