@@ -134,7 +134,7 @@ function formatComparison(summary, units) {
   const remark =
     deviation.level === 'quiet'
       ? 'within plot accuracy'
-      : formatSignedDeviation(deviation, units);
+      : formatSignedDeviation(summary, units);
   return `${text} (${remark})`;
 }
 

@@ -85,6 +85,11 @@ export function summarizeDimension(markup) {
   };
 }
 
+function roundLength(lengthMm, { unit, precision }) {
+  const stepMm = unit === 'mm' ? 1 : MM_PER_INCH / precision;
+  return Math.round((lengthMm + FLOAT_TOLERANCE_MM) / stepMm) * stepMm;
+}
+
 /** Only a measured reading is rounded to the user's precision. */
 export const formatReading = ({ source, lengthMm }, units) =>
   source === 'measured'
@@ -98,9 +103,29 @@ export const formatLeadingValue = ({ leadingReading }, units) =>
 export const formatCaption = (summary, units) =>
   formatLeadingValue(summary, units) + (summary.isField ? ' FIELD' : '');
 
+/**
+ * Returns the deviation as the difference of the two values that the user sees, of which a measured
+ * one is rounded, so that the three numbers add up. A deviation never rounds to zero.
+ */
+export function getDisplayedDeltaMm(
+  { leadingReading, drawingReading, deviation },
+  units,
+) {
+  const getDisplayedMm = ({ source, lengthMm }) =>
+    source === 'measured' ? roundLength(lengthMm, units) : lengthMm;
+  const deltaMm =
+    getDisplayedMm(leadingReading) - getDisplayedMm(drawingReading);
+  return Math.abs(deltaMm) < METRIC_TOLERANCE_MM / 2
+    ? deviation.deltaMm
+    : deltaMm;
+}
+
 /** Uses a true minus sign, which cannot be mistaken for the hyphen in 10'-6". */
-export const formatSignedDeviation = ({ deltaMm }, units) =>
-  formatDeviation(deltaMm, units).replace(/^-/, '−');
+export const formatSignedDeviation = (summary, units) =>
+  formatDeviation(getDisplayedDeltaMm(summary, units), units).replace(
+    /^-/,
+    '−',
+  );
 
 /** Returns '' for a draft without a number. */
 export function formatDNumber({ dNumber, previousDNumber }) {

@@ -9,6 +9,7 @@ import {
   formatLeadingValue,
   formatReading,
   formatSignedDeviation,
+  getDisplayedDeltaMm,
   getEndNames,
   summarizeDimension,
 } from './dimension-summary.js';
@@ -40,7 +41,7 @@ const buildScheduleRow = memoizeByMarkup((markup, units) => {
     valueText: formatLeadingValue(summary, units),
     isField: summary.isField,
     tags: [...new Set(markup.legs.flatMap(({ tags }) => tags))],
-    deviationText: deviation && formatSignedDeviation(deviation, units),
+    deviationText: deviation && formatSignedDeviation(summary, units),
     deviationLevel: deviation?.level ?? null,
     isFlagged: deviation?.level === 'flagged',
   };
@@ -71,8 +72,10 @@ export const buildMarkupRows = (markups, units) =>
     .map(markup => buildMarkupRow(markup, units));
 
 // Worded without a sign, because a spreadsheet reads a cell that starts with + or - as a formula.
-function describeDeviation({ deltaMm, reference }, units) {
-  return `${formatDifference(deltaMm, units)} ${deltaMm < 0 ? 'under' : 'over'} ${reference}`;
+function describeDeviation(markup, summary, units) {
+  if (!summary.deviation) return '';
+  const deltaMm = getDisplayedDeltaMm(summary, units);
+  return `${formatDifference(deltaMm, units)} ${deltaMm < 0 ? 'under' : 'over'} ${summary.deviation.reference}`;
 }
 
 // The name of the end also keeps a custom tag such as 1/2 from being read as a date.
@@ -111,8 +114,7 @@ const CSV_COLUMNS = {
   Smallest: createLengthColumn('smallestMm', formatExactLength),
   Largest: createLengthColumn('largestMm', formatExactLength),
   Spread: createLengthColumn('spreadMm', formatDifference),
-  Deviation: (markup, { deviation }, units) =>
-    deviation && describeDeviation(deviation, units),
+  Deviation: describeDeviation,
   Flag: (markup, { deviation }) =>
     deviation &&
     (deviation.level === 'quiet' ? 'Within plot accuracy' : 'Flagged'),
