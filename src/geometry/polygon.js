@@ -5,9 +5,11 @@ import {
   getDistanceToSegment,
   subtractPoints,
 } from './point.js';
-import { getBoundingRect, getRectCenter } from './rect.js';
+import { getBoundingRect, getRectCenter, getRectHeight } from './rect.js';
 
 const CONTACT_TOLERANCE = 1e-6;
+// Shares of the height, from the middle outward, so that the most central of equal candidates wins.
+const SCANLINE_OFFSETS = [0, 0.125, -0.125, 0.25, -0.25, 0.375, -0.375];
 
 /** Returns the [start, end] pairs of the open path through `points`. */
 export const getPolylineEdges = points =>
@@ -50,20 +52,33 @@ export const isPointInPolygon = ([x, y], points) =>
     2 ===
   1;
 
-/** Returns the middle of the widest interior span at half height, which lies inside a concave polygon too. */
+/** Returns the middle of each interior span of the horizontal line at `y`. */
+const getSpanMidpoints = (points, y) =>
+  getScanlineCrossings(points, y).flatMap((x, index, crossings) =>
+    index % 2 === 0 ? [[(x + crossings[index + 1]) / 2, y]] : [],
+  );
+
+/** Returns a point for a label: inside the polygon, also a concave one, and far from its outline. */
 export function getInteriorPoint(points) {
-  let interiorPoint = getRectCenter(getBoundingRect(points));
-  const y = interiorPoint[1];
-  const crossings = getScanlineCrossings(points, y);
-  let maxWidth = 0;
-  for (let index = 0; index < crossings.length; index += 2) {
-    const width = crossings[index + 1] - crossings[index];
-    if (width > maxWidth) {
-      maxWidth = width;
-      interiorPoint = [crossings[index] + width / 2, y];
+  const bounds = getBoundingRect(points);
+  const center = getRectCenter(bounds);
+  const edges = getPolygonEdges(points);
+  let best = { point: center, clearance: 0 };
+  for (const offset of SCANLINE_OFFSETS) {
+    for (const point of getSpanMidpoints(
+      points,
+      center[1] + offset * getRectHeight(bounds),
+    )) {
+      const clearance = edges.reduce(
+        (minimum, [start, end]) =>
+          Math.min(minimum, getDistanceToSegment(point, start, end)),
+        Infinity,
+      );
+      if (clearance > best.clearance + CONTACT_TOLERANCE)
+        best = { point, clearance };
     }
   }
-  return interiorPoint;
+  return best.point;
 }
 
 function isSeparatedByLine([start, end], [first, second]) {
