@@ -12,7 +12,8 @@ const VARIANTS = { regular: '400Regular', bold: '700Bold' };
 const GLYPH_SPACE_UNITS_PER_EM = 1000;
 const CODE_POINT_RANGES = [
   [0x0020, 0x007e], // ASCII
-  [0x00a0, 0x017f], // Western and central European
+  [0x00a0, 0x00ac], // Latin-1 symbols, up to the soft hyphen, which must stay invisible
+  [0x00ae, 0x017f], // Western and central European
   [0x018f, 0x01b0], // Vietnamese horns, Azerbaijani
   [0x0218, 0x021b], // Romanian
   [0x0259, 0x0259], // Azerbaijani

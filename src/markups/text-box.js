@@ -26,8 +26,9 @@ export const BOX_ANCHORS = { topLeft: [0, 1], left: [0, 0.5], right: [1, 0.5] };
 function wrapParagraph(paragraph, maxWidth, font) {
   const isTooWide = text =>
     measureText(text.trimEnd(), font) > maxWidth + FLOAT_TOLERANCE;
+  if (!isTooWide(paragraph)) return [paragraph.trimEnd()];
   // A fraction stays with its whole number: `5` at the end of a line reads as a complete length.
-  const words = paragraph.match(/\S*\d \d+\/\d\S* *|\S+ *| +/g) ?? [];
+  const words = paragraph.match(/[^ ]*\d \d+\/\d[^ ]* *|[^ ]+ *| +/g) ?? [];
   const lines = [];
   let line = '';
   for (const part of words.flatMap(word =>
@@ -52,11 +53,7 @@ export function getTextBox({ text, geometry, style: { fontSize } }) {
   const lines = text
     .split(/\r\n|[\r\n\u2028\u2029]/)
     .flatMap(paragraph =>
-      wrapParagraph(
-        toDrawableText(paragraph).replace(/\s/g, ' '),
-        maxLineWidth,
-        font,
-      ),
+      wrapParagraph(toDrawableText(paragraph), maxLineWidth, font),
     );
   const width =
     geometry.boxWidth ??

@@ -5,11 +5,10 @@ import { ARIMO_REGULAR } from './arimo-regular.js';
 
 const UNITS_PER_EM = 1000;
 const MISSING_CHARACTER = '□';
-const SUBSTITUTES = { '\t': ' ', '⌀': 'Ø', '∅': 'Ø', '℄': 'CL' };
+const SUBSTITUTES = { '\t': ' ', '⌀': 'Ø', '∅': 'Ø' };
 // Combining accents, the soft hyphen, zero-width and direction marks, and variation selectors.
 const ZERO_WIDTH_PATTERN =
   /[\u0300-\u036f]|[\ufe00-\ufe0f]|[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
-const PRINTABLE_ASCII_PATTERN = /^[ -~]*$/;
 
 export const FONTS = { regular: ARIMO_REGULAR, bold: ARIMO_BOLD };
 
@@ -31,16 +30,21 @@ export const getCompressedFontBytes = weight =>
 export const getFontBytes = weight =>
   unzlibSync(getCompressedFontBytes(weight));
 
-const hasGlyphs = text =>
-  Array.from(text).every(character =>
-    WIDTHS.regular.has(character.codePointAt(0)),
-  );
+function hasGlyphs(text) {
+  for (let index = 0; index < text.length; index++) {
+    if (!WIDTHS.regular.has(text.charCodeAt(index))) return false;
+  }
+  return true;
+}
 
 function substituteCharacter(character) {
   const candidates = [
     character,
     SUBSTITUTES[character] ??
-      character.normalize('NFKD').replace(ZERO_WIDTH_PATTERN, ''),
+      character
+        .normalize('NFKD')
+        .replace(ZERO_WIDTH_PATTERN, '')
+        .replace('⁄', '/'),
   ];
   return candidates.find(hasGlyphs) ?? MISSING_CHARACTER;
 }
@@ -53,7 +57,7 @@ const separateFractions = text =>
 
 /** Returns one line of `text` in characters that the font has. The stored text is never changed. */
 export function toDrawableText(text) {
-  if (PRINTABLE_ASCII_PATTERN.test(text)) return text;
+  if (hasGlyphs(text)) return text;
   const visibleText = text.normalize('NFC').replace(ZERO_WIDTH_PATTERN, '');
   return Array.from(separateFractions(visibleText), substituteCharacter).join(
     '',
