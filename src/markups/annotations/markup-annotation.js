@@ -27,8 +27,6 @@ const SKIPPED_KEYS = [
   'N',
   'Image',
   'BBMeasure',
-  'xObject',
-  'file',
 ];
 
 export const isGroupMember = dict => getName(dict, 'RT') === 'Group';

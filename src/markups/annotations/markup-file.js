@@ -77,13 +77,14 @@ export function createMarkupFile({ pdfFile, allocateRef }) {
   /**
    * Returns every [ref, object] in which the given state differs from `pdfFile`. The page of each
    * markup and scale must have been read. A markup that was read and is not in `markups` is deleted.
+   * `options` are { units, userId, isAppearanceRequired }. The last is for flattening: it gives an
+   * appearance stream to each desktop annotation that has none.
    */
   async function writeObjects({
     markups,
     sheetScales,
     nextDNumber,
-    units,
-    userId,
+    ...options
   }) {
     const slicer = createTimeSlicer();
     sharedObjects.registerFonts(
@@ -94,7 +95,10 @@ export function createMarkupFile({ pdfFile, allocateRef }) {
       const storedPage = storedPagesByIndex.get(pageIndex);
       const writtenById = new Map();
       for (const markup of pageMarkups) {
-        const written = writeIfEdited(markup, storedPage, { units, userId });
+        const written = await writeIfEdited(markup, storedPage, {
+          ...options,
+          slicer,
+        });
         if (written) writtenById.set(markup.id, written);
         if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
       }
@@ -104,7 +108,7 @@ export function createMarkupFile({ pdfFile, allocateRef }) {
           markups: pageMarkups,
           writtenById,
           sheetScale: sheetScales[pageIndex],
-          units,
+          units: options.units,
         }),
       );
       if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();

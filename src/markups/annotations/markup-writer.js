@@ -2,65 +2,60 @@ import isDeepEqual from 'fast-deep-equal';
 import { getUnitsKey } from '../markup-cache.js';
 import { writeMarkup } from './write-markup.js';
 
-function isUnedited(markup, source) {
+function isEdited(markup, storedMarkup) {
   // The D-number that the store gives a desktop dimension is kept in the page, not in the annotation.
   const isNumberedByPage =
-    source.markup.dNumber === null && source.markup.appearance;
-  return isDeepEqual(
+    storedMarkup.dNumber === null && storedMarkup.appearance;
+  return !isDeepEqual(
     isNumberedByPage ? { ...markup, dNumber: null } : markup,
-    source.markup,
+    storedMarkup,
   );
 }
 
 /** The user's own labels follow their units setting. Another author's stay as that author wrote them. */
-function hasOutdatedUnits(
-  markup,
-  { group: [{ privateData }] },
-  { units, userId },
-) {
+const hasOutdatedUnits = ({ authorId }, { privateData }, { units, userId }) =>
+  authorId === userId &&
+  privateData.units &&
+  privateData.units !== getUnitsKey(units);
+
+function shouldWrite(markup, source, options) {
+  if (!source) return true;
+  const [annotation] = source.group;
   return (
-    markup.authorId === userId &&
-    Boolean(privateData.units) &&
-    privateData.units !== getUnitsKey(units)
+    isEdited(markup, source.markup) ||
+    hasOutdatedUnits(markup, annotation, options) ||
+    (options.isAppearanceRequired && !annotation.hasAppearanceStream)
   );
 }
 
 /**
- * Returns `writeIfEdited(markup, storedPage, { units, userId })`, which gives the result of
- * writeMarkup, or null if the file already has the markup. Repeated calls return the same objects.
+ * Returns `writeIfEdited(markup, storedPage, { units, userId, isAppearanceRequired, slicer })`, which resolves to the result
+ * of writeMarkup, or null if the file already has the markup. Repeated calls return the same objects.
  */
 export function createMarkupWriter({ sharedObjects, allocateRef }) {
   const entriesById = new Map();
 
-  /** `refs` are those of the markup's earlier versions, so that editing does not use up object numbers. */
-  function writeWithRefs(markup, { sources, page }, units, refs) {
-    let refCount = 0;
-    const reuseRef = () => (refs[refCount++] ??= allocateRef());
-    return writeMarkup(markup, {
-      sources,
-      page,
-      units,
-      sharedObjects,
-      allocateRef: reuseRef,
-    });
-  }
-
-  return function writeIfEdited(markup, storedPage, settings) {
+  return async function writeIfEdited(markup, { sources, page }, options) {
     const entry = entriesById.get(markup.id);
-    const unitsKey = getUnitsKey(settings.units);
-    if (entry?.markup === markup && entry.unitsKey === unitsKey)
+    const canLackAppearance = markup.isFromDesktop || markup.kind === 'desktop';
+    const optionsKey = `${getUnitsKey(options.units)} ${canLackAppearance && options.isAppearanceRequired}`;
+    if (entry?.markup === markup && entry.optionsKey === optionsKey)
       return entry.written;
 
-    const source = storedPage.sources.get(markup.id);
-    const isStored =
-      source &&
-      isUnedited(markup, source) &&
-      !hasOutdatedUnits(markup, source, settings);
+    // Each version of a markup reuses the references of the last, so editing does not use up object numbers.
     const refs = entry?.refs ?? [];
-    const written = isStored
-      ? null
-      : writeWithRefs(markup, storedPage, settings.units, refs);
-    entriesById.set(markup.id, { markup, unitsKey, refs, written });
+    let refCount = 0;
+    const reuseRef = () => (refs[refCount++] ??= allocateRef());
+    const written = shouldWrite(markup, sources.get(markup.id), options)
+      ? await writeMarkup(markup, {
+          ...options,
+          sources,
+          page,
+          sharedObjects,
+          allocateRef: reuseRef,
+        })
+      : null;
+    entriesById.set(markup.id, { markup, optionsKey, refs, written });
     return written;
   };
 }

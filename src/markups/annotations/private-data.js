@@ -146,6 +146,7 @@ const SCHEMA = createDictType({
     }),
   ),
   governingReadingId: TEXT,
+  fieldCaption: createDictType({ text: TEXT, unit: TEXT }),
   isOverPhoto: BOOLEAN,
   // Text and callout
   anchor: TEXT,

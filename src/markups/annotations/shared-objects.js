@@ -70,9 +70,12 @@ export function createSharedObjects({ pdfFile, allocateRef }) {
   async function loadImage(imageId) {
     if (photosById.has(imageId) || !imageRefsById.has(imageId))
       return getPhoto(imageId).bytes;
-    return pdfFile.readRawStreamBytes(
-      await pdfFile.resolveObject(imageRefsById.get(imageId).file),
-    );
+    const { file, xObject } = imageRefsById.get(imageId);
+    const stream = await pdfFile.resolveObject(file);
+    // Another program can have compressed the stream of a PNG file.
+    return file === xObject
+      ? pdfFile.readRawStreamBytes(stream)
+      : pdfFile.readStreamBytes(stream);
   }
 
   return {

@@ -6,11 +6,13 @@ import { transformRect } from '../../geometry/rect.js';
 import {
   asNumbers,
   getArray,
+  getDict,
   getNumbers,
   getRawEntry,
   getText,
   patchDict,
 } from '../../pdf/pdf-objects.js';
+import { isSameScale } from '../../scale/scale.js';
 import {
   getAppearanceMatrix,
   matchesAppearance,
@@ -27,18 +29,12 @@ import {
   encodeTime,
   readContents,
 } from './entry-values.js';
+import { readMeasure } from './measure.js';
 import { writePrivateData } from './private-data.js';
 import { readCurves } from './vertex-entries.js';
 
 const PRINT_FLAG = 4;
 const POINT_ARRAY_KEYS = ['L', 'Vertices', 'CL', 'QuadPoints'];
-const DETACHED_ENTRIES = {
-  Popup: undefined,
-  IRT: undefined,
-  RT: undefined,
-  GroupNesting: undefined,
-  StructParent: undefined,
-};
 
 /** Returns the entries that move a loaded annotation by `matrix`. Its appearance follows its /Rect. */
 function transformEntries({ dict, rect }, matrix) {
@@ -96,6 +92,11 @@ export function listAppearanceDicts(markup, sources) {
       );
 }
 
+/** A desktop measurement keeps the /Measure, and with it the units, that its author chose. */
+const hasOwnMeasure = ({ isFromDesktop, scale }, source, page) =>
+  isFromDesktop &&
+  isSameScale(readMeasure(getDict(source?.dict, 'Measure'), page), scale);
+
 function createDrawnParts(markup, sourceGroup, context) {
   const kind = KINDS[markup.kind];
   const text = kind.getText(markup, context.units);
@@ -118,6 +119,9 @@ function createDrawnParts(markup, sourceGroup, context) {
       RD: part.innerRect && encodeRectDifferences(rect, part.innerRect),
       ...part.entries,
     };
+    if (entries.Measure && hasOwnMeasure(markup, source, context.page)) {
+      delete entries.Measure;
+    }
     const privateData = {
       ...part.privateData,
       kind: markup.kind,
@@ -128,9 +132,25 @@ function createDrawnParts(markup, sourceGroup, context) {
   });
 }
 
-function createParts(markup, { sources, page, units }) {
+function addDefaultAppearance(part, markup) {
+  const displayList = KINDS.desktop.buildDisplayList(markup);
+  const rect = getDisplayListBounds(displayList, markup.geometry.points);
+  return {
+    ...part,
+    displayList,
+    rect,
+    entries: { ...part.entries, Rect: rect },
+  };
+}
+
+function createParts(markup, { sources, page, units, isAppearanceRequired }) {
   const appearanceSource = findAppearanceSource(markup, sources);
-  if (appearanceSource) return createMovedParts(markup, appearanceSource);
+  if (appearanceSource) {
+    const parts = createMovedParts(markup, appearanceSource);
+    return isAppearanceRequired && markup.hasAppearanceStream === false
+      ? parts.map(part => addDefaultAppearance(part, markup))
+      : parts;
+  }
   // A duplicate from another revision can outlive the annotation whose appearance it shared.
   if (markup.kind === 'desktop') return [];
   return createDrawnParts(markup, sources.get(markup.id)?.group ?? [], {
@@ -138,6 +158,15 @@ function createParts(markup, { sources, page, units }) {
     units,
   });
 }
+
+/** A new annotation inherits no link from the one that it duplicates. After its markup's `first`, it joins that one's group. */
+const getLinkEntries = first => ({
+  Popup: undefined,
+  GroupNesting: undefined,
+  StructParent: undefined,
+  IRT: first && (getRawEntry(first.dict, 'IRT') ?? first.ref),
+  RT: first && 'Group',
+});
 
 function buildAnnotationDict({
   markup,
@@ -184,27 +213,15 @@ function buildAnnotationDict({
  * Returns { annotations: [{ ref, dict }], streams: [[ref, stream]] }. The annotation at each index
  * replaces the one at that index of the markup's group in the file, under the same reference.
  */
-export function writeMarkup(
-  markup,
-  { sources, page, units, sharedObjects, allocateRef },
-) {
+export async function writeMarkup(markup, options) {
+  const { sources, page, sharedObjects, allocateRef, slicer } = options;
   const ownGroup = sources.get(markup.id)?.group ?? [];
   const imageRefs = markup.image && sharedObjects.getImageRefs(markup.image.id);
   const annotations = [];
   const streams = [];
-  createParts(markup, { sources, page, units }).forEach((part, index) => {
+  for (const [index, part] of createParts(markup, options).entries()) {
     const replaced = ownGroup[index];
-    const extraEntries = {};
-    if (!replaced) {
-      Object.assign(extraEntries, DETACHED_ENTRIES);
-    }
-    if (!replaced && index > 0) {
-      const [first] = annotations;
-      Object.assign(extraEntries, {
-        IRT: getRawEntry(first.dict, 'IRT') ?? first.ref,
-        RT: 'Group',
-      });
-    }
+    const extraEntries = replaced ? {} : getLinkEntries(annotations[0]);
     if (part.displayList) {
       const streamRef = allocateRef();
       streams.push([
@@ -229,6 +246,7 @@ export function writeMarkup(
       imageRefs,
     });
     annotations.push({ ref: replaced?.ref ?? allocateRef(), dict });
-  });
+    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+  }
   return { annotations, streams };
 }

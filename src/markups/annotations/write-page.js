@@ -36,24 +36,29 @@ function applyEdits({ annotations, sources }, markups, writtenById) {
 
 /** Returns `deleted` with the popups and replies that belong to them, at any depth. */
 function addDependents(deleted, annotations) {
-  const all = new Set(deleted);
-  const candidates = annotations.filter(
-    ({ dict, isMarkup, isChanged }) =>
-      dict && !isMarkup && !isChanged && !isGroupMember(dict),
-  );
-  // forEach also visits the elements that are added while it runs.
-  all.forEach(({ element, dict }) => {
-    for (const candidate of candidates) {
-      const ownerRef =
-        getRawEntry(candidate.dict, 'Parent') ??
-        getRawEntry(candidate.dict, 'IRT');
-      if (
-        ownerRef === element ||
-        getRawEntry(dict, 'Popup') === candidate.element
-      )
-        all.add(candidate);
+  const dependentsByOwnerRef = new Map();
+  for (const annotation of annotations) {
+    const { dict } = annotation;
+    const ownerRef = getRawEntry(dict, 'Parent') ?? getRawEntry(dict, 'IRT');
+    if (ownerRef && !isGroupMember(dict)) {
+      dependentsByOwnerRef.set(ownerRef, [
+        ...(dependentsByOwnerRef.get(ownerRef) ?? []),
+        annotation,
+      ]);
     }
-  });
+  }
+  const all = new Set(deleted);
+  // forEach also visits the elements that are added while it runs.
+  all.forEach(({ ref }) =>
+    dependentsByOwnerRef.get(ref)?.forEach(dependent => all.add(dependent)),
+  );
+  // A popup need not name its parent.
+  const popupRefs = new Set(
+    [...all].map(({ dict }) => getRawEntry(dict, 'Popup')),
+  );
+  annotations
+    .filter(({ element }) => popupRefs.has(element))
+    .forEach(popup => all.add(popup));
   return all;
 }
 

@@ -1,5 +1,7 @@
+import { PDFStream } from '@cantoo/pdf-lib';
 import { multiplyMatrices } from '../../geometry/matrix.js';
 import { isPointInRect } from '../../geometry/rect.js';
+import { getName } from '../../pdf/pdf-objects.js';
 import { readContents } from '../annotations/entry-values.js';
 import { readStampFields, writeStamp } from '../annotations/stamp-entries.js';
 import { INK_COLORS } from '../colors.js';
@@ -58,6 +60,20 @@ function buildDisplayList(markup) {
   return [{ type: 'image', imageId: image.id, matrix, opacity: style.opacity }];
 }
 
+/** False once a PDF optimizer has dropped or recoded the file. The photo then keeps its appearance stream. */
+function hasImageFile({ dict, privateData: { image, imageRefs } }) {
+  if (
+    !image?.id ||
+    !ORIENTATION_MATRICES[image.orientation] ||
+    !imageRefs?.xObject
+  )
+    return false;
+  const file = dict.context.lookup(imageRefs.file);
+  return imageRefs.file === imageRefs.xObject
+    ? getName(file, 'Filter') === 'DCTDecode'
+    : file instanceof PDFStream;
+}
+
 export const PHOTO_KIND = {
   label: 'Photo',
   defaultStyle: DEFAULT_STYLE,
@@ -69,13 +85,16 @@ export const PHOTO_KIND = {
   writeAnnotation: markup =>
     writeStamp(markup, 'Storypole-photo', { image: markup.image }),
   readAnnotation(annotation) {
-    const { image, imageRefs } = annotation.privateData;
-    const hasImage =
-      image?.id &&
-      ORIENTATION_MATRICES[image.orientation] &&
-      imageRefs?.xObject &&
-      imageRefs.file;
-    const fields = hasImage ? readStampFields(annotation) : null;
-    return fields && { ...fields, image, text: readContents(annotation.dict) };
+    const { image } = annotation.privateData;
+    const fields = hasImageFile(annotation)
+      ? readStampFields(annotation)
+      : null;
+    return (
+      fields && {
+        ...fields,
+        image: { hasAlpha: false, ...image },
+        text: readContents(annotation.dict),
+      }
+    );
   },
 };

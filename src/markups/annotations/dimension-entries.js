@@ -1,0 +1,185 @@
+// The /Line annotation of a dimension.
+import { CodedError } from '../../core/coded-error.js';
+import { getDisplayAxes } from '../../geometry/page-transform.js';
+import {
+  getDotProduct,
+  offsetPoint,
+  subtractPoints,
+} from '../../geometry/point.js';
+import { getNumber } from '../../pdf/pdf-objects.js';
+import { parseLength } from '../../units/parse-length.js';
+import { LEG_EXTENSION_EM } from '../dimension-drawing.js';
+import { getDimensionLine, getOffsetOfPoint } from '../dimension-geometry.js';
+import { formatCaption, summarizeDimension } from '../dimension-summary.js';
+import { getLineEnding } from '../line-caps.js';
+import {
+  encodeColor,
+  readContents,
+  readPoints,
+  readTime,
+} from './entry-values.js';
+import { readScale, writeMeasurementEntries } from './measure.js';
+import {
+  encodeDefaultStyle,
+  readCappedLineStyle,
+  writeLineStyle,
+} from './style-entries.js';
+import { hasAdjustedValue } from './vertex-entries.js';
+
+// Desktop programs round coordinates to about six significant digits.
+const AXIS_TOLERANCE_PT = 0.02;
+
+/**
+ * A desktop program measures the length of /L. So for a horizontal or vertical dimension /L ends at
+ * the projection of the end point, and the private `endOffset` leads back to the point itself.
+ */
+function writeGeometry(geometry) {
+  const [start, end] = geometry.points;
+  if (geometry.orientation === 'aligned') {
+    return { L: [...start, ...end], LL: geometry.offset };
+  }
+  const { axis, span } = getDimensionLine(geometry);
+  const sign = span < 0 ? -1 : 1;
+  return {
+    L: [...start, ...offsetPoint(start, axis, span)],
+    LL: sign * geometry.offset,
+    projection: { axis, endOffset: sign * getOffsetOfPoint(geometry, end) },
+  };
+}
+
+function readGeometry({ dict, privateData: { projection } }, { rotation }) {
+  const points = readPoints(dict, 'L');
+  const leaderLength = getNumber(dict, 'LL') ?? 0;
+  const offset =
+    leaderLength + Math.sign(leaderLength) * (getNumber(dict, 'LLO') ?? 0);
+  const aligned = { points, rotation, orientation: 'aligned', offset };
+  if (!projection?.axis) return aligned;
+
+  const [start, end] = points;
+  const isHorizontal =
+    getDotProduct(projection.axis, getDisplayAxes(rotation).right) !== 0;
+  const projected = {
+    ...aligned,
+    orientation: isHorizontal ? 'horizontal' : 'vertical',
+  };
+  const { normal, span } = getDimensionLine(projected);
+  const wasReshaped =
+    Math.abs(getDotProduct(subtractPoints(end, start), normal)) >
+    AXIS_TOLERANCE_PT;
+  if (wasReshaped) return aligned;
+  const orientDistance = distance => (span < 0 ? 0 - distance : distance);
+  return {
+    ...projected,
+    points: [
+      start,
+      offsetPoint(end, normal, orientDistance(projection.endOffset ?? 0)),
+    ],
+    offset: orientDistance(offset),
+  };
+}
+
+export function writeDimension(markup, { units }) {
+  const {
+    style,
+    scale,
+    dNumber,
+    previousDNumber,
+    legs,
+    readings,
+    governingReadingId,
+    isOverPhoto,
+  } = markup;
+  const { L, LL, projection } = writeGeometry(markup.geometry);
+  const summary = summarizeDimension(markup);
+  const lineEnding = getLineEnding(style.capStyle);
+  return {
+    entries: {
+      Subtype: 'Line',
+      IT: 'LineDimension',
+      L,
+      LL,
+      LLE: LEG_EXTENSION_EM * style.fontSize,
+      LLO: undefined,
+      LE: [lineEnding, lineEnding],
+      Cap: true,
+      CP: 'Top',
+      ...writeLineStyle(style),
+      IC: encodeColor(style.color),
+      DS: encodeDefaultStyle(style, 'center'),
+      // With /Measure, a desktop edit would replace a field reading by the scaled number.
+      ...writeMeasurementEntries(
+        'length',
+        summary.isField ? null : scale,
+        units,
+      ),
+    },
+    privateData: {
+      scale,
+      projection,
+      dNumber,
+      previousDNumber,
+      legs,
+      readings,
+      governingReadingId,
+      isOverPhoto,
+      fieldCaption: summary.isField
+        ? { text: formatCaption(summary, units), unit: units.unit }
+        : null,
+    },
+  };
+}
+
+function parseCaption(caption, defaultUnit) {
+  try {
+    return parseLength(caption.replace(/\s*FIELD\s*$/i, ''), { defaultUnit });
+  } catch (error) {
+    if (error instanceof CodedError) return null;
+    throw error;
+  }
+}
+
+/** A field caption is free text on the desktop. If it was changed to another length, that length is what gets printed, so it governs. */
+function readReadings({ dict, privateData }) {
+  const { fieldCaption, governingReadingId = null } = privateData;
+  const readings = (privateData.readings ?? [])
+    .filter(({ id, lengthMm }) => id !== undefined && lengthMm !== undefined)
+    .map(reading => ({ label: '', ...reading }));
+  const caption = readContents(dict);
+  const lengthMm =
+    fieldCaption && caption.trim() !== fieldCaption.text
+      ? parseCaption(caption, fieldCaption.unit)
+      : null;
+  if (!lengthMm) return { readings, governingReadingId };
+  const reading = {
+    id: `desktop-${lengthMm}`,
+    label: 'Edited on desktop',
+    lengthMm,
+    source: 'typed',
+    createdAt: readTime(dict, 'M'),
+  };
+  return {
+    readings: [...readings.filter(({ id }) => id !== reading.id), reading],
+    governingReadingId: reading.id,
+  };
+}
+
+export function readDimension(annotation, page) {
+  const { dict, subtype, privateData } = annotation;
+  if (subtype !== 'Line' || readPoints(dict, 'L').length !== 2) return null;
+  const scale = readScale(annotation, page);
+  const isOurs = privateData.kind === 'dimension';
+  if (!isOurs && (!scale || hasAdjustedValue(dict))) return null;
+  const { startCapStyle, ...style } = readCappedLineStyle(dict);
+  return {
+    geometry: readGeometry(annotation, page),
+    style,
+    scale,
+    isOverPhoto: privateData.isOverPhoto ?? false,
+    legs: [0, 1].map(index => ({
+      trim: 0,
+      tags: [],
+      ...privateData.legs?.[index],
+    })),
+    ...readReadings(annotation),
+  };
+}
