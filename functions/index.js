@@ -1,6 +1,7 @@
 import { onDocumentCreated } from 'firebase-functions/firestore';
 import { HttpsError, onCall, onRequest } from 'firebase-functions/https';
 import { beforeUserCreated } from 'firebase-functions/identity';
+import * as logger from 'firebase-functions/logger';
 import { setGlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { region } from 'firebase-functions/v1';
@@ -75,7 +76,7 @@ export const processRouteEvent = onDocumentCreated(
   },
   async event => {
     const routeEvent = event.data.data();
-    await notifyRecipient(routeEvent);
+    await notifyRecipient(routeEvent, logger);
     if (routeEvent.action === 'completed') {
       await deleteUnpublishedFiles(routeEvent.checkSetId);
     }

@@ -1,6 +1,6 @@
 import { createRefusal } from '../refusal.js';
 import { COMPANY_DOMAIN } from '../shared/deployment.js';
-import { findEmployee } from './directory.js';
+import { synchronizeEmployee } from './directory.js';
 
 function isIssuedBySignIn(token) {
   return (
@@ -25,7 +25,7 @@ export async function authenticateCaller(callerAuth) {
       'the call has no ID token that originates from verifySignInCode',
     );
   }
-  const employee = await findEmployee(callerAuth.uid);
+  const employee = await synchronizeEmployee(callerAuth.uid);
   if (!employee || isRevoked(token, employee.account)) {
     throw createRefusal(
       'SIGN_IN_REQUIRED',

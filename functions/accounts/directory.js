@@ -4,11 +4,11 @@ import { parseRequestData } from '../refusal.js';
 import { createLineSchema } from '../schemas.js';
 import { MAX_DISPLAY_NAME_LENGTH } from '../shared/limits.js';
 import { isWorkEmail, normalizeEmail } from '../shared/work-email.js';
-import { getInkColor } from './ink-color.js';
+import { chooseInkColor } from './ink-color.js';
 import { deriveDisplayName, getInitials } from './names.js';
 
 const users = firestore.collection('users');
-const accountCounterRef = firestore.doc('counters/accounts');
+const inkRegistryRef = firestore.doc('registries/inkColors');
 
 const displayNameSchema = z.object({
   displayName: createLineSchema(MAX_DISPLAY_NAME_LENGTH).min(1),
@@ -42,48 +42,56 @@ export async function readDirectoryEntry(userId) {
 function createEntry(account) {
   const entryRef = users.doc(account.uid);
   return firestore.runTransaction(async transaction => {
-    const [existingEntry, counter] = await transaction.getAll(
+    const [existingEntry, inkRegistry] = await transaction.getAll(
       entryRef,
-      accountCounterRef,
+      inkRegistryRef,
     );
     if (existingEntry.exists) {
       return existingEntry.data();
     }
-    const accountIndex = counter.get('count') ?? 0;
+    const assignedColors = inkRegistry.get('assignedColors') ?? [];
     const email = getAccountEmail(account);
     const entry = {
       id: account.uid,
       email,
       ...getNameFields(account.displayName || deriveDisplayName(email)),
       hasChosenName: Boolean(account.displayName),
-      inkColor: getInkColor(accountIndex),
+      inkColor: chooseInkColor(assignedColors),
       role: 'member',
       isDisabled: false,
     };
     transaction.create(entryRef, entry);
-    transaction.set(accountCounterRef, { count: accountIndex + 1 });
+    transaction.set(inkRegistryRef, {
+      assignedColors: [...assignedColors, entry.inkColor],
+    });
     return entry;
   });
 }
 
-/** Makes `entry` agree with `account` and returns it. Either can be undefined. Entries are never deleted, since route history shows their names. */
+/** `entry` and `account` can each be undefined. */
+function isEntryCurrent(entry, account) {
+  return isActiveAccount(account)
+    ? entry?.email === getAccountEmail(account) && !entry.isDisabled
+    : !entry || entry.isDisabled;
+}
+
+/** Makes `entry` agree with `account` and returns it. Entries are never deleted, since route history shows their names. */
 async function reconcileEntry(entry, account) {
-  const isActive = isActiveAccount(account);
+  if (isEntryCurrent(entry, account)) {
+    return entry;
+  }
   if (!entry) {
-    return isActive ? createEntry(account) : undefined;
+    return createEntry(account);
   }
-  const fields = {
-    email: isActive ? getAccountEmail(account) : entry.email,
-    isDisabled: !isActive,
-  };
-  if (fields.email !== entry.email || fields.isDisabled !== entry.isDisabled) {
-    await users.doc(entry.id).update(fields);
-  }
+  const fields = isActiveAccount(account)
+    ? { isDisabled: false, email: getAccountEmail(account) }
+    : { isDisabled: true };
+  await users.doc(entry.id).update(fields);
   return { ...entry, ...fields };
 }
 
 /** Looks the account up and updates its directory entry. Returns `{ account, entry }`, or null unless the account is active. */
-export async function findEmployee(userId) {
+export async function synchronizeEmployee(userId) {
   const storedEntry = await readDirectoryEntry(userId);
   const account = await findAccount({ uid: userId });
   const entry = await reconcileEntry(storedEntry, account);
@@ -92,7 +100,7 @@ export async function findEmployee(userId) {
 
 export async function registerAccount({ uid, email }) {
   if (email) {
-    await findEmployee(uid);
+    await synchronizeEmployee(uid);
   } else {
     // Anonymous sign-up bypasses blocking functions, and the account could link a company address later.
     await auth.updateUser(uid, { disabled: true });
@@ -111,13 +119,14 @@ async function listAccountsById() {
 }
 
 export async function synchronizeDirectory() {
-  // Entries are read first, so an account created meanwhile is not mistaken for a deleted one.
   const { docs } = await users.get();
   const entriesById = new Map(docs.map(entry => [entry.id, entry.data()]));
   const accountsById = await listAccountsById();
   const userIds = new Set([...entriesById.keys(), ...accountsById.keys()]);
   for (const userId of userIds) {
-    await reconcileEntry(entriesById.get(userId), accountsById.get(userId));
+    if (!isEntryCurrent(entriesById.get(userId), accountsById.get(userId))) {
+      await synchronizeEmployee(userId);
+    }
   }
 }
 

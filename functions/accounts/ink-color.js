@@ -1,4 +1,3 @@
-// Every ink has a contrast of at least 4.5 against white, and none resembles the snap indicator's magenta.
 const PALETTE = [
   '#0B66CC',
   '#6B3FC4',
@@ -12,30 +11,54 @@ const PALETTE = [
   '#6D4527',
 ];
 
-// Later inks are spread over the hues from red to violet, each far from its predecessors.
-const GOLDEN_RATIO_FRACTION = (Math.sqrt(5) - 1) / 2;
-const HUE_RANGE_DEGREES = 290;
-const SATURATIONS = [0.85, 0.65, 0.5];
-const LIGHTNESSES = [0.25, 0.22];
+const CHANNEL_LEVELS = Array.from({ length: 13 }, (value, index) => index * 16);
+const MIN_CONTRAST_RATIO = 4.5;
+// An ink with less chroma looks like the sheet's black and grey linework.
+const MIN_CHROMA = 80;
+const SNAP_INDICATOR_COLOR = '#D6007A';
+const MIN_SNAP_INDICATOR_DISTANCE = 80;
 
-function formatHslAsHex(hueDegrees, saturation, lightness) {
-  const amplitude = saturation * Math.min(lightness, 1 - lightness);
-  const channels = [0, 8, 4].map(channelOffset => {
-    const sector = (channelOffset + hueDegrees / 30) % 12;
-    const ramp = Math.max(-1, Math.min(sector - 3, 9 - sector, 1));
-    return Math.round(255 * (lightness - amplitude * ramp));
-  });
-  return `#${Buffer.from(channels).toString('hex').toUpperCase()}`;
+const parseColor = hexColor => [...Buffer.from(hexColor.slice(1), 'hex')];
+
+const formatColor = rgb => `#${Buffer.from(rgb).toString('hex').toUpperCase()}`;
+
+const getColorDistance = (first, second) =>
+  Math.hypot(first[0] - second[0], first[1] - second[1], first[2] - second[2]);
+
+/** Returns the WCAG 2 contrast ratio of `rgb` against white. */
+function getContrastRatio(rgb) {
+  const [red, green, blue] = rgb.map(
+    level => ((level / 255 + 0.055) / 1.055) ** 2.4,
+  );
+  return 1.05 / (0.2126 * red + 0.7152 * green + 0.0722 * blue + 0.05);
 }
 
-/** Returns the ink colour of the company's `accountIndex`-th account. */
-export function getInkColor(accountIndex) {
+function isUsableInk(rgb) {
   return (
-    PALETTE[accountIndex] ??
-    formatHslAsHex(
-      ((accountIndex * GOLDEN_RATIO_FRACTION) % 1) * HUE_RANGE_DEGREES,
-      SATURATIONS[accountIndex % SATURATIONS.length],
-      LIGHTNESSES[accountIndex % LIGHTNESSES.length],
-    )
+    getContrastRatio(rgb) >= MIN_CONTRAST_RATIO &&
+    Math.max(...rgb) - Math.min(...rgb) >= MIN_CHROMA &&
+    getColorDistance(rgb, parseColor(SNAP_INDICATOR_COLOR)) >=
+      MIN_SNAP_INDICATOR_DISTANCE
+  );
+}
+
+function findFarthestInk(assignedColors) {
+  const assignedInks = assignedColors.map(parseColor);
+  const candidates = CHANNEL_LEVELS.flatMap(red =>
+    CHANNEL_LEVELS.flatMap(green =>
+      CHANNEL_LEVELS.map(blue => [red, green, blue]),
+    ),
+  ).filter(isUsableInk);
+  const distances = candidates.map(candidate =>
+    Math.min(...assignedInks.map(ink => getColorDistance(candidate, ink))),
+  );
+  return formatColor(candidates[distances.indexOf(Math.max(...distances))]);
+}
+
+/** Returns the next palette colour, and after those the legible colour least like any of `assignedColors`. */
+export function chooseInkColor(assignedColors) {
+  return (
+    PALETTE.find(color => !assignedColors.includes(color)) ??
+    findFarthestInk(assignedColors)
   );
 }

@@ -1,4 +1,4 @@
-import { findEmployee } from '../accounts/directory.js';
+import { synchronizeEmployee } from '../accounts/directory.js';
 import { firestore } from '../admin.js';
 import { createRefusal } from '../refusal.js';
 import { createInboxKey } from '../shared/routing.js';
@@ -25,7 +25,7 @@ export function addInboxKeys(checkSet) {
 }
 
 export async function assertActiveRecipient(userId) {
-  if (!(await findEmployee(userId))) {
+  if (!(await synchronizeEmployee(userId))) {
     throw createRefusal('RECIPIENT_DISABLED', `account ${userId} is inactive`);
   }
 }

@@ -1,5 +1,7 @@
-import * as logger from 'firebase-functions/logger';
-import { findEmployee, readDirectoryEntry } from '../accounts/directory.js';
+import {
+  synchronizeEmployee,
+  readDirectoryEntry,
+} from '../accounts/directory.js';
 import { firestore } from '../admin.js';
 import { renderRouteEmail } from '../mail/route-email.js';
 import { sendEmail } from '../mail/send-email.js';
@@ -55,11 +57,11 @@ async function sendEmailNotification(notification) {
 }
 
 /** Notifies the next person, or the owner on completion. A failed channel is logged and does not affect the other. */
-export async function notifyRecipient(routeEvent) {
+export async function notifyRecipient(routeEvent, logger) {
   const checkSet = (await getCheckSetRef(routeEvent.checkSetId).get()).data();
   const recipientId = routeEvent.recipientId ?? checkSet.ownerId;
   const [employee, actor, toggles] = await Promise.all([
-    findEmployee(recipientId),
+    synchronizeEmployee(recipientId),
     readDirectoryEntry(routeEvent.actorId),
     readNotificationToggles(recipientId),
   ]);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { findEmployee } from '../accounts/directory.js';
+import { synchronizeEmployee } from '../accounts/directory.js';
 import { auth, firestore } from '../admin.js';
 import { createRefusal, parseRequestData } from '../refusal.js';
 import { idSchema } from '../schemas.js';
@@ -54,7 +54,7 @@ export async function handleVerifySignInCode(data) {
       `code was not accepted for requestId ${attempt.requestId}`,
     );
   }
-  const employee = await findEmployee(userId);
+  const employee = await synchronizeEmployee(userId);
   if (!employee) {
     throw createRefusal('ACCOUNT_DISABLED', `account ${userId} is inactive`);
   }
