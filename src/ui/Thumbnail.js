@@ -1,13 +1,19 @@
 import FileText from 'lucide-react-native/icons/file-text';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { FileImage } from './FileImage.js';
+import { useCallback } from 'react';
+import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import { Icon } from './Icon.js';
+import { useServices } from './services-context.js';
 import { colors, shadows } from './theme.js';
 import { useAsyncValue } from './use-async-value.js';
 
 /** A sheet preview. `loadPath` is a memoized async function that returns the image's path. */
 export function Thumbnail({ loadPath, style }) {
-  const { status, value: path } = useAsyncValue(loadPath);
+  const { fileSystem } = useServices();
+  const loadUri = useCallback(
+    async options => fileSystem.getFileUri(await loadPath(options)),
+    [fileSystem, loadPath],
+  );
+  const { status, value: uri } = useAsyncValue(loadUri);
   const placeholder =
     status === 'loading' ? (
       <ActivityIndicator color={colors.textDisabled} />
@@ -16,8 +22,12 @@ export function Thumbnail({ loadPath, style }) {
     );
   return (
     <View aria-hidden style={[styles.sheet, style]}>
-      {path ? (
-        <FileImage path={path} style={StyleSheet.absoluteFill} />
+      {uri ? (
+        <Image
+          source={{ uri }}
+          resizeMode="contain"
+          style={StyleSheet.absoluteFill}
+        />
       ) : (
         placeholder
       )}

@@ -99,6 +99,7 @@ const styles = StyleSheet.create({
   tools: {
     alignItems: 'center',
     flexGrow: 1,
+    gap: 2,
     justifyContent: 'center',
     padding: spacing.xs,
   },

@@ -130,9 +130,14 @@ const styles = StyleSheet.create({
     right: spacing.lg,
   },
   floating: { borderRadius: radii.control, boxShadow: shadows.floating },
-  buttonGroup: { flexDirection: 'row' },
+  buttonGroup: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    height: TOUCH_TARGET_PX,
+  },
   stepper: { marginRight: 'auto' },
   pageNumber: {
+    height: TOUCH_TARGET_PX,
     alignItems: 'center',
     justifyContent: 'center',
     minWidth: TOUCH_TARGET_PX,

@@ -2,8 +2,9 @@ import Delete from 'lucide-react-native/icons/delete';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../ui/Icon.js';
 import { Text } from '../../../ui/Text.js';
-import { colors, radii } from '../../../ui/theme.js';
+import { colors, radii, TOUCH_TARGET_PX } from '../../../ui/theme.js';
 import { Touchable } from '../../../ui/Touchable.js';
+import { useLayout } from '../../../ui/use-layout.js';
 import { BACKSPACE_KEY } from './keypad-keys.js';
 
 // Half the gap between keys. It belongs to the touch target, so no tap falls between two keys.
@@ -14,63 +15,77 @@ const KEY_COLORS = {
   selected: { background: 'accent', foreground: 'onAccent' },
 };
 
+function splitIntoRows(keys, columnCount) {
+  return Array.from(
+    { length: Math.ceil(keys.length / columnCount) },
+    (_, rowIndex) =>
+      keys.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+  );
+}
+
 /** `variant` is 'digit' or 'fraction'; `text` is the entry that decides which key is selected. */
 export function KeyGrid({
   keys,
   variant,
   columnCount,
-  rowHeightPx,
   text,
   style,
   onKeyPress,
 }) {
-  // Rounded down, because widths that add up to a hair over 100% would wrap the last key.
-  const cellSize = {
-    height: rowHeightPx,
-    width: `${Math.floor(10_000 / columnCount) / 100}%`,
-  };
   return (
     <View style={[styles.grid, style]}>
-      {keys.map(key => {
-        const isSelected = key.isSelected?.(text);
-        const { background, foreground } =
-          KEY_COLORS[isSelected ? 'selected' : variant];
-        return (
-          <Touchable
-            key={key.label}
-            aria-label={key.label}
-            aria-selected={isSelected}
-            style={[styles.cell, cellSize]}
-            onPress={() => onKeyPress(key)}
-          >
-            <View style={[styles.key, { backgroundColor: colors[background] }]}>
-              {key === BACKSPACE_KEY ? (
-                <Icon icon={Delete} />
-              ) : (
-                <Text
-                  variant={key.label.length === 1 ? 'subtitle' : 'control'}
-                  color={foreground}
-                  numberOfLines={1}
-                  adjustsFontSizeToFit
-                >
-                  {key.label}
-                </Text>
-              )}
-            </View>
-          </Touchable>
-        );
-      })}
+      {splitIntoRows(keys, columnCount).map(row => (
+        <View key={row[0].label} style={styles.row}>
+          {row.map(key => (
+            <Key
+              key={key.label}
+              label={key.label}
+              variant={key.isSelected?.(text) ? 'selected' : variant}
+              onPress={() => onKeyPress(key)}
+            />
+          ))}
+        </View>
+      ))}
     </View>
   );
 }
 
+function Key({ label, variant, onPress }) {
+  const { background, foreground } = KEY_COLORS[variant];
+  const wordVariant = useLayout().isCompact ? 'badge' : 'control';
+  return (
+    <Touchable
+      aria-label={label}
+      aria-selected={variant === 'selected'}
+      style={styles.target}
+      onPress={onPress}
+    >
+      <View style={[styles.key, { backgroundColor: colors[background] }]}>
+        {label === BACKSPACE_KEY.label ? (
+          <Icon icon={Delete} />
+        ) : (
+          <Text
+            variant={label.length === 1 ? 'subtitle' : wordVariant}
+            color={foreground}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {label}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -KEY_INSET_PX },
-  cell: { padding: KEY_INSET_PX },
+  grid: { margin: -KEY_INSET_PX },
+  row: { flexDirection: 'row', flexGrow: 1, minHeight: TOUCH_TARGET_PX },
+  target: { flex: 1, padding: KEY_INSET_PX },
   key: {
     alignItems: 'center',
     borderRadius: radii.control,
-    flex: 1,
+    flexGrow: 1,
     justifyContent: 'center',
   },
 });

@@ -10,17 +10,18 @@ import { LengthDisplay } from './LengthDisplay.js';
 
 // A bottom sheet gets fewer rows than the docked panel, to leave the dimension in view above it.
 const DOCKED_LAYOUT = {
-  digits: { columnCount: 3, rowHeightPx: 64 },
-  fractions: { columnCount: 5, rowHeightPx: 52 },
+  style: { flexGrow: 1 },
+  digits: { columnCount: 3, style: { flexGrow: 3, maxHeight: 256 } },
+  fractions: { columnCount: 5, style: { flexGrow: 1, maxHeight: 176 } },
 };
 const TABLET_SHEET_LAYOUT = {
-  flexDirection: 'row',
-  digits: { columnCount: 3, rowHeightPx: 54, style: { flex: 2 } },
-  fractions: { columnCount: 5, rowHeightPx: 72, style: { flex: 3 } },
+  style: { flexDirection: 'row', height: 216 },
+  digits: { columnCount: 3, style: { flex: 1 } },
+  fractions: { columnCount: 5, style: { flex: 1 } },
 };
 const COMPACT_LAYOUT = {
-  digits: { columnCount: 6, rowHeightPx: 52 },
-  fractions: { columnCount: 8, rowHeightPx: 48 },
+  digits: { columnCount: 6, style: { height: 108 } },
+  fractions: { columnCount: 8, style: { height: 96 } },
 };
 
 /** The length field and its keys. `entry` comes from `useLengthEntry`; `onSubmit` is the Enter key. */
@@ -29,9 +30,7 @@ export function LengthKeypad({ entry, label, placeholder = label, onSubmit }) {
   const { precision } = useUnits();
   const inputRef = useRef(null);
   const sheetLayout = isCompact ? COMPACT_LAYOUT : TABLET_SHEET_LAYOUT;
-  const { flexDirection, digits, fractions } = isWide
-    ? DOCKED_LAYOUT
-    : sheetLayout;
+  const { style, digits, fractions } = isWide ? DOCKED_LAYOUT : sheetLayout;
 
   function pressKey(key) {
     entry.setText(key.editText(entry.text));
@@ -48,7 +47,7 @@ export function LengthKeypad({ entry, label, placeholder = label, onSubmit }) {
         onSubmit={onSubmit}
       />
       <FieldError message={entry.errorMessage} />
-      <View style={[styles.keys, { flexDirection }]}>
+      <View style={[styles.keys, style]}>
         <KeyGrid
           variant="digit"
           keys={getDigitKeys({ isMetric: entry.isMetric, isCompact })}

@@ -27,6 +27,7 @@ const VERDICT_ICONS = {
   confirmed: { icon: BadgeCheck, color: 'success' },
   corrected: { icon: BadgeCheck, color: 'success' },
   unverified: { icon: Info, color: 'textMuted' },
+  'other-paper': { icon: TriangleAlert, color: 'warning' },
   contradicted: { icon: TriangleAlert, color: 'warning' },
 };
 
@@ -51,7 +52,7 @@ export function PrintedNoteTab() {
         message={
           analysisStatus === 'failed'
             ? "Couldn't read the text on this sheet."
-            : 'No scale note was found on this sheet.'
+            : 'This sheet has no scale note that can be read as text.'
         }
         action={{
           label: 'Calibrate from a known length',

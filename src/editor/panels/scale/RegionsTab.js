@@ -66,9 +66,7 @@ function RegionActions({ region }) {
           onPress={() => editor.selectTool('calibrate')}
         />
       </ListGroup>
-      <Notice icon={SquareDashed}>
-        Drag a corner on the sheet to resize this region.
-      </Notice>
+
       <Button
         label="Remove region"
         variant="dangerGhost"

@@ -51,7 +51,7 @@ export function summarizeScaleInForce(sheetScale, activeScale) {
 }
 
 /** Says what the sheet's printed dimensions show about `claim`. */
-export function describeVerdict({ verdict, dimensionCount, scale }) {
+export function describeVerdict({ verdict, dimensionCount, scale, paperSize }) {
   switch (verdict) {
     case 'confirmed':
       return `${formatDimensionCount(dimensionCount)} ${dimensionCount === 1 ? 'agrees' : 'agree'}`;
@@ -59,6 +59,8 @@ export function describeVerdict({ verdict, dimensionCount, scale }) {
       return `${formatDimensionCount(dimensionCount)} agree at ${getPrintPercent(scale) ?? 100}% size`;
     case 'contradicted':
       return 'The printed dimensions disagree';
+    case 'other-paper':
+      return `Stated for ${paperSize} paper and converted to this page. Check it against a known length.`;
     default:
       return 'No printed dimensions to check it against';
   }
@@ -93,7 +95,7 @@ export function describeTransfer({ applied, 'own-scale': ownScale, skipped }) {
   const sentences = [
     applied && `Scale applied to ${formatCount(applied, 'sheet')}.`,
     ownScale &&
-      `${formatCount(ownScale, 'sheet')} got the different scale that is printed there.`,
+      `${formatCount(ownScale, 'sheet')} had another scale printed, so that one is used.`,
     skipped &&
       `${formatCount(skipped, 'sheet')} could not take this scale and did not change.`,
   ];
