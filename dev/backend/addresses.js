@@ -1,3 +1,5 @@
+import { FUNCTIONS_REGION } from '../../functions/shared/deployment.js';
+
 /** Where `npm run dev` serves the backend. A project id that starts with `demo-` can reach no real Firebase project. */
 export const DEFAULT_ADDRESSES = {
   projectId: 'demo-storypole',
@@ -14,4 +16,8 @@ export const DEFAULT_ADDRESSES = {
 /** `serviceName` is a key of `addresses.ports`. */
 export function getServiceUrl({ host, ports }, serviceName) {
   return `http://${host}:${ports[serviceName]}`;
+}
+
+export function getHostedPageUrl(addresses) {
+  return `${getServiceUrl(addresses, 'functions')}/${addresses.projectId}/${FUNCTIONS_REGION}/openApp`;
 }

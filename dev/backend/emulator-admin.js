@@ -1,8 +1,11 @@
 import { initializeApp } from 'firebase/app';
 import {
+  collection,
   connectFirestoreEmulator,
+  deleteDoc,
   doc,
   getDoc,
+  getDocs,
   getFirestore,
   setDoc,
 } from 'firebase/firestore/lite';
@@ -42,8 +45,14 @@ export function createEmulatorAdmin(addresses) {
 
   return {
     readDocument,
+    deleteDocument: path => deleteDoc(doc(firestore, path)),
     mergeDocument: (path, fields) =>
       setDoc(doc(firestore, path), fields, { merge: true }),
+
+    async resetSignInLimits() {
+      const { docs } = await getDocs(collection(firestore, 'signInLimits'));
+      await Promise.all(docs.map(limit => deleteDoc(limit.ref)));
+    },
 
     /** Returns the directory entry that the server creates for the new account. */
     async createAccount({ id, ...fields }) {
@@ -57,7 +66,5 @@ export function createEmulatorAdmin(addresses) {
     /** `fields` are those of the Identity Toolkit's `accounts:update`, such as `disableUser`. */
     updateAccount: (id, fields) =>
       callAuthApi('accounts:update', { localId: id, ...fields }),
-
-    deleteAccount: id => callAuthApi('accounts:delete', { localId: id }),
   };
 }

@@ -2,8 +2,7 @@ import { randomBytes } from 'node:crypto';
 import fs from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { FUNCTIONS_REGION } from '../../functions/shared/deployment.js';
-import { getServiceUrl } from './addresses.js';
+import { getHostedPageUrl } from './addresses.js';
 import { resolvePorts } from './ports.js';
 
 async function buildFirebaseConfig({
@@ -45,7 +44,6 @@ export async function writeEmulatorProject({
   addresses,
   smtpUrl,
 }) {
-  const functionsUrl = `${getServiceUrl(addresses, 'functions')}/${addresses.projectId}/${FUNCTIONS_REGION}`;
   const entryUrl = pathToFileURL(resolve('functions/index.js'));
   const linesByPath = {
     'firebase.json': [JSON.stringify(await buildFirebaseConfig(addresses))],
@@ -57,7 +55,7 @@ export async function writeEmulatorProject({
       "import './environment.js';",
       `export * from ${JSON.stringify(entryUrl)};`,
     ],
-    'functions/.env.local': [`HOSTED_PAGE_URL=${functionsUrl}/openApp`],
+    'functions/.env.local': [`HOSTED_PAGE_URL=${getHostedPageUrl(addresses)}`],
     // The emulator requests any secret that is missing here from Secret Manager.
     'functions/.secret.local': [
       `SMTP_URL=${smtpUrl}`,

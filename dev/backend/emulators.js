@@ -1,36 +1,46 @@
-import { spawn, spawnSync } from 'node:child_process';
-import { createInterface } from 'node:readline';
-import { stripVTControlCharacters } from 'node:util';
+import { fork, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+import { findProgram } from '../find-program.js';
 
 const READY_PATTERN = /All emulators ready/;
 const LOAD_FAILURE_PATTERN = /Failed to load function definition/;
 const FUNCTION_ERROR_PATTERN = /"severity":"ERROR"|functions: .*Error/;
 const DISCOVERY_TIMEOUT_SECONDS = 120;
 
-function assertJavaInstalled() {
-  if (spawnSync('java', ['-version']).status !== 0) {
+export function assertPrerequisites() {
+  if (!findProgram('firebase')) {
+    throw new Error(
+      'The Firebase CLI is not on PATH. Install it with "npm install -g firebase-tools".',
+    );
+  }
+  // macOS has a `java` command even when no runtime is installed.
+  if (!findProgram('java') || spawnSync('java', ['-version']).status !== 0) {
     throw new Error(
       'Java is not on PATH. The Firestore emulator needs it: install JDK 21.',
     );
   }
 }
 
-function spawnFirebaseCli(projectDirectory, projectId) {
-  return spawn(
-    'firebase',
-    [
-      'emulators:start',
-      '--only',
-      'auth,firestore,functions',
-      '--project',
-      projectId,
-    ],
+function startFirebaseCli({ projectDirectory, projectId, exportDirectory }) {
+  const cliArguments = [
+    'emulators:start',
+    '--only=auth,firestore,functions',
+    `--project=${projectId}`,
+    ...(exportDirectory
+      ? [`--import=${exportDirectory}`, '--export-on-exit']
+      : []),
+  ];
+  return fork(
+    path.resolve('dev/backend/emulator-supervisor.js'),
+    cliArguments,
     {
       cwd: projectDirectory,
+      execArgv: [],
       // In its own process group the CLI does not receive the terminal's Ctrl+C.
       // A second signal would make it exit without stopping Java.
       detached: true,
-      stdio: ['ignore', 'pipe', 'pipe'],
+      stdio: 'ignore',
       env: {
         ...process.env,
         FUNCTIONS_DISCOVERY_TIMEOUT: String(DISCOVERY_TIMEOUT_SECONDS),
@@ -43,73 +53,44 @@ function spawnFirebaseCli(projectDirectory, projectId) {
   );
 }
 
-function subscribeToOutput(child, onLine) {
-  for (const input of [child.stdout, child.stderr]) {
-    createInterface({ input }).on('line', line =>
-      onLine(stripVTControlCharacters(line)),
-    );
-  }
-}
-
-function waitUntilReady(child) {
-  const startupLines = [];
-  let isReady = false;
+function waitUntilReady(supervisor) {
+  const outputLines = [];
   return new Promise((resolve, reject) => {
     const rejectWithOutput = () =>
       reject(
         new Error(
-          `The Firebase emulators did not start:\n${startupLines.join('\n')}`,
+          `The Firebase emulators did not start:\n${outputLines.join('\n')}`,
         ),
       );
-    subscribeToOutput(child, line => {
-      if (isReady) {
-        return;
-      }
-      startupLines.push(line);
-      isReady = READY_PATTERN.test(line);
-      if (isReady) {
+    supervisor.on('exit', rejectWithOutput);
+    supervisor.on('message', function handleLine(line) {
+      outputLines.push(line);
+      if (READY_PATTERN.test(line)) {
+        supervisor.off('message', handleLine);
         resolve();
       } else if (LOAD_FAILURE_PATTERN.test(line)) {
         rejectWithOutput();
       }
     });
-    child.on('close', rejectWithOutput);
-    child.on('error', error =>
-      reject(
-        error.code === 'ENOENT'
-          ? new Error(
-              'The Firebase CLI is not on PATH. Install it with "npm install -g firebase-tools".',
-            )
-          : error,
-      ),
-    );
   });
 }
 
 /** Starts the Auth, Firestore and Functions emulators. Returns `{ ready, stop }`; `log` receives the functions' errors. */
-export function startEmulators({ projectDirectory, projectId, log }) {
-  assertJavaInstalled();
-  const child = spawnFirebaseCli(projectDirectory, projectId);
-  const closed = new Promise(resolve => child.on('close', resolve));
-  subscribeToOutput(child, line => {
+export function startEmulators({ log, ...cliOptions }) {
+  const supervisor = startFirebaseCli(cliOptions);
+  const exit = once(supervisor, 'exit');
+  supervisor.on('message', line => {
     if (FUNCTION_ERROR_PATTERN.test(line)) {
       log(line);
     }
   });
-
-  function requestShutdown() {
-    if (!child.killed) {
-      child.kill('SIGTERM');
-    }
-  }
-
-  process.on('exit', requestShutdown);
   return {
-    ready: waitUntilReady(child),
+    ready: waitUntilReady(supervisor),
     async stop() {
-      requestShutdown();
-      await closed;
-      process.off('exit', requestShutdown);
+      if (supervisor.connected) {
+        supervisor.disconnect();
+      }
+      await exit;
     },
   };
 }

@@ -1,11 +1,11 @@
 import fs from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import { DEFAULT_ADDRESSES, getServiceUrl } from './addresses.js';
 import { createDirectoryStorage } from './directory-storage.js';
 import { createEmulatorAdmin } from './emulator-admin.js';
 import { writeEmulatorProject } from './emulator-project.js';
-import { startEmulators } from './emulators.js';
+import { assertPrerequisites, startEmulators } from './emulators.js';
 import { createMailboxApp } from './mailbox/mailbox-app.js';
 import { startSmtpServer } from './mailbox/smtp-server.js';
 import { createMediaApp } from './media-app.js';
@@ -24,7 +24,13 @@ async function resolveAddresses(useFreePorts) {
 }
 
 /** Starts each service and appends the function that stops it to `cleanups`. */
-async function startServices({ addresses, log, cleanups }) {
+async function startServices({
+  addresses,
+  admin,
+  dataDirectory,
+  log,
+  cleanups,
+}) {
   const { projectId, host, ports } = addresses;
   const projectDirectory = await fs.mkdtemp(join(tmpdir(), 'storypole-'));
   cleanups.push(() =>
@@ -42,9 +48,12 @@ async function startServices({ addresses, log, cleanups }) {
   });
   cleanups.push(smtpServer.stop);
 
-  const mediaStorage = createDirectoryStorage(join(projectDirectory, 'media'));
+  const { resetSignInLimits } = admin;
+  const mediaStorage = createDirectoryStorage(
+    resolve(dataDirectory ?? projectDirectory, 'media'),
+  );
   for (const [port, handleRequest] of [
-    [ports.mailbox, createMailboxApp(messages)],
+    [ports.mailbox, createMailboxApp({ messages, resetSignInLimits })],
     [ports.media, createMediaApp(mediaStorage)],
   ]) {
     const server = await startHttpServer({ host, port, handleRequest });
@@ -56,31 +65,40 @@ async function startServices({ addresses, log, cleanups }) {
     addresses,
     smtpUrl: smtpServer.url,
   });
-  const emulators = startEmulators({ projectDirectory, projectId, log });
+  const emulators = startEmulators({
+    projectDirectory,
+    projectId,
+    exportDirectory: dataDirectory && resolve(dataDirectory, 'emulators'),
+    log,
+  });
   cleanups.push(emulators.stop);
   await emulators.ready;
 }
 
-async function createSeedAccounts(addresses) {
-  const admin = createEmulatorAdmin(addresses);
+async function createSeedAccounts(admin) {
   const accounts = [];
   // One at a time, so that each account gets the same ink colour on every run.
   for (const account of SEED_ACCOUNTS) {
-    accounts.push(await admin.createAccount(account));
+    const savedEntry = await admin.readDocument(`users/${account.id}`);
+    accounts.push(savedEntry ?? (await admin.createAccount(account)));
   }
   return accounts;
 }
 
 /**
  * Starts the Firebase emulators, an SMTP server with its mailbox page, and the media directory,
- * and creates the seed accounts. All data is temporary. The working directory must be the
- * repository root. `log` receives one line per email and per function error.
+ * and creates the seed accounts. Data is kept between runs only if `dataDirectory` is given.
+ * `log` receives one line per email and per function error. The working directory must be the
+ * repository root.
  */
 export async function startDevBackend({
   useFreePorts = false,
+  dataDirectory,
   log = () => {},
 } = {}) {
+  assertPrerequisites();
   const addresses = await resolveAddresses(useFreePorts);
+  const admin = createEmulatorAdmin(addresses);
   const cleanups = [];
   let shutdown;
 
@@ -92,11 +110,11 @@ export async function startDevBackend({
   const stop = () => (shutdown ??= runCleanups());
 
   try {
-    await startServices({ addresses, log, cleanups });
+    await startServices({ addresses, admin, dataDirectory, log, cleanups });
     return {
       addresses,
       mailboxUrl: getServiceUrl(addresses, 'mailbox'),
-      accounts: await createSeedAccounts(addresses),
+      accounts: await createSeedAccounts(admin),
       stop,
     };
   } catch (error) {

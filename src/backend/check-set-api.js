@@ -1,6 +1,5 @@
 import {
   collection,
-  doc,
   limit as limitTo,
   orderBy,
   query,
@@ -57,14 +56,6 @@ export function createCheckSetApi(firebase) {
           : error;
       }
     },
-
-    subscribeToCheckSet: (userId, checkSetId, onChange, onError) =>
-      subscribeAsUser(firebase, {
-        userId,
-        source: doc(checkSets, checkSetId),
-        onServerSnapshot: snapshot => onChange(snapshot.data()),
-        onError,
-      }),
 
     /** Delivers the `limit` most recently updated check sets of one inbox `group`. */
     subscribeToCheckSets: (userId, { group, limit }, onChange, onError) =>

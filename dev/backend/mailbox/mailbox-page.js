@@ -16,9 +16,24 @@ const STYLE = html`<style>
     color: ${COLORS.text};
     font: 15px/1.4 ${FONT_FAMILY};
   }
+  form {
+    margin-left: auto;
+  }
+  button {
+    min-height: 44px;
+    padding: 0 16px;
+    border: 1px solid;
+    border-radius: 10px;
+    background: none;
+    color: inherit;
+    font: 600 15px ${FONT_FAMILY};
+    cursor: pointer;
+  }
   header {
+    display: flex;
+    align-items: center;
     grid-column: 1 / -1;
-    padding: 16px 20px;
+    padding: 8px 20px;
     background: ${COLORS.header};
     color: ${COLORS.surface};
     font-size: 20px;
@@ -145,7 +160,12 @@ export function renderMailboxPage(messages, selectedIndex) {
       <title>Storypole dev mailbox</title>
       ${STYLE}
       <body data-message-count="${messages.length}">
-        <header>Storypole <span>Dev mailbox</span></header>
+        <header>
+          Storypole <span>Dev mailbox</span>
+          <form method="post" action="/reset-limits">
+            <button>Reset sign-in limits</button>
+          </form>
+        </header>
         ${messages.length > 0 ? renderMessages(messages, selectedIndex) : renderEmptyState()}
         ${RELOAD_SCRIPT}
       </body>

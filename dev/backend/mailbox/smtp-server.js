@@ -14,11 +14,20 @@ async function parseMessage(stream, { envelope }) {
   };
 }
 
-/** Starts an SMTP server on a free port. It relays nothing and passes each message to `onMessage`. */
+function checkRecipient({ address }, session, callback) {
+  const isRefused = address.startsWith('undeliverable');
+  callback(isRefused ? new Error(`address ${address} is refused`) : null);
+}
+
+/**
+ * Starts an SMTP server on a free port. It relays nothing and passes each message to `onMessage`.
+ * To simulate a failed send, it refuses every address that starts with "undeliverable".
+ */
 export async function startSmtpServer({ host, onMessage, onError }) {
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    onRcptTo: checkRecipient,
     onData(stream, session, callback) {
       parseMessage(stream, session)
         .then(onMessage)
