@@ -1,23 +1,34 @@
 import { isAgreeing } from './ratio-fit.js';
+import { isMeasurable } from './scale.js';
 import { findRegion, listScales } from './sheet-scale.js';
 
 const FONT_SIZE_TOLERANCE = 0.1;
 
-const describeLabel = ({ id, text, bounds, tags, lengthMm, bareNumber }) => ({
+/** Returns the measurable scales that can apply at `point`. */
+function listScalesAt(layout, point) {
+  const region = findRegion(layout, point);
+  return region ? [region.scale].filter(isMeasurable) : listScales(layout);
+}
+
+const describeLabel = (
+  { id, text, bounds, center, tags, lengthMm, bareNumber },
+  layout,
+) => ({
   id,
   text,
   bounds,
-  tags,
-  bareNumber,
+  tags: [...new Set(tags)],
   printedLengthMm: lengthMm,
+  ...(bareNumber && {
+    bareNumber,
+    printedScale: listScalesAt(layout, center)[0],
+  }),
 });
 
-function isConfirmed(label, layout) {
-  const region = findRegion(layout, label.midpoint);
-  return (region ? [region.scale] : listScales(layout)).some(
-    ({ ratio }) => ratio && isAgreeing(label, ratio),
+const isConfirmed = (label, layout) =>
+  listScalesAt(layout, label.midpoint).some(({ ratio }) =>
+    isAgreeing(label, ratio),
   );
-}
 
 /**
  * Splits `labels` into `printedDimensions`, with a span, and `unclearDimensions`. A span that drafting
@@ -45,13 +56,13 @@ export function listCaptureTargets(labels, layout) {
     printedDimensions: targets
       .filter(label => clearLabels.has(label))
       .map(label => ({
-        ...describeLabel(label),
+        ...describeLabel(label, layout),
         start: label.start,
         end: label.end,
         witnessPoints: label.witnessPoints,
       })),
     unclearDimensions: targets
       .filter(label => !clearLabels.has(label) && !label.hasDescription)
-      .map(describeLabel),
+      .map(label => describeLabel(label, layout)),
   };
 }

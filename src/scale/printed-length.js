@@ -93,18 +93,24 @@ export function chooseBareUnit({ dimensions, notes, units }) {
   );
 }
 
-/** Returns the millimetres that `dimension` states. For a bare number between `points`, `scale` decides the unit. */
-export function resolvePrintedLength(
-  { bareNumber, printedLengthMm },
-  { scale, points },
-) {
+/**
+ * Returns the millimetres that `dimension` states. The `scale` in force decides the unit of a bare
+ * number. It is compared with the sheet's own scale where there is one, not with the distance
+ * between `points`, so that an overridden value cannot pass as another unit.
+ */
+export function resolvePrintedLength(dimension, { scale, points }) {
+  const { bareNumber, printedLengthMm, printedScale } = dimension;
   if (!bareNumber || !isMeasurable(scale)) return printedLengthMm;
-  const measuredMm = getDistance(points[0], points[1]) * scale.mmPerPoint;
+  const spanPt = printedScale
+    ? printedLengthMm / printedScale.mmPerPoint
+    : getDistance(points[0], points[1]);
+  const matchingLengthMm = findBest(
+    BARE_UNITS.map(unit => bareNumber * MM_PER_UNIT[unit]),
+    lengthMm => getCloseness(lengthMm, spanPt * scale.mmPerPoint),
+    -UNIT_MATCH_TOLERANCE,
+  );
   return (
-    findBest(
-      BARE_UNITS.map(unit => bareNumber * MM_PER_UNIT[unit]),
-      lengthMm => getCloseness(lengthMm, measuredMm),
-      -UNIT_MATCH_TOLERANCE,
-    ) ?? printedLengthMm
+    matchingLengthMm ??
+    (printedScale ? printedLengthMm : bareNumber * MM_PER_UNIT[scale.unit])
   );
 }

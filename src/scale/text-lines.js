@@ -10,6 +10,8 @@ import { getBoundingRect } from '../geometry/rect.js';
 
 const MIN_DIRECTION_COSINE = 0.999;
 const MAX_JOIN_GAP_EM = 0.9;
+// Stroke fonts have wide spaces, and `2 1/2"` must not fall apart into `2` and `1/2"`.
+const MAX_MIXED_NUMBER_GAP_EM = 2;
 const MAX_JOIN_OVERLAP_EM = 0.5;
 const MIN_SPACE_EM = 0.2;
 const MAX_BASELINE_SHIFT_EM = 0.25;
@@ -90,8 +92,10 @@ function appendRun(line, run) {
     line.isFraction || run.isFraction
       ? MAX_FRACTION_SHIFT_EM
       : MAX_BASELINE_SHIFT_EM;
+  const isMixedNumber =
+    /\d$/.test(line.text) && /^\d+\/\d+["”″]/.test(run.text);
   if (
-    gapEm > MAX_JOIN_GAP_EM ||
+    gapEm > (isMixedNumber ? MAX_MIXED_NUMBER_GAP_EM : MAX_JOIN_GAP_EM) ||
     gapEm < -MAX_JOIN_OVERLAP_EM ||
     Math.abs(across) > maxShiftEm * fontSize
   ) {
@@ -114,7 +118,9 @@ function appendRun(line, run) {
 /** Returns lines shaped like text runs, with each stacked or diagonal fraction spelled as `22 11/16"`. */
 export async function joinTextRuns(textRuns, slicer) {
   const lines = [];
-  for (const run of mergeFractions(textRuns)) {
+  for (const run of mergeFractions(
+    textRuns.filter(({ fontSize }) => fontSize > 0),
+  )) {
     if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     const joinedLine = lines.length > 0 && appendRun(lines.at(-1), run);
     if (joinedLine) lines[lines.length - 1] = joinedLine;

@@ -39,11 +39,15 @@ const TAG_PATTERNS = [
     new RegExp(`\\b(?:${spelling})\\b`, 'gi'),
   ]),
 ];
+const TAG_LINE_PATTERN = new RegExp(
+  `^\\(?(?:${Object.values(TAG_SPELLINGS).join('|')})\\b`,
+  'i',
+);
 
 const VALUE = `${IMPERIAL_LENGTH}|${METRIC_LENGTH}|${NUMBER}`;
 // A value, then optionally the same length in other units: 2380 [7'-10"].
 const DIMENSION_PATTERN = new RegExp(
-  `(^\\d{1,2} \\d{3}$|${VALUE})(?: *[[(] *(${VALUE}) *[\\])])?`,
+  `(^\\d{1,2} \\d{3}(?: ?mm)?$|${VALUE})(?: *[[(] *(${VALUE}) *[\\])])?`,
   'gi',
 );
 const BARE_NUMBER_PATTERN = new RegExp(`^${NUMBER}$`);
@@ -52,7 +56,7 @@ const ALTERNATE_LINE_PATTERN = /^(\([\d.]+\)|\[.*\])$/;
 const PUNCTUATION_PATTERN = /[ .,()[\]*]+/;
 
 function parseValue(text) {
-  const value = text.replace(/^(\d+) (\d{3})$/, '$1$2');
+  const value = text.replace(/^(\d+) (\d{3})\b/, '$1$2');
   if (!BARE_NUMBER_PATTERN.test(value)) return parseQuantity(value);
   // Only inches are written with fractions.
   if (/[^\d.,]/.test(value)) return parseQuantity(value, 'in');
@@ -84,6 +88,16 @@ function parseQualifier(text) {
     rest = remainder;
   }
   return { tags, words: rest.split(PUNCTUATION_PATTERN).filter(Boolean) };
+}
+
+/** Returns the tags of a line that holds nothing else, such as "V.I.F." under a dimension. */
+export function parseTagLine(text) {
+  if (!TAG_LINE_PATTERN.test(text)) return [];
+  const { tags, words } = parseQualifier(text);
+  // Alone, EQ is the text of another dimension and CL names a line.
+  return words.length === 0
+    ? tags.filter(tag => tag !== 'EQ' && tag !== 'CL')
+    : [];
 }
 
 /**

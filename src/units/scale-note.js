@@ -19,6 +19,7 @@ const METRIC_RATIOS = [
 ];
 const RATIO_BY_WORD = { FULL: 1, HALF: 2, QUARTER: 4 };
 const RATIO_DIGIT_COUNT = 12;
+const MAX_LINE_LENGTH = 160;
 
 const LABEL = '(?:scale|escala|scala|[eé]chelle|ma(?:ß|ss)stab|schaal)';
 const LENGTH = `(?:${IMPERIAL_LENGTH}|${METRIC_LENGTH})`;
@@ -127,6 +128,7 @@ function parseMatch(form, match, hasLabel) {
  * `hasLabel` says that a separate "SCALE" label stands next to the line.
  */
 export function findScaleNotes(text, { hasLabel = false } = {}) {
+  if (text.length > MAX_LINE_LENGTH) return [];
   const line = normalizeMarks(text);
   const notes = NOTE_FORMS.flatMap(form =>
     [...line.matchAll(form.pattern)].map(match =>

@@ -47,18 +47,30 @@ export function searchAlongAxis(linework, axis, [start, end], margin) {
     1 + Math.floor(((end - start) * obliqueness) / MAX_OBLIQUE_SEARCH_SIZE_PT);
   const getStepPoint = step =>
     getAxisPoint(axis, start + ((end - start) * step) / stepCount);
-  const segments = new Map();
-  for (let step = 0; step < stepCount; step += 1) {
-    const rect = getBoundingRect([getStepPoint(step), getStepPoint(step + 1)]);
-    for (const index of linework.searchSegments(expandRect(rect, margin))) {
-      const segment = getLocalSegment(linework, axis, index);
-      const isBeside =
-        (segment.across1 > margin && segment.across2 > margin) ||
-        (segment.across1 < -margin && segment.across2 < -margin);
-      if (!isBeside) segments.set(index, segment);
-    }
-  }
-  return [...segments.values()];
+  const searchStep = step =>
+    linework.searchSegments(
+      expandRect(
+        getBoundingRect([getStepPoint(step), getStepPoint(step + 1)]),
+        margin,
+      ),
+    );
+  const indices =
+    stepCount === 1
+      ? searchStep(0)
+      : new Set(
+          Array.from({ length: stepCount }, (_, step) =>
+            searchStep(step),
+          ).flat(),
+        );
+  const segments = [];
+  indices.forEach(index => {
+    const segment = getLocalSegment(linework, axis, index);
+    const isBeside =
+      (segment.across1 > margin && segment.across2 > margin) ||
+      (segment.across1 < -margin && segment.across2 < -margin);
+    if (!isBeside) segments.push(segment);
+  });
+  return segments;
 }
 
 export const isCollinear = ({ across1, across2 }) =>

@@ -1,15 +1,10 @@
 // Rates how well a label's position fits each nearby span. A lower cost is a better fit.
+// Nothing here reads the label's value.
 import { getNormal, offsetPoint } from '../../geometry/point.js';
 import { getAxisPoint } from './axis.js';
-import { findNearbyLines, findSpans } from './dimension-lines.js';
+import { findNearbyLines, PLACEMENT_COSTS } from './nearby-lines.js';
+import { findSpans } from './spans.js';
 
-const PLACEMENT_COSTS = {
-  above: 0,
-  gap: 0.3,
-  below: 1.2,
-  through: 2,
-  side: 2.6,
-};
 const POSITION_COSTS = { centered: 0, beside: 3, edge: 4.5, offCenter: 5 };
 const MIXED_STYLE_COST = 1;
 const MISSING_WITNESS_COST = 0.5;
@@ -77,7 +72,7 @@ function findEdgeMatches(label, line) {
   ];
 }
 
-function rateSpan(label, line, span, { spans, isBroken }) {
+function rateSpan(label, line, span, isBroken) {
   const location = locateOnSpan(span, line, label.fontSize);
   const isCentered = location?.position === 'centered';
   if (!location || (line.placement === 'side' && !isCentered)) return null;
@@ -104,14 +99,14 @@ function rateSpan(label, line, span, { spans, isBroken }) {
       line.clearanceEm <= MAX_USUAL_CLEARANCE_EM &&
       !span.isMixed &&
       missingWitnessCount === 0 &&
-      (isCentered || (spans.length === 1 && !label.bareNumber)),
+      isCentered,
   };
 }
 
 function findLineMatches(linework, label, line) {
-  const tracedLine = findSpans(linework, line, label.fontSize);
-  return tracedLine.spans.flatMap(span => {
-    const rating = rateSpan(label, line, span, tracedLine);
+  const { spans, isBroken } = findSpans(linework, line, label.fontSize);
+  return spans.flatMap(span => {
+    const rating = rateSpan(label, line, span, isBroken);
     return rating
       ? {
           label,
@@ -130,10 +125,10 @@ function findLineMatches(linework, label, line) {
 export function findSpanMatches(linework, label) {
   const matches = [];
   for (const line of findNearbyLines(linework, label)) {
-    // Clearance is part of the cost, so no farther line can beat a match this good.
-    const minCost =
-      line.clearanceEm + (line.placement === 'side' ? PLACEMENT_COSTS.side : 0);
-    if (matches.some(match => match.isCertain && match.cost < minCost)) break;
+    const isSettled = matches.some(
+      ({ isCertain, cost }) => isCertain && cost < line.minCost,
+    );
+    if (isSettled) break;
     matches.push(
       ...findLineMatches(linework, label, line),
       ...findEdgeMatches(label, line),
@@ -141,8 +136,6 @@ export function findSpanMatches(linework, label) {
   }
   // A value among other words may be a leader note that only happens to be near.
   return label.hasDescription
-    ? matches.filter(
-        match => match.isCertain && match.cost < POSITION_COSTS.beside,
-      )
+    ? matches.filter(match => match.isCertain)
     : matches;
 }

@@ -1,6 +1,7 @@
 // Recognizes ticks, dots and arrowheads on an axis. A shape is { kind, along, size, pointing }:
 // `kind` is 'arrow', 'dot', 'slash' or 'backslash', and `pointing` is -1 or 1 for an arrow.
 // Sizes named *_EM are in font sizes of the dimension text, so the rules hold at any print size.
+import { getRectHeight, getRectWidth } from '../../geometry/rect.js';
 import { CURVE_FLAG } from '../../linework/segment-flags.js';
 import { COLLINEAR_TOLERANCE_PT, getLocalSegment } from './axis.js';
 
@@ -10,6 +11,8 @@ const MAX_DOT_SIZE_EM = 1.4;
 const MAX_DOT_ASPECT_RATIO = 1.3;
 const MIN_DOT_SEGMENT_COUNT = 4;
 const MAX_SUBPATH_SEGMENT_COUNT = 128;
+// A line that touches more than this runs through a fill pattern.
+const MAX_SMALL_SEGMENT_COUNT = 1500;
 const MAX_ECCENTRICITY = 0.15;
 const MIN_TICK_SLANT = 0.6;
 const MAX_DOT_SLANT = 0.2;
@@ -59,7 +62,9 @@ function getSmallSubpath(linework, axis, { index, along1 }, maxSize) {
 /** `slant` is 1 for "/", -1 for "\" and 0 for a symmetric shape. `roundness` is 0 if every edge is square to the axis. */
 function measureSubpath(segments) {
   const box = [Infinity, Infinity, -Infinity, -Infinity];
-  let [weight, slant, roundness] = [0, 0, 0];
+  let weight = 0;
+  let slant = 0;
+  let roundness = 0;
   for (const { along1, across1, along2, across2 } of segments) {
     box[0] = Math.min(box[0], along1, along2);
     box[1] = Math.min(box[1], across1, across2);
@@ -77,7 +82,8 @@ function measureSubpath(segments) {
 /** Returns the tick or dot that `subpath` draws, or null. */
 function classifySubpath(subpath, lineWidth, fontSize) {
   const { box, slant, roundness } = measureSubpath(subpath);
-  const [width, height] = [box[2] - box[0], box[3] - box[1]];
+  const width = getRectWidth(box);
+  const height = getRectHeight(box);
   const along = (box[0] + box[2]) / 2;
   const eccentricity = Math.abs(box[1] + box[3]) / 2;
   if (
@@ -137,15 +143,25 @@ function classifyBarb({ tip, run, rise, slope }, lowerBarbs) {
     : null;
 }
 
+/** Every shape touches the axis with a short segment that is slanted or no more than a point. */
+function mayBelongToShape({ along1, across1, along2, across2 }, maxSize) {
+  const run = Math.abs(along2 - along1);
+  const rise = Math.abs(across2 - across1);
+  if (run > maxSize || rise > maxSize) return false;
+  return (
+    run + rise < COLLINEAR_TOLERANCE_PT ||
+    Math.min(rise / run, run / rise) >= ARROW_SLOPE_RANGE[0]
+  );
+}
+
 /** Returns the shapes among the local `segments` that lie on `axis`. */
 export function findTerminatorShapes({ linework, axis, segments, fontSize }) {
   const { flags, lineWidths, pathIds } = linework;
   const maxSize = MAX_SIZE_EM * fontSize;
-  const smallSegments = segments.filter(
-    ({ along1, across1, along2, across2 }) =>
-      Math.abs(along2 - along1) <= maxSize &&
-      Math.abs(across2 - across1) <= maxSize,
+  const smallSegments = segments.filter(segment =>
+    mayBelongToShape(segment, maxSize),
   );
+  if (smallSegments.length > MAX_SMALL_SEGMENT_COUNT) return [];
   const barbs = smallSegments
     .filter(({ index }) => !(flags[index] & CURVE_FLAG))
     .map(segment => getBarb(segment, fontSize))

@@ -8,19 +8,25 @@ import { findBest } from '../find-best.js';
 import { getAxisGap } from './rect-gaps.js';
 
 const SIDEWAYS_COST = 2;
+// A piece as flat as a line of lettering is a title's drawing only if nothing else is near.
+const MAX_LETTERING_HEIGHT_EM = 7;
+const LETTERING_COST_EM = 15;
 // Titles usually stand below their views, so titles above must fit this much better to be believed.
 const TITLE_ABOVE_COST = 2;
 
 /** Returns the distance from a title to the near edge of `drawing`, or Infinity if it is on the wrong side or in another frame. */
-function getTitleDistance({ rect, cell }, drawing, isTitleBelow) {
+function getTitleDistance({ rect, cell, note }, drawing, isTitleBelow) {
   const titleY = getRectCenter(rect)[1];
   const [, top, , bottom] = drawing;
   const isOnSide = isTitleBelow ? top < titleY : bottom > titleY;
   if (!isOnSide || !isPointInRect(getRectCenter(drawing), cell))
     return Infinity;
+  const isFlat = bottom - top < MAX_LETTERING_HEIGHT_EM * note.fontSize;
   const nearY = isTitleBelow ? bottom : top;
   return (
-    Math.abs(nearY - titleY) + SIDEWAYS_COST * getAxisGap(rect, drawing, 0)
+    Math.abs(nearY - titleY) +
+    SIDEWAYS_COST * getAxisGap(rect, drawing, 0) +
+    (isFlat ? LETTERING_COST_EM * note.fontSize : 0)
   );
 }
 

@@ -1,0 +1,383 @@
+import {
+  adoptCalibration,
+  adoptNote,
+  checkCalibration,
+  transferScale,
+} from '../../src/scale/adopt-scale.js';
+import { calibrateScale, createScale } from '../../src/scale/scale.js';
+import { buildTextContent } from '../../test-utils/pdf-fixtures.js';
+import {
+  analyzeContent,
+  drawLine,
+  drawView,
+  getRatioAt,
+  placeContent,
+  transformContent,
+} from '../../test-utils/scale-fixtures.js';
+
+const NOTE_12 = `SCALE: 1" = 1'-0"`;
+const NOTE_24 = `SCALE: 1/2" = 1'-0"`;
+const VIEW_12 = { note: NOTE_12, ratio: 12 };
+const VIEW_24 = { note: NOTE_24, ratio: 24 };
+const LEFT = [380, 220];
+const RIGHT = [980, 220];
+
+const drawViews = (left, right) => [
+  drawView([100, 200], left),
+  drawView([700, 200], right),
+];
+
+const analyzeViews = (left, right, ...extras) =>
+  analyzeContent([drawViews(left, right), extras]);
+
+const getRatios = (sheetScale, points = [LEFT, RIGHT]) =>
+  points.map(point => getRatioAt(sheetScale, point));
+
+const adoptFirstNote = analysis => adoptNote(analysis, analysis.notes[0]);
+
+const drawTitleBlock = scaleText =>
+  ['DRAWN', 'DATE', scaleText, 'SHEET'].map((text, index) =>
+    buildTextContent(text, [1080, 110 - index * 20]),
+  );
+
+const calibrateAt = ([x, y], ratio) =>
+  calibrateScale({
+    start: [x - 72, y],
+    end: [x, y],
+    knownLengthMm: ratio * 25.4,
+    unit: 'in',
+  });
+
+describe('tapping one note', () => {
+  test.each([
+    ['dimensioned views', VIEW_24, VIEW_12, [24, 12]],
+    [
+      'views without dimensions',
+      { note: NOTE_24 },
+      { note: NOTE_12 },
+      [24, 12],
+    ],
+    [
+      'a view that is not to scale',
+      VIEW_24,
+      { note: 'N.T.S.', ratio: 12 },
+      [24, null],
+    ],
+    ['an untitled view with dimensions', VIEW_24, { ratio: 12 }, [24, 12]],
+    [
+      'an untitled view with the only dimensions',
+      { note: NOTE_24 },
+      { ratio: 12 },
+      [24, 12],
+    ],
+    [
+      'an untitled view with one dimension',
+      VIEW_24,
+      { ratio: 12, inches: [30] },
+      [24, 'ambiguous'],
+    ],
+    [
+      'a view whose note is a mistake',
+      VIEW_24,
+      { note: NOTE_24, ratio: 12 },
+      [24, 12],
+    ],
+  ])(
+    'gives each its own scale for %s',
+    async (name, left, right, expectedRatios) => {
+      expect(
+        getRatios(adoptFirstNote(await analyzeViews(left, right))),
+      ).toEqual(expectedRatios);
+    },
+  );
+
+  test('makes no regions when all views share a scale', async () => {
+    expect(
+      adoptFirstNote(await analyzeViews(VIEW_24, VIEW_24)).regions,
+    ).toEqual([]);
+  });
+
+  test('leaves the space between views undecided', async () => {
+    const sheetScale = adoptFirstNote(await analyzeViews(VIEW_24, VIEW_12));
+
+    expect(getRatioAt(sheetScale, [550, 250])).toBe('ambiguous');
+  });
+
+  test('gives a framed view its whole frame', async () => {
+    const frames = [
+      '20 20 1184 752 re S',
+      drawLine(600, 20, 600, 772),
+      drawLine(20, 150, 1204, 150),
+      drawLine(20, 180, 1204, 180),
+    ];
+    const analysis = await analyzeViews(
+      { note: NOTE_24 },
+      { note: NOTE_12 },
+      frames,
+    );
+
+    expect(
+      getRatios(adoptFirstNote(analysis), [
+        [590, 760],
+        [610, 760],
+      ]),
+    ).toEqual([24, 12]);
+  });
+
+  test('gives a title to the view above it although the view below is nearer', async () => {
+    const analysis = await analyzeContent([
+      drawView([100, 100], { note: NOTE_24 }),
+      drawView([100, 310], { note: NOTE_12 }),
+    ]);
+
+    expect(
+      getRatios(adoptFirstNote(analysis), [
+        [200, 200],
+        [200, 400],
+      ]),
+    ).toEqual([24, 12]);
+  });
+
+  test('reads titles that stand above their views', async () => {
+    const titles = [
+      buildTextContent(NOTE_24, [100, 380]),
+      buildTextContent(NOTE_12, [700, 380]),
+    ];
+
+    expect(
+      getRatios(adoptFirstNote(await analyzeViews({}, {}, titles))),
+    ).toEqual([24, 12]);
+  });
+
+  test('reads a drawing that lies sideways on the page', async () => {
+    const content = placeContent(
+      [792, 0],
+      drawViews({ note: NOTE_24 }, { note: NOTE_12 }),
+      90,
+    );
+    const analysis = await analyzeContent(content, {
+      mediaBox: [0, 0, 792, 1224],
+    });
+
+    expect(
+      getRatios(adoptFirstNote(analysis), [
+        [572, 380],
+        [572, 980],
+      ]),
+    ).toEqual([24, 12]);
+  });
+
+  test('asks in touching views that no dimension tells apart', async () => {
+    const analysis = await analyzeViews(
+      { note: NOTE_24 },
+      { note: NOTE_12 },
+      drawLine(400, 200, 700, 200),
+    );
+
+    expect(getRatios(adoptFirstNote(analysis))).toEqual([
+      'ambiguous',
+      'ambiguous',
+    ]);
+  });
+
+  test('separates an untitled touching view by its dimensions', async () => {
+    const analysis = await analyzeViews(
+      VIEW_24,
+      { ratio: 12 },
+      drawLine(400, 200, 700, 200),
+    );
+
+    expect(
+      getRatios(adoptFirstNote(analysis), [[150, 350], [750, 350], RIGHT]),
+    ).toEqual([24, 12, 'ambiguous']);
+  });
+
+  test('does not give a view to the note of a scale bar', async () => {
+    const scaleBar = ['0', '5', '10m'].map((text, index) =>
+      buildTextContent(text, [300 + index * 40, 175]),
+    );
+    const analysis = await analyzeViews(
+      { note: '1:100' },
+      {},
+      scaleBar,
+      buildTextContent('SCALE 1:200', [300, 155]),
+    );
+
+    expect([
+      analysis.proposal,
+      getRatioAt(adoptFirstNote(analysis), LEFT),
+    ]).toEqual([null, 100]);
+  });
+
+  test('keeps the scale to its view when the title block says NTS', async () => {
+    const analysis = await analyzeViews(
+      VIEW_24,
+      {},
+      drawTitleBlock('SCALE: NTS'),
+    );
+
+    expect(getRatios(adoptFirstNote(analysis))).toEqual([24, 'ambiguous']);
+  });
+
+  test.each([
+    ['carries the correction of a reduced sheet to', 0.46, [52.174, 26.087]],
+    [
+      'asks, if a mistaken note would explain the reduction, in',
+      0.5,
+      [48, 'ambiguous'],
+    ],
+  ])('%s a view without dimensions', async (name, factor, expectedRatios) => {
+    const content = transformContent(
+      [factor, 0, 0, factor, 0, 0],
+      drawViews(VIEW_24, { note: NOTE_12 }),
+    );
+    const analysis = await analyzeContent(content, {
+      mediaBox: [0, 0, 612, 396],
+    });
+    const points = [LEFT, RIGHT].map(point =>
+      point.map(value => value * factor),
+    );
+
+    expect(getRatios(adoptFirstNote(analysis), points)).toEqual(expectedRatios);
+  });
+});
+
+describe('a calibration', () => {
+  test('covers a sheet whose linework could not be read', () => {
+    expect(
+      getRatios(
+        adoptCalibration({ analysis: null, scale: calibrateAt(LEFT, 25) }),
+      ),
+    ).toEqual([25, 25]);
+  });
+
+  test.each([
+    ['covers a sheet with one scale', VIEW_24, VIEW_24, 25, [25, 25]],
+    [
+      'leaves a confirmed view at its own scale',
+      VIEW_24,
+      VIEW_12,
+      25,
+      [25, 12],
+    ],
+    ['leaves a view not to scale', VIEW_24, { note: 'NTS' }, 25, [25, null]],
+    [
+      'resizes unverified notes with it',
+      { note: NOTE_24 },
+      { note: NOTE_12 },
+      48,
+      [48, 24],
+    ],
+    [
+      'stays out of a view whose one dimension contradicts it',
+      { ratio: 24, inches: [30] },
+      { ratio: 12, inches: [30] },
+      24,
+      [24, 'ambiguous'],
+    ],
+  ])('%s', async (name, left, right, ratio, expectedRatios) => {
+    const analysis = await analyzeViews(left, right);
+
+    expect(
+      getRatios(
+        adoptCalibration({ analysis, scale: calibrateAt(LEFT, ratio) }),
+      ),
+    ).toEqual(expectedRatios);
+  });
+
+  test.each([
+    [
+      24,
+      {
+        verdict: 'confirmed',
+        agreeingCount: 3,
+        dimensionCount: 3,
+        suggestedScale: null,
+      },
+    ],
+    [
+      25,
+      {
+        verdict: 'contradicted',
+        agreeingCount: 0,
+        suggestedScale: { ratio: 24 },
+      },
+    ],
+  ])(
+    'at ratio %d is checked against the dimensions of its view',
+    async (ratio, expected) => {
+      const analysis = await analyzeViews(VIEW_24, VIEW_12);
+
+      expect(
+        checkCalibration(analysis, calibrateAt(LEFT, ratio)),
+      ).toMatchObject(expected);
+    },
+  );
+});
+
+describe('applying a scale to another sheet', () => {
+  const page = { userUnit: 1 };
+  const scale = createScale({
+    source: 'note',
+    ratio: 24,
+    noteRatio: 24,
+    unit: 'in',
+  });
+
+  test.each([
+    ['no evidence', {}, {}, 'applied', [24, 24]],
+    ['the same scale', VIEW_24, {}, 'applied', [24, 24]],
+    ['another note', { note: NOTE_12 }, {}, 'own-scale', [12, 12]],
+    ['several scales', VIEW_24, VIEW_12, 'own-scale', [24, 12]],
+    [
+      'a contradicting dimension',
+      { ratio: 12, inches: [30] },
+      {},
+      'skipped',
+      ['uncalibrated', 'uncalibrated'],
+    ],
+    [
+      'an NTS note',
+      { note: 'NTS' },
+      {},
+      'skipped',
+      ['uncalibrated', 'uncalibrated'],
+    ],
+  ])('with %s', async (name, left, right, expectedOutcome, expectedRatios) => {
+    const { outcome, sheetScale } = transferScale({
+      scale,
+      page,
+      analysis: await analyzeViews(left, right),
+    });
+
+    expect([outcome, getRatios(sheetScale)]).toEqual([
+      expectedOutcome,
+      expectedRatios,
+    ]);
+  });
+
+  test('carries a correction to a sheet with the same unverified note', async () => {
+    const correctedScale = createScale({
+      source: 'note',
+      ratio: 52,
+      noteRatio: 24,
+      unit: 'in',
+    });
+    const analysis = await analyzeViews({ note: NOTE_24 }, {});
+
+    expect(
+      transferScale({ scale: correctedScale, page, analysis }).sheetScale.scale
+        .ratio,
+    ).toBe(52);
+  });
+
+  test('uses the UserUnit of the target page', () => {
+    const { sheetScale } = transferScale({
+      scale,
+      page: { userUnit: 3 },
+      analysis: null,
+    });
+
+    expect(sheetScale.scale.mmPerPoint).toBeCloseTo(25.4, 9);
+  });
+});
