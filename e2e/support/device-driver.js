@@ -6,6 +6,11 @@ export function createDeviceDriver(page) {
 
   // An installed app has its code on the device, so the preview's files stay reachable offline.
   async function servePreviewFile(route) {
+    // Chromium resets navigator.onLine on navigation, so it is set again before the app's code runs.
+    if (route.request().url().endsWith('/app.js')) {
+      await context.setOffline(false);
+      await context.setOffline(true);
+    }
     const response = await fetch(route.request().url());
     const body = Buffer.from(await response.arrayBuffer());
     await route.fulfill({

@@ -7,6 +7,12 @@ globalThis.CanvasKit = await globalThis.CanvasKitInit({
 });
 await document.fonts.load('15px "Segoe UI"');
 
+// After a touch on the sheet, a browser sends a click to whatever has appeared under the finger. A tablet does not.
+document.addEventListener('touchend', event => {
+  if (event.cancelable && event.target.closest('[role=img]'))
+    event.preventDefault();
+});
+
 const script = document.createElement('script');
 script.src = '/app.js';
 document.body.append(script);
