@@ -2,10 +2,9 @@ import { createTimeSlicer, throwIfAborted } from '../core/time-slicer.js';
 import { interpretPage } from './content/interpreter.js';
 import { markCurves } from './curve-detection.js';
 import { createLinework } from './linework.js';
-import { createRectTree } from './rect-tree.js';
 import { groupSegments } from './segment-groups.js';
 import { readShxRuns } from './text/shx-text.js';
-import { removeHiddenContent } from './visibility.js';
+import { removeHiddenContent } from './visibility/hidden-content.js';
 
 /**
  * Reads the visible segments and text of `page` in cancellable slices.
@@ -17,7 +16,6 @@ export async function readLinework({ pdfFile, page, signal }) {
   const scene = await interpretPage({ pdfFile, page, signal, slicer });
   await markCurves(scene.segments, slicer);
   const groups = await groupSegments(scene.segments, slicer);
-  groups.tree = createRectTree(groups.rects, Float32Array);
   const visible = await removeHiddenContent(scene, groups, slicer);
   const shxRuns = await readShxRuns({ pdfFile, page, slicer });
   return createLinework({

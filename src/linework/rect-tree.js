@@ -1,9 +1,9 @@
 import Flatbush from 'flatbush';
 
 /** Returns an R-tree whose item ids are the indices of `rects`, or null if there are none. */
-export function createRectTree(rects, ArrayType = Float64Array) {
+export function createRectTree(rects) {
   if (rects.length === 0) return null;
-  const tree = new Flatbush(rects.length, undefined, ArrayType);
+  const tree = new Flatbush(rects.length);
   rects.forEach(rect => tree.add(rect[0], rect[1], rect[2], rect[3]));
   tree.finish();
   return tree;

@@ -1,9 +1,12 @@
 // Consecutive segments of a drawing usually lie close together. Indexing and clipping them in
 // groups cuts that work several times, and keeps the R-tree's one uninterruptible step short.
+import Flatbush from 'flatbush';
 import { createMalformedError } from '../pdf/pdf-errors.js';
+import { forEachInSlices } from './slices.js';
 
 const MAX_GROUP_SEGMENT_COUNT = 24;
 const MAX_GAP_PT = 24;
+const TREE_NODE_SIZE = 8;
 const BATCH_GROUP_COUNT = 256;
 
 /** Appends the group that starts at `startIndex`, and returns the index after its last segment. */
@@ -51,7 +54,21 @@ function appendGroup({ coordinates, count }, startIndex, groups) {
   return index;
 }
 
-/** Resolves to { rects, startIndices }. Group g holds the segments [startIndices[g], startIndices[g + 1]). */
+async function buildGroupTree(rects, slicer) {
+  if (rects.length === 0) return null;
+  const tree = new Flatbush(rects.length, TREE_NODE_SIZE, Float32Array);
+  await forEachInSlices(rects, slicer, rect =>
+    tree.add(rect[0], rect[1], rect[2], rect[3]),
+  );
+  await slicer.yieldToEventLoop();
+  tree.finish();
+  return tree;
+}
+
+/**
+ * Resolves to { rects, startIndices, tree }. Group g, item g of the R-tree, holds the segments
+ * [startIndices[g], startIndices[g + 1]).
+ */
 export async function groupSegments(segments, slicer) {
   const groups = { rects: [], startIndices: [0] };
   for (let index = 0; index < segments.count;) {
@@ -59,5 +76,5 @@ export async function groupSegments(segments, slicer) {
     const isBatchEnd = groups.rects.length % BATCH_GROUP_COUNT === 0;
     if (isBatchEnd && slicer.isSliceExpired()) await slicer.yieldToEventLoop();
   }
-  return groups;
+  return { ...groups, tree: await buildGroupTree(groups.rects, slicer) };
 }

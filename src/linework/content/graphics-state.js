@@ -1,6 +1,6 @@
 import { IDENTITY_MATRIX, multiplyMatrices } from '../../geometry/matrix.js';
-import { Region } from '../region.js';
-import { PROCESS_SPACE, SOLID_PAINT } from './color.js';
+import { Region } from '../visibility/region.js';
+import { BLACK, createProcessColor } from './color.js';
 
 /** The part of the PDF graphics state that decides where paint goes and whether it shows. Values are immutable. */
 export function createGraphicsState(cropBox) {
@@ -9,11 +9,11 @@ export function createGraphicsState(cropBox) {
     matrixScale: 1,
     clip: new Region(cropBox),
     lineWidth: 1,
-    strokeSpace: PROCESS_SPACE,
-    strokePaint: SOLID_PAINT,
+    strokeSpace: createProcessColor,
+    strokeColor: BLACK,
     strokeAlpha: 1,
-    fillSpace: PROCESS_SPACE,
-    fillPaint: SOLID_PAINT,
+    fillSpace: createProcessColor,
+    fillColor: BLACK,
     fillAlpha: 1,
     isBlended: false,
     hasSoftMask: false,

@@ -1,14 +1,9 @@
 import { decodeLatin1 } from '../../pdf/bytes.js';
+import { getComponentCount } from './color.js';
 import { isOpaqueState } from './graphics-state.js';
 
 const UNIT_SQUARE = [0, 0, 1, 1];
 const LETTER_E = 'E'.charCodeAt(0);
-const COMPONENT_COUNTS = new Map([
-  ['RGB', 3],
-  ['DeviceRGB', 3],
-  ['CMYK', 4],
-  ['DeviceCMYK', 4],
-]);
 
 // Image data can contain "EI". The real marker is followed by text, up to the next string or
 // inline image, that starts like an operand or an operator.
@@ -38,7 +33,7 @@ function readInlineImageHeader(tokens) {
   const rowBitCount =
     getNumber(['W', 'Width']) *
     getNumber(['BPC', 'BitsPerComponent']) *
-    (COMPONENT_COUNTS.get(colorSpace) ?? 1);
+    getComponentCount(colorSpace);
   const byteCount = Math.ceil(rowBitCount / 8) * getNumber(['H', 'Height']);
   const isFiltered = findKey(['F', 'Filter']) >= 0;
   return {

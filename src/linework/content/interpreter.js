@@ -1,7 +1,7 @@
 import { PDFStream } from '@cantoo/pdf-lib';
 import { IDENTITY_MATRIX } from '../../geometry/matrix.js';
 import { asArray, getRawEntry } from '../../pdf/pdf-objects.js';
-import { assertLimit } from '../limits.js';
+import { createLimitedCounter } from '../limits.js';
 import { TextRunBuilder } from '../text/text-run-builder.js';
 import { readContentBytes } from './content-bytes.js';
 import { createGraphicsState } from './graphics-state.js';
@@ -63,9 +63,8 @@ function executeBatch(context, tokenizer) {
 }
 
 async function executeContent(context, bytes) {
-  const { slicer, totals } = context;
-  totals.contentByteCount += bytes.length;
-  assertLimit('contentByteCount', totals.contentByteCount);
+  const { slicer } = context;
+  context.countContentBytes(bytes.length);
   const tokenizer = new Tokenizer(bytes);
   while (tokenizer.offset < bytes.length) {
     const promise = executeBatch(context, tokenizer);
@@ -89,7 +88,8 @@ export async function interpretPage({ pdfFile, page, signal, slicer }) {
     textRunBuilder: new TextRunBuilder(scene),
     resourcesByName: new Map(),
     resourcesByObject: new Map(),
-    totals: { contentByteCount: 0, formCallCount: 0 },
+    countContentBytes: createLimitedCounter('contentByteCount'),
+    countFormCalls: createLimitedCounter('formCallCount'),
     // Owned by one content stream. A form works on a copy.
     formDepth: 0,
     resources: page.resources,

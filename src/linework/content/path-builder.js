@@ -1,4 +1,3 @@
-import { IDENTITY_MATRIX } from '../../geometry/matrix.js';
 import { CURVE_FLAG } from '../segment-flags.js';
 import { getSegmentPoints } from '../segment-list.js';
 
@@ -21,24 +20,22 @@ export class PathBuilder {
     this.hasEarlierOpenSubpath = false;
   }
 
-  moveTo(matrix, x, y) {
+  moveTo(x, y) {
     if (this.segments.count > this.startIndex && this.isSubpathOpen()) {
       this.hasEarlierOpenSubpath = true;
     }
     this.pathId++;
-    this.x = this.subpathX = matrix[0] * x + matrix[2] * y + matrix[4];
-    this.y = this.subpathY = matrix[1] * x + matrix[3] * y + matrix[5];
+    this.x = this.subpathX = x;
+    this.y = this.subpathY = y;
   }
 
-  lineTo(matrix, x, y) {
-    this.extendTo(
-      matrix[0] * x + matrix[2] * y + matrix[4],
-      matrix[1] * x + matrix[3] * y + matrix[5],
-      0,
-    );
+  lineTo(x, y, flags = 0) {
+    this.segments.appendSegment(this.x, this.y, x, y, this.pathId, flags);
+    this.x = x;
+    this.y = y;
   }
 
-  /** Flattens a cubic Bezier curve from the current point. The points are in default user space. */
+  /** Flattens a cubic Bezier curve from the current point. */
   curveTo(control1, control2, end) {
     const { x, y } = this;
     const chordCount = getChordCount([x, y], control1, control2, end);
@@ -49,7 +46,7 @@ export class PathBuilder {
       const weight1 = 3 * s * s * t;
       const weight2 = 3 * s * t * t;
       const weight3 = t * t * t;
-      this.extendTo(
+      this.lineTo(
         weight0 * x +
           weight1 * control1[0] +
           weight2 * control2[0] +
@@ -61,13 +58,7 @@ export class PathBuilder {
         CURVE_FLAG,
       );
     }
-    this.extendTo(end[0], end[1], CURVE_FLAG);
-  }
-
-  extendTo(x, y, flags) {
-    this.segments.appendSegment(this.x, this.y, x, y, this.pathId, flags);
-    this.x = x;
-    this.y = y;
+    this.lineTo(end[0], end[1], CURVE_FLAG);
   }
 
   isSubpathOpen() {
@@ -76,7 +67,7 @@ export class PathBuilder {
 
   closeSubpath() {
     if (this.segments.count > this.startIndex && this.isSubpathOpen()) {
-      this.extendTo(this.subpathX, this.subpathY, 0);
+      this.lineTo(this.subpathX, this.subpathY);
     }
   }
 
@@ -92,8 +83,8 @@ export class PathBuilder {
     let flagIndex = 0;
     segments.count = this.startIndex;
     for (const [start, ...points] of subpaths) {
-      this.moveTo(IDENTITY_MATRIX, start[0], start[1]);
-      points.forEach(([x, y]) => this.extendTo(x, y, flags[flagIndex++]));
+      this.moveTo(start[0], start[1]);
+      points.forEach(([x, y]) => this.lineTo(x, y, flags[flagIndex++]));
       this.closeSubpath();
     }
   }

@@ -1,31 +1,30 @@
 import { transformPoint } from '../../geometry/matrix.js';
-import { FilledPath } from '../filled-path.js';
-import { FILLED_FLAG, STROKED_FLAG } from '../segment-flags.js';
-import { NO_PAINT, SOLID_PAINT, WHITE_PAINT } from './color.js';
-import { isOpaqueState } from './graphics-state.js';
-
-// A smaller coloured fill is a symbol, such as an arrowhead or a dot. The reader sees the
-// line under it run through, so it masks nothing.
-const MIN_COLORED_MASK_EXTENT_PT = 18;
+import { paintPath } from './paint-path.js';
 
 const NONZERO = { isEvenOdd: false };
 const EVEN_ODD = { isEvenOdd: true };
 
-function moveTo({ path, state }, numbers) {
-  path.moveTo(state.matrix, numbers[0], numbers[1]);
+// m and l make up most of a drawing, so they transform their point without allocating one.
+function moveTo({ path, state: { matrix } }, { 0: x, 1: y }) {
+  path.moveTo(
+    matrix[0] * x + matrix[2] * y + matrix[4],
+    matrix[1] * x + matrix[3] * y + matrix[5],
+  );
 }
 
-function lineTo({ path, state }, numbers) {
-  path.lineTo(state.matrix, numbers[0], numbers[1]);
+function lineTo({ path, state: { matrix } }, { 0: x, 1: y }) {
+  path.lineTo(
+    matrix[0] * x + matrix[2] * y + matrix[4],
+    matrix[1] * x + matrix[3] * y + matrix[5],
+  );
 }
 
-function addRectangle({ path, state: { matrix } }, numbers) {
-  const [x, y, width, height] = numbers;
-  path.moveTo(matrix, x, y);
-  path.lineTo(matrix, x + width, y);
-  path.lineTo(matrix, x + width, y + height);
-  path.lineTo(matrix, x, y + height);
-  path.closeSubpath();
+function addRectangle(context, [x, y, width, height]) {
+  moveTo(context, [x, y]);
+  lineTo(context, [x + width, y]);
+  lineTo(context, [x + width, y + height]);
+  lineTo(context, [x, y + height]);
+  context.path.closeSubpath();
 }
 
 /** Each argument is the operand index of a point's x. A null `control1Index` is the current point. */
@@ -42,61 +41,18 @@ function createCurveHandler(control1Index, control2Index, endIndex) {
     );
 }
 
-function isMaskingFill({ path, state }) {
-  return (
-    isOpaqueState(state) &&
-    (state.fillPaint === WHITE_PAINT ||
-      (state.fillPaint === SOLID_PAINT &&
-        path.getExtent(0) >= MIN_COLORED_MASK_EXTENT_PT &&
-        path.getExtent(1) >= MIN_COLORED_MASK_EXTENT_PT))
-  );
-}
-
-function paintPath(context, isStroked, fillRule) {
-  const { path, state, scene } = context;
-  const strokePaint =
-    isStroked && state.strokeAlpha > 0 ? state.strokePaint : NO_PAINT;
-  const fillPaint =
-    fillRule && state.fillAlpha > 0 ? state.fillPaint : NO_PAINT;
-  if (
-    context.hiddenDepth > 0 ||
-    (strokePaint === NO_PAINT && fillPaint === NO_PAINT)
-  ) {
-    path.discardPath();
-    return;
-  }
-
-  const { startIndex } = path;
-  if (state.clip !== scene.currentClip) scene.setClip(state.clip, startIndex);
-  if (fillPaint !== NO_PAINT && isMaskingFill(context)) {
-    const region = state.clip.intersectPath(
-      new FilledPath(path.getSubpaths(), fillRule),
-    );
-    const kind = fillPaint === WHITE_PAINT ? 'white' : 'colored';
-    scene.addMask({ kind, region, endIndex: startIndex });
-  }
-
-  const isWhite = strokePaint <= WHITE_PAINT && fillPaint <= WHITE_PAINT;
-  const isFilled = fillPaint > (isWhite ? NO_PAINT : WHITE_PAINT);
-  if (isFilled) path.closeAllSubpaths();
-  if (isWhite) scene.addWhitePath(startIndex);
-  if (strokePaint === NO_PAINT) {
-    path.commitPath(FILLED_FLAG, 0);
-  } else {
-    const flags = isFilled ? STROKED_FLAG | FILLED_FLAG : STROKED_FLAG;
-    path.commitPath(flags, state.lineWidth * state.matrixScale);
-  }
-}
-
 function createPaintHandler({ isClosed, isStroked, fillRule }) {
   return context => {
     const { path, clipRule } = context;
     if (isClosed) path.closeSubpath();
     // A clip that was set on this path takes effect after the path is painted.
-    const clipPath = clipRule && new FilledPath(path.getSubpaths(), clipRule);
+    const clipRings = clipRule && path.getSubpaths();
     paintPath(context, isStroked, fillRule);
-    if (clipPath) {
-      context.state.clip = context.state.clip.intersectPath(clipPath);
+    if (clipRings) {
+      context.state.clip = context.state.clip.intersectPath(
+        clipRings,
+        clipRule,
+      );
       context.clipRule = null;
     }
   };

@@ -1,5 +1,6 @@
 import { assertLimit } from '../limits.js';
 import { SegmentList } from '../segment-list.js';
+import { isSameColor } from './color.js';
 
 /** Everything that a page paints, in order, before clips and masks are applied. All indices are segment indices. */
 export class Scene {
@@ -12,6 +13,8 @@ export class Scene {
     this.masks = [];
     /** { startIndex, endIndex, maskCount }: paths that show only on a coloured background. */
     this.whitePaths = [];
+    /** { startIndex, endIndex, color }: consecutive fills of one colour, with no contrasting outline. */
+    this.plainFills = [];
     /** { run, clip, maskCount }, where maskCount is the count of masks painted earlier. */
     this.texts = [];
   }
@@ -25,6 +28,16 @@ export class Scene {
     if (!mask.region.bounds) return;
     this.masks.push(mask);
     assertLimit('maskCount', this.masks.length);
+  }
+
+  addPlainFill(startIndex, color) {
+    const endIndex = this.segments.count;
+    const last = this.plainFills.at(-1);
+    if (last?.endIndex === startIndex && isSameColor(last.color, color)) {
+      last.endIndex = endIndex;
+    } else {
+      this.plainFills.push({ startIndex, endIndex, color });
+    }
   }
 
   addWhitePath(startIndex) {

@@ -7,7 +7,7 @@ import {
   getNumber,
 } from '../../pdf/pdf-objects.js';
 import { assertLimit } from '../limits.js';
-import { loadColorSpace, PROCESS_SPACE, SOLID_PAINT } from './color.js';
+import { BLACK, createProcessColor, loadColorSpace } from './color.js';
 import { concatenateMatrix } from './graphics-state.js';
 import { createResourceHandler } from './resources.js';
 
@@ -47,30 +47,30 @@ export function createFieldOperator(field) {
   ];
 }
 
-function createColorHandlers(spaceField, paintField) {
+function createColorHandlers(spaceField, colorField) {
   const applySpace = createResourceHandler({
     category: 'ColorSpace',
     load: loadColorSpace,
     apply({ state }, space) {
       state[spaceField] = space;
-      state[paintField] = SOLID_PAINT;
+      state[colorField] = BLACK;
     },
   });
   function setColor({ state }, numbers, { numberCount }) {
-    state[paintField] = state[spaceField](numbers.slice(0, numberCount));
+    state[colorField] = state[spaceField](numbers.slice(0, numberCount));
   }
   return {
     setColor,
     setSpace: (context, _, tokens) => applySpace(context, tokens.getName(0)),
     setProcessColor(context, numbers, tokens) {
-      context.state[spaceField] = PROCESS_SPACE;
+      context.state[spaceField] = createProcessColor;
       setColor(context, numbers, tokens);
     },
   };
 }
 
-const stroke = createColorHandlers('strokeSpace', 'strokePaint');
-const fill = createColorHandlers('fillSpace', 'fillPaint');
+const stroke = createColorHandlers('strokeSpace', 'strokeColor');
+const fill = createColorHandlers('fillSpace', 'fillColor');
 
 function saveState({ state, savedStates }) {
   savedStates.push({ ...state });

@@ -1,16 +1,23 @@
 // Each decoder reads bytes[startOffset, endOffset), the text between a string's delimiters.
-import { PDFString } from '@cantoo/pdf-lib';
-import { decodeLatin1 } from '../../pdf/bytes.js';
+import { decodeLatin1, encodeLatin1 } from '../../pdf/bytes.js';
 
 const BACKSLASH = '\\'.charCodeAt(0);
+const ESCAPE_PATTERN = /\\(?:([0-7]{1,3})|\r\n?|\n|(.))/g;
+const ESCAPED_CHARACTERS = { b: '\b', f: '\f', n: '\n', r: '\r', t: '\t' };
 const HEX_DIGIT_VALUES = Array.from({ length: 256 }, (_, byte) =>
   parseInt(String.fromCharCode(byte), 16),
 );
 
+function decodeEscape(_, octalDigits, character) {
+  if (octalDigits) return String.fromCharCode(parseInt(octalDigits, 8));
+  // Neither group matches an escaped line break, which continues the string.
+  return ESCAPED_CHARACTERS[character] ?? character ?? '';
+}
+
 export function decodeLiteralString(bytes, startOffset, endOffset) {
   const rawBytes = bytes.subarray(startOffset, endOffset);
   return rawBytes.includes(BACKSLASH)
-    ? PDFString.of(decodeLatin1(rawBytes)).asBytes()
+    ? encodeLatin1(decodeLatin1(rawBytes).replace(ESCAPE_PATTERN, decodeEscape))
     : rawBytes;
 }
 

@@ -38,7 +38,7 @@ async function paintForm(context, form) {
   if (form.isGroup && context.state.fillAlpha === 0) return;
   const formDepth = context.formDepth + 1;
   assertLimit('formDepth', formDepth);
-  assertLimit('formCallCount', ++context.totals.formCallCount);
+  context.countFormCalls(1);
   const formContext = {
     ...context,
     formDepth,

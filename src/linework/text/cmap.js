@@ -1,5 +1,6 @@
 // Reads a /ToUnicode CMap (codes to text) or an /Encoding CMap (codes to CIDs).
 import { decodeLatin1 } from '../../pdf/bytes.js';
+import { createRangeFinder } from './range-finder.js';
 
 const TOKEN_PATTERN = /<[^<>]*>|[[\]]|\w+|%.*/g;
 const UTF16_UNIT_DIGIT_COUNT = 4;
@@ -55,24 +56,21 @@ function readRanges(tokens) {
   return { ranges, codeSpaces };
 }
 
-/** Returns the last of `ranges` ({ first, last }) that contains `code`. */
-export const findRange = (ranges, code) =>
-  ranges.findLast(range => code >= range.first && code <= range.last);
-
 /** Returns { codeSpaces, getText(code), getCid(code) }. A code without a mapping gives undefined. */
 export function parseCMap(bytes) {
   const tokens = decodeLatin1(bytes).match(TOKEN_PATTERN) ?? [];
   const { ranges, codeSpaces } = readRanges(
     tokens.filter(token => !token.startsWith('%')),
   );
+  const findRange = createRangeFinder(ranges);
   return {
     codeSpaces,
     getText(code) {
-      const range = findRange(ranges, code);
+      const range = findRange(code);
       return range && parseText(range.target, code - range.first);
     },
     getCid(code) {
-      const range = findRange(ranges, code);
+      const range = findRange(code);
       return range && Number(range.target) + code - range.first;
     },
   };

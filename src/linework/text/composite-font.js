@@ -6,8 +6,9 @@ import {
   getName,
   getNumber,
 } from '../../pdf/pdf-objects.js';
-import { findRange, parseCMap } from './cmap.js';
+import { parseCMap } from './cmap.js';
 import { readFontStream } from './font-stream.js';
+import { createRangeFinder } from './range-finder.js';
 import { readGlyphTexts } from './true-type.js';
 
 const GLYPH_UNITS_PER_EM = 1000;
@@ -30,8 +31,9 @@ function readWidths(cidFont) {
         : { first, last: asNumber(second), width: asNumber(entries[index++]) },
     );
   }
+  const findRange = createRangeFinder(ranges);
   return cid => {
-    const range = findRange(ranges, cid);
+    const range = findRange(cid);
     return range?.widths?.[cid - range.first] ?? range?.width ?? defaultWidth;
   };
 }

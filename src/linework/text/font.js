@@ -51,7 +51,7 @@ export async function loadFont(context, dict) {
   }
 
   function decodeGlyphs(bytes) {
-    assertLimit('glyphCount', bytes.length);
+    assertLimit('characterCount', bytes.length);
     const glyphs = [];
     for (let offset = 0; offset < bytes.length;) {
       const byteCount = font.getCodeByteCount(bytes[offset]);

@@ -7,8 +7,9 @@ import {
   getRectWidth,
   isPointInRect,
 } from '../../geometry/rect.js';
+import { listRawElements } from '../../pdf/page-content.js';
+import { ignoreContentError } from '../../pdf/pdf-errors.js';
 import { getRect, getText } from '../../pdf/pdf-objects.js';
-import { PDFArray } from '@cantoo/pdf-lib';
 
 const SHX_AUTHOR = 'AutoCAD SHX Text';
 // Horizontal text with fewer characters can be taller than wide.
@@ -46,13 +47,14 @@ function createShxRun(text, bounds, { right, up }) {
 }
 
 export async function readShxRuns({ pdfFile, page, slicer }) {
-  const annotations = await pdfFile.resolveEntry(page.dict, 'Annots');
-  const refs = annotations instanceof PDFArray ? annotations.asArray() : [];
+  const refs = await listRawElements(pdfFile, page.dict, 'Annots');
   const axes = getDisplayAxes(page.rotation);
   const runs = [];
   for (const ref of refs) {
     if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
-    const annotation = await pdfFile.resolveObject(ref);
+    const annotation = await pdfFile
+      .resolveObject(ref)
+      .catch(ignoreContentError);
     if (!isShxAnnotation(annotation)) continue;
     const text = getText(annotation, 'Contents')?.replace(/\s+/g, ' ').trim();
     const bounds = getRect(annotation, 'Rect');

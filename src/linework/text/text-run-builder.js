@@ -6,7 +6,7 @@ import {
   subtractPoints,
 } from '../../geometry/point.js';
 import { transformRect } from '../../geometry/rect.js';
-import { assertLimit } from '../limits.js';
+import { createLimitedCounter } from '../limits.js';
 
 const MIN_SPACE_GAP_EM = 0.17;
 const MAX_GAP_EM = 1;
@@ -51,7 +51,7 @@ function getOffsetInRun(run, baseline) {
 export class TextRunBuilder {
   constructor(scene) {
     this.scene = scene;
-    this.glyphCount = 0;
+    this.countCharacters = createLimitedCounter('characterCount');
     this.run = null;
     this.baseline = null;
     this.baselineOffset = null;
@@ -70,7 +70,7 @@ export class TextRunBuilder {
   }
 
   addGlyph({ text, widthEm }, advanceEm) {
-    assertLimit('glyphCount', ++this.glyphCount);
+    this.countCharacters(text.length);
     if (text === ' ') {
       this.hasPendingSpace = true;
       return;

@@ -1,39 +1,45 @@
-import { getCrossProduct, subtractPoints } from '../geometry/point.js';
-import { getBoundingRect, getRectCorners } from '../geometry/rect.js';
-import { createRectTree, searchRectTree } from './rect-tree.js';
+import { getCrossProduct, subtractPoints } from '../../geometry/point.js';
+import { getBoundingRect, getRectCorners } from '../../geometry/rect.js';
+import { createRectTree, searchRectTree } from '../rect-tree.js';
 
-function isAxisAlignedRect(ring, bounds) {
-  const isAxisAligned = ring.every((point, index) => {
-    const next = ring[(index + 1) % ring.length];
-    return point[0] === next[0] || point[1] === next[1];
-  });
-  const hasCorner = corner =>
-    ring.some(point => point[0] === corner[0] && point[1] === corner[1]);
-  // A fifth vertex repeats the first.
+const isSamePoint = (a, b) => a[0] === b[0] && a[1] === b[1];
+
+function listEdges(ring) {
+  return ring
+    .map((point, index) => [point, ring[(index + 1) % ring.length]])
+    .filter(edge => !isSamePoint(edge[0], edge[1]));
+}
+
+function isAxisAlignedRect(edges, bounds) {
   return (
-    ring.length <= 5 && isAxisAligned && getRectCorners(bounds).every(hasCorner)
+    edges.length === 4 &&
+    edges.every(
+      edge => edge[0][0] === edge[1][0] || edge[0][1] === edge[1][1],
+    ) &&
+    getRectCorners(bounds).every(corner =>
+      edges.some(edge => isSamePoint(edge[0], corner)),
+    )
   );
 }
 
 /** The area that a path fills or clips to. `rings` holds the vertices of each subpath, implicitly closed. */
 export class FilledPath {
-  constructor(rings, { isEvenOdd = false } = {}) {
-    this.rings = rings;
+  constructor({ rings, isEvenOdd, countTests }) {
+    this.countTests = countTests;
+    this.edges = rings.flatMap(listEdges);
     this.isEvenOdd = isEvenOdd;
     this.bounds = getBoundingRect(rings.flat());
     this.isRect =
-      rings.length === 1 && isAxisAlignedRect(rings[0], this.bounds);
-    this.edges = null;
+      rings.length === 1 && isAxisAlignedRect(this.edges, this.bounds);
     this.edgeTree = null;
   }
 
   /** Returns the edges ([start, end]) whose bounding box touches `rect`. Most paths never need their index. */
   searchEdges(rect) {
-    this.edges ??= this.rings.flatMap(ring =>
-      ring.map((point, index) => [point, ring[(index + 1) % ring.length]]),
-    );
     this.edgeTree ??= createRectTree(this.edges.map(getBoundingRect));
-    return searchRectTree(this.edgeTree, rect).map(index => this.edges[index]);
+    const indices = searchRectTree(this.edgeTree, rect);
+    this.countTests(1 + indices.length);
+    return indices.map(index => this.edges[index]);
   }
 
   containsPoint(point) {

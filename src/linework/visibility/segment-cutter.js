@@ -3,12 +3,13 @@ import {
   getDistance,
   getNormal,
   offsetPoint,
-} from '../geometry/point.js';
-import { expandRect, getBoundingRect } from '../geometry/rect.js';
-import { assertLimit } from './limits.js';
+} from '../../geometry/point.js';
+import { expandRect, getBoundingRect } from '../../geometry/rect.js';
+import { assertLimit } from '../limits.js';
 import { CROSSING, INSIDE } from './region.js';
-import { SMOOTH_END_FLAG, SMOOTH_START_FLAG } from './segment-flags.js';
-import { getSegmentPoints, SegmentList } from './segment-list.js';
+import { SMOOTH_END_FLAG, SMOOTH_START_FLAG } from '../segment-flags.js';
+import { getSegmentPoints, SegmentList } from '../segment-list.js';
+import { forEachInSlices } from '../slices.js';
 
 // A line this close to the edge of a clip or mask still shows half of its width.
 const EDGE_TOLERANCE_PT = 0.1;
@@ -135,12 +136,14 @@ export class SegmentCutter {
       if (endIndex > copiedCount)
         output.appendRange(segments, copiedCount, endIndex);
     }
-    for (const index of new Uint32Array(intervalsByIndex.keys()).sort()) {
+    const cutIndices = new Uint32Array(
+      Array.from(intervalsByIndex.keys()),
+    ).sort();
+    await forEachInSlices(cutIndices, slicer, index => {
       copyUntil(index);
       this.appendIntervals(output, index, intervalsByIndex.get(index));
       copiedCount = index + 1;
-      if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
-    }
+    });
     copyUntil(segments.count);
     return { segments: output, startIndices };
   }

@@ -1,15 +1,22 @@
-import { transformPoint } from '../geometry/matrix.js';
+import { transformPoint } from '../../geometry/matrix.js';
 import {
+  getRectArea,
+  getRectCenter,
   getRectCorners,
+  getRectHeight,
   getRectIntersection,
+  getRectWidth,
   isPointInRect,
-} from '../geometry/rect.js';
+} from '../../geometry/rect.js';
 import { FilledPath } from './filled-path.js';
-import { assertLimit } from './limits.js';
+import { assertLimit, createLimitedCounter } from '../limits.js';
 
 export const INSIDE = 'inside';
 export const OUTSIDE = 'outside';
 export const CROSSING = 'crossing';
+
+const MIN_SPLIT_AREA_PT2 = 100 * 100;
+const MAX_SPLIT_DEPTH = 10;
 
 const areRectsDisjoint = (a, b) =>
   a[0] > b[2] || a[2] < b[0] || a[1] > b[3] || a[3] < b[1];
@@ -20,28 +27,45 @@ const isRectInRect = (inner, outer) =>
   inner[2] <= outer[2] &&
   inner[3] <= outer[3];
 
-/** The immutable area of a clip or a mask: the intersection of `bounds` (null if empty) and `paths`. */
+/**
+ * The immutable area of a clip or a mask: the intersection of `bounds` (null if empty) and `paths`.
+ * Regions derived from one another share `countTests`, which bounds the work of testing against them.
+ */
 export class Region {
-  constructor(bounds, paths = []) {
+  constructor(
+    bounds,
+    paths = [],
+    countTests = createLimitedCounter('visibilityTestCount'),
+  ) {
     this.bounds = bounds;
     this.paths = paths;
+    this.countTests = countTests;
   }
 
-  intersectPath(path) {
-    const bounds = this.bounds && getRectIntersection(this.bounds, path.bounds);
+  intersectPath(rings, { isEvenOdd }) {
+    const { countTests } = this;
+    const path = new FilledPath({ rings, isEvenOdd, countTests });
+    const hasArea =
+      this.bounds &&
+      path.edges.length > 0 &&
+      path.bounds.every(Number.isFinite);
+    const bounds = hasArea
+      ? getRectIntersection(this.bounds, path.bounds)
+      : null;
     const paths = path.isRect ? this.paths : [...this.paths, path];
     assertLimit('clipPathCount', paths.length);
-    return new Region(bounds, paths);
+    return new Region(bounds, paths, countTests);
   }
 
   intersectRect(rect, matrix) {
     const corners = getRectCorners(rect).map(corner =>
       transformPoint(matrix, corner),
     );
-    return this.intersectPath(new FilledPath([corners]));
+    return this.intersectPath([corners], { isEvenOdd: false });
   }
 
   containsPoint(point) {
+    this.countTests(1);
     return (
       this.bounds !== null &&
       isPointInRect(point, this.bounds) &&
@@ -59,6 +83,18 @@ export class Region {
       else if (!paths[index].containsPoint([rect[0], rect[1]])) return OUTSIDE;
     }
     return side;
+  }
+
+  /** Returns rectangles that cover the region. For a thin or hollow one, they cover far less than `bounds`. */
+  listCoveringRects(rect = this.bounds, depth = 0) {
+    if (getRectArea(rect) < MIN_SPLIT_AREA_PT2 || depth === MAX_SPLIT_DEPTH)
+      return [rect];
+    const side = this.classifyRect(rect);
+    if (side !== CROSSING) return side === INSIDE ? [rect] : [];
+    const axis = getRectWidth(rect) >= getRectHeight(rect) ? 0 : 1;
+    const halves = [[...rect], [...rect]];
+    halves[0][axis + 2] = halves[1][axis] = getRectCenter(rect)[axis];
+    return halves.flatMap(half => this.listCoveringRects(half, depth + 1));
   }
 
   /** Returns, ascending, the fractions of the way from `start` to `end` at which the segment may enter or leave. */

@@ -1,39 +1,56 @@
 // Reduces a Scene to what the reader of the sheet sees.
-import { getMidpoint, offsetPoint } from '../geometry/point.js';
-import { getRectCenter } from '../geometry/rect.js';
-import { assertLimit } from './limits.js';
-import { createRectTree, searchRectTree } from './rect-tree.js';
+import { getMidpoint, offsetPoint } from '../../geometry/point.js';
+import { getRectCenter } from '../../geometry/rect.js';
+import { findFillSeams } from './fill-seams.js';
+import { forEachInSlices } from '../slices.js';
+import { createRectTree, searchRectTree } from '../rect-tree.js';
 import { INSIDE, OUTSIDE } from './region.js';
 import { SegmentCutter } from './segment-cutter.js';
-import { getSegmentPoints } from './segment-list.js';
+import { getSegmentPoints } from '../segment-list.js';
 
 // Where a text run is tested against masks, in widths from its centre.
 const TEXT_SAMPLE_POSITIONS = [0, -0.45, 0.45];
 
-/** Yields [cut, groupIndices] for each clip and each mask. See SegmentCutter.cutGroup. */
-function* listCuts({ segments, clipSpans, masks }, groups) {
-  let groupIndex = 0;
+// A cut is { region, hiddenSide, startIndex, endIndex, groupIndices }: see SegmentCutter.cutGroup.
+
+function* listClipCuts({ segments, clipSpans }, { startIndices }) {
+  let firstGroup = 0;
   for (const [spanIndex, { clip, startIndex }] of clipSpans.entries()) {
     const endIndex = clipSpans[spanIndex + 1]?.startIndex ?? segments.count;
-    while (groups.startIndices[groupIndex + 1] <= startIndex) groupIndex++;
+    while (startIndices[firstGroup + 1] <= startIndex) firstGroup++;
     const groupIndices = [];
-    for (
-      let index = groupIndex;
-      groups.startIndices[index] < endIndex;
-      index++
-    ) {
-      groupIndices.push(index);
+    for (let group = firstGroup; startIndices[group] < endIndex; group++) {
+      groupIndices.push(group);
     }
-    yield [
-      { region: clip, hiddenSide: OUTSIDE, startIndex, endIndex },
+    yield {
+      region: clip,
+      hiddenSide: OUTSIDE,
+      startIndex,
+      endIndex,
       groupIndices,
-    ];
+    };
   }
+}
+
+function* listMaskCuts({ masks }, { tree, startIndices }) {
   for (const { region, endIndex } of masks) {
-    yield [
-      { region, hiddenSide: INSIDE, startIndex: 0, endIndex },
-      searchRectTree(groups.tree, region.bounds),
-    ];
+    const groups = region
+      .listCoveringRects()
+      .flatMap(rect => searchRectTree(tree, rect));
+    region.countTests(groups.length);
+    const earlierGroups = groups.filter(
+      group => startIndices[group] < endIndex,
+    );
+    const groupIndices = Array.from(new Set(earlierGroups));
+    yield { region, hiddenSide: INSIDE, startIndex: 0, endIndex, groupIndices };
+  }
+}
+
+async function collectCuts(cutter, cuts, slicer) {
+  for (const cut of cuts) {
+    await forEachInSlices(cut.groupIndices, slicer, group =>
+      cutter.cutGroup(group, cut),
+    );
   }
 }
 
@@ -70,27 +87,21 @@ export async function removeHiddenContent(scene, groups, slicer) {
   const cutter = new SegmentCutter(scene.segments, groups);
   const findMasks = createMaskFinder(scene.masks);
 
-  for (const whitePath of scene.whitePaths) {
+  await forEachInSlices(scene.whitePaths, slicer, whitePath => {
     if (!isWhitePathVisible(scene, findMasks, whitePath)) {
       cutter.hideRange(whitePath.startIndex, whitePath.endIndex);
     }
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+  });
+  for (const fill of scene.plainFills) {
+    const seamIndices = await findFillSeams(scene.segments, fill, slicer);
+    seamIndices.forEach(index => cutter.hideRange(index, index + 1));
   }
-
-  let testCount = 0;
-  for (const [cut, groupIndices] of listCuts(scene, groups)) {
-    testCount += groupIndices.length;
-    assertLimit('visibilityTestCount', testCount);
-    for (const groupIndex of groupIndices) {
-      cutter.cutGroup(groupIndex, cut);
-      if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
-    }
-  }
+  await collectCuts(cutter, listClipCuts(scene, groups), slicer);
+  await collectCuts(cutter, listMaskCuts(scene, groups), slicer);
 
   const textRuns = [];
-  for (const text of scene.texts) {
+  await forEachInSlices(scene.texts, slicer, text => {
     if (isTextVisible(scene, findMasks, text)) textRuns.push(text.run);
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
-  }
+  });
   return { ...(await cutter.applyCuts(slicer)), textRuns };
 }
