@@ -4,7 +4,7 @@ import { createSyncState } from '../../src/documents/store/sync-state.js';
 import { mergeContent } from '../../src/sync/merge-content.js';
 
 const PEN = { kind: 'pen', pageIndex: 0, text: '' };
-const DIMENSION = { kind: 'dimension', pageIndex: 0 };
+const DIMENSION = { kind: 'dimension', pageIndex: 0, readings: [] };
 
 /** Returns one document store per entry of `userIds`, on a shared clock. */
 function createDevices(userIds = ['field-lead', 'field-lead']) {
@@ -152,6 +152,51 @@ describe('D-numbers', () => {
       dNumber: 2,
       previousDNumber: 1,
     });
+  });
+});
+
+describe('readings', () => {
+  function createDevicesWithReading() {
+    const [tablet, phone] = createDevices();
+    const { id } = tablet.addMarkup({
+      ...DIMENSION,
+      readings: [{ id: 'top', source: 'typed' }],
+    });
+    phone.mergeFrom(tablet);
+    const setReadings = (device, readingIds) =>
+      device.updateMarkup(id, markup => {
+        markup.readings = readingIds.map(readingId => ({
+          id: readingId,
+          source: 'typed',
+        }));
+      });
+    const listReadingIds = device =>
+      device
+        .listMarkups()[0]
+        .readings.map(reading => reading.id)
+        .sort();
+    return { tablet, phone, setReadings, listReadingIds };
+  }
+
+  test('keeps the readings that each device added to one dimension', () => {
+    const { tablet, phone, setReadings, listReadingIds } =
+      createDevicesWithReading();
+    setReadings(tablet, ['top', 'middle']);
+    setReadings(phone, ['top', 'bottom']);
+
+    tablet.mergeFrom(phone);
+
+    expect(listReadingIds(tablet)).toEqual(['bottom', 'middle', 'top']);
+  });
+
+  test('holds the deletion of a reading', () => {
+    const { tablet, phone, setReadings, listReadingIds } =
+      createDevicesWithReading();
+    setReadings(phone, []);
+
+    tablet.mergeFrom(phone);
+
+    expect(listReadingIds(tablet)).toEqual([]);
   });
 });
 

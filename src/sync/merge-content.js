@@ -1,3 +1,5 @@
+import { produce } from 'immer';
+
 function mergeTimes(localTimes, remoteTimes) {
   const times = { ...localTimes };
   for (const [key, time] of Object.entries(remoteTimes)) {
@@ -6,16 +8,28 @@ function mergeTimes(localTimes, remoteTimes) {
   return times;
 }
 
-function chooseVersion(local, remote) {
+/** A tape reading cannot be taken again from the drawing, so the earlier version's typed readings are kept too. */
+function mergeDimension(later, earlier, deletedAtById) {
+  const laterReadingIds = new Set(later.readings.map(({ id }) => id));
+  const missingReadings = earlier.readings.filter(
+    ({ id, source }) =>
+      source === 'typed' && !laterReadingIds.has(id) && !(id in deletedAtById),
+  );
+  return produce(later, draft => {
+    missingReadings.forEach(reading => draft.readings.push(reading));
+    // Renumbering only raises a D-number, and an edit on the other device does not take it back.
+    if (earlier.dNumber > later.dNumber) {
+      draft.dNumber = earlier.dNumber;
+      draft.previousDNumber = earlier.previousDNumber;
+    }
+  });
+}
+
+function mergeVersions(local, remote, deletedAtById) {
   const [later, earlier] =
     remote.updatedAt > local.updatedAt ? [remote, local] : [local, remote];
-  // Renumbering only raises a D-number, and an edit on the other device does not take it back.
-  return earlier.dNumber > later.dNumber
-    ? {
-        ...later,
-        dNumber: earlier.dNumber,
-        previousDNumber: earlier.previousDNumber,
-      }
+  return later.kind === 'dimension'
+    ? mergeDimension(later, earlier, deletedAtById)
     : later;
 }
 
@@ -23,7 +37,10 @@ function mergeMarkups(localMarkups, remoteMarkups, deletedAtById) {
   const markupsById = new Map(localMarkups.map(markup => [markup.id, markup]));
   for (const remote of remoteMarkups) {
     const local = markupsById.get(remote.id);
-    markupsById.set(remote.id, local ? chooseVersion(local, remote) : remote);
+    markupsById.set(
+      remote.id,
+      local ? mergeVersions(local, remote, deletedAtById) : remote,
+    );
   }
   return [...markupsById.values()].filter(
     ({ id, updatedAt }) =>
@@ -110,7 +127,12 @@ function listVersions({ markups, nextDNumber, syncState }) {
   return [
     nextDNumber,
     markups
-      .map(({ id, updatedAt, dNumber }) => `${id} ${updatedAt} ${dNumber}`)
+      .map(({ id, updatedAt, dNumber, readings }) => [
+        id,
+        updatedAt,
+        dNumber,
+        readings?.length,
+      ])
       .sort(),
     Object.entries(syncState.deletedAtById).sort(),
     Object.entries(syncState.scaleUpdatedAtByPage).sort(),

@@ -3,6 +3,7 @@ import { produce } from 'immer';
 /**
  * Returns the `syncState` of a document that has just become a check set. It is
  * saved in the PDF with the markups, so the two cannot disagree after a crash.
+ * `deletedAtById` holds the ids of markups and of typed readings.
  */
 export function createSyncState() {
   return { checkSetRevision: 0, deletedAtById: {}, scaleUpdatedAtByPage: {} };
@@ -11,6 +12,13 @@ export function createSyncState() {
 /** Returns `time`, or the next millisecond if the clock is not past `previousTime`. */
 export function getLaterTime(time, previousTime) {
   return Math.max(time, (previousTime ?? 0) + 1);
+}
+
+function listRemovedTypedReadings(previousMarkup, { readings }) {
+  return (previousMarkup?.readings ?? []).filter(
+    ({ id, source }) =>
+      source === 'typed' && !readings.some(reading => reading.id === id),
+  );
 }
 
 /**
@@ -39,6 +47,12 @@ export function stampChanges({ content, previousContent, patches, time }) {
       );
       if (key in content.markups) {
         draft.markups[key].updatedAt = changedAt;
+        for (const { id } of listRemovedTypedReadings(
+          previousContent.markups[key],
+          content.markups[key],
+        )) {
+          draft.syncState.deletedAtById[id] = changedAt;
+        }
       } else {
         draft.syncState.deletedAtById[key] = changedAt;
       }
