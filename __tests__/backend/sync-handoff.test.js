@@ -1,4 +1,5 @@
 import { PNG } from 'pngjs';
+import { waitUntil } from '../../dev/backend/wait-until.js';
 import { nodeCrypto } from '../../dev/node/services.js';
 import { createPhoto } from '../../src/markups/kinds/photo.js';
 import { preparePhoto } from '../../src/markups/photos/prepare-photo.js';
@@ -94,6 +95,24 @@ test('carries a photo through the other device to the next person', async () => 
     session.loadImage(markup.image.id),
   );
   expect(PNG.sync.read(Buffer.from(imageBytes)).data).toEqual(pixels);
+});
+
+test('stops counting marks as unsent once the other device has sent them', async () => {
+  const { tablet, phone, id, waitForDraft, returnToOwner } =
+    await startReviewOnTwoDevices();
+  await tablet.editCheckSet(id, addInk('tablet'));
+  await waitForDraft(phone);
+
+  await returnToOwner(phone);
+
+  const record = await waitUntil(
+    () =>
+      tablet.library.store
+        .getState()
+        .records.find(({ comparedRevision }) => comparedRevision === 2),
+    'the merge of revision 2',
+  );
+  expect(tablet.sync.getDeletionRisk(record)).toBeNull();
 });
 
 test('accepts one of two simultaneous actions and refuses the other', async () => {

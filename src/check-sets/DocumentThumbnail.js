@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     borderRadius: radii.badge,
     borderWidth: 1,
-    boxShadow: null,
+    boxShadow: 'none',
     overflow: 'hidden',
   },
 });

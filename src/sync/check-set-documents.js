@@ -1,9 +1,10 @@
 import { createSyncState } from '../documents/store/sync-state.js';
 import { hasSameVersions, mergeContent } from './merge-content.js';
 
-// A library record of a check set has three more fields:
+// A library record of a check set has four more fields:
 //   checkSetId
 //   checkSetRevision   the revisionNumber that it was installed from or last published as
+//   comparedRevision   the revisionNumber that it was last merged and compared with
 //   publishedHash      its workingHash when it last held nothing but published content
 
 export const findCheckSetRecord = (records, checkSetId) =>
@@ -60,25 +61,26 @@ export function createCheckSetDocuments({ library, user }) {
 
   /** Merges the update at `updatePath`. `revisionNumber` is null for another device's draft. */
   function mergeUpdate(documentId, { updatePath, revisionNumber }) {
+    const isPublished = revisionNumber !== null;
     return withSession(documentId, async session => {
       await session.loadAllPages();
       const remote = await session.readRevisionContent({ updatePath });
       // No await separates getContent from replaceContent, so no edit can fall between them.
       const local = session.document.getContent();
       const merged = mergeContent({ local, remote, userId: user.id });
-      if (revisionNumber !== null) {
+      if (isPublished) {
         merged.syncState.checkSetRevision = revisionNumber;
       }
-      if (revisionNumber !== null || !hasSameVersions(merged, local)) {
+      if (isPublished || !hasSameVersions(merged, local)) {
         session.document.replaceContent(merged);
       }
       await session.saveNow();
-      if (
-        revisionNumber !== null &&
-        hasSameVersions(session.document.getContent(), remote)
-      ) {
+      if (isPublished) {
+        const isInSync = hasSameVersions(session.document.getContent(), remote);
+        const { workingHash } = library.getRecord(documentId);
         await library.updateRecord(documentId, {
-          publishedHash: library.getRecord(documentId).workingHash,
+          comparedRevision: revisionNumber,
+          publishedHash: isInSync ? workingHash : null,
         });
       }
     });

@@ -128,9 +128,10 @@ export function createHandoff({
     },
     /** Returns the functions that stop listening. */
     startListening: () => [
-      backend.subscribeToHandoffs(userId, handoffs =>
-        store.setState({ handoffs }),
-      ),
+      backend.subscribeToHandoffs(userId, handoffs => {
+        store.setState({ handoffs });
+        schedulePublishing(publishDelayMs);
+      }),
       library.store.subscribe(() => schedulePublishing(publishDelayMs)),
     ],
     /** `review` is `{ checkSetId, view }`, or null once it is closed. */

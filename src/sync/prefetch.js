@@ -1,8 +1,9 @@
 import { createBackgroundTask, runForEach } from './background-task.js';
+import { hasUnsentMarks } from './check-set-documents.js';
 import { listOtherDrafts, selectIsConnected } from './selectors.js';
 
 /** Downloads the PDF, work orders and history of each set that waits on the user, since job sites have no signal. */
-export function startPrefetching({ store, inbox, downloads }) {
+export function startPrefetching({ store, inbox, documents, downloads }) {
   const stopWatchingById = new Map();
 
   function listAssignedCheckSets() {
@@ -30,7 +31,12 @@ export function startPrefetching({ store, inbox, downloads }) {
 
   async function downloadDocument(checkSet) {
     const state = store.getState();
-    if (selectIsConnected(state)) {
+    const record = documents.findRecord(checkSet.id);
+    // Only the new revision shows whether another device has sent this one's marks.
+    const isNeeded =
+      checkSet.assigneeId === state.userId ||
+      (record && hasUnsentMarks(record));
+    if (isNeeded && checkSet.revision && selectIsConnected(state)) {
       await downloads.updateDocument(
         checkSet,
         listOtherDrafts(state, checkSet.id),
@@ -41,7 +47,8 @@ export function startPrefetching({ store, inbox, downloads }) {
   const scheduleDownloads = createBackgroundTask({
     store,
     name: 'prefetch',
-    runTask: () => runForEach(listAssignedCheckSets(), downloadDocument),
+    runTask: () =>
+      runForEach(Object.values(store.getState().checkSets), downloadDocument),
   });
 
   store.subscribe((state, previousState) => {

@@ -69,7 +69,7 @@ export function createSync({ services, user, library }) {
     inbox,
     handoff,
   });
-  startPrefetching({ store, inbox, downloads });
+  startPrefetching({ store, inbox, documents, downloads });
 
   let isStarted = false;
   let storedStatePromise;
@@ -95,7 +95,14 @@ export function createSync({ services, user, library }) {
 
   async function start() {
     isStarted = true;
-    await (storedStatePromise ??= loadStoredState());
+    try {
+      await (storedStatePromise ??= loadStoredState());
+    } catch (error) {
+      console.warn('loadStoredState failed', error);
+      storedStatePromise = undefined;
+      store.setState({ inboxErrorCode: 'STORAGE_FAILED' });
+      return;
+    }
     if (!isStarted || store.getState().isRunning) {
       return;
     }
@@ -148,7 +155,8 @@ export function createSync({ services, user, library }) {
     openCheckSet,
     getDeletionRisk,
     ...routeActions,
-    reloadInbox: inbox.startListening,
+    reloadInbox: () =>
+      store.getState().isRunning ? inbox.startListening() : start(),
     loadNextPage: inbox.loadNextPage,
     refreshCheckSet: inbox.refreshCheckSet,
     watchDetail: inbox.watchDetail,

@@ -42,7 +42,7 @@ function LoadedDetail({ checkSet, onRemoved }) {
   const hasMarksLeftBehind =
     !action &&
     checkSet.assigneeId !== user.id &&
-    record &&
+    record?.comparedRevision === checkSet.revisionNumber &&
     hasUnsentMarks(record);
 
   useEffect(

@@ -6,7 +6,7 @@ import { colors, radii, spacing } from '../../ui/theme.js';
 import { getNameOrYou } from '../check-set-text.js';
 import { useUserLookup } from '../sync-hooks.js';
 
-const MIN_STEP_WIDTH_PX = 104;
+const MIN_STEP_WIDTH_PX = 116;
 
 function getStepCaption({ status, stepIndex }, index) {
   if (index < stepIndex) {

@@ -11,7 +11,7 @@ function WorkOrderRow({ number, title, assigneeId }) {
   return (
     <View accessible style={styles.row}>
       <View style={styles.description}>
-        <Text isTabular variant="bodyStrong" style={styles.number}>
+        <Text variant="bodyStrong" style={styles.number}>
           {number}
         </Text>
         <Text style={styles.title}>{title}</Text>

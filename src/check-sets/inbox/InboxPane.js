@@ -105,7 +105,12 @@ export function InboxPane({ selectedId, onSelect }) {
 
   return (
     <View style={styles.pane}>
-      <View style={[styles.header, { padding: paddingPx }]}>
+      <View
+        style={[
+          styles.header,
+          { paddingHorizontal: paddingPx, paddingTop: paddingPx },
+        ]}
+      >
         <Text role="heading" variant="title">
           Check Sets
         </Text>
@@ -141,5 +146,5 @@ export function InboxPane({ selectedId, onSelect }) {
 
 const styles = StyleSheet.create({
   pane: { flex: 1 },
-  header: { gap: spacing.lg, paddingBottom: 0 },
+  header: { gap: spacing.lg },
 });
