@@ -9,3 +9,44 @@ export async function readFixtureLinework(page, { signal, ...options } = {}) {
   const pdfFile = await openPdfSource(createMemorySource(bytes));
   return readLinework({ pdfFile, page: await pdfFile.getPage(0), signal });
 }
+
+/** Rounds every number in `value` to three decimals, for comparison with toEqual. */
+export const roundNumbers = value =>
+  JSON.parse(
+    JSON.stringify(value, (_, item) =>
+      typeof item === 'number' ? Number(item.toFixed(3)) : item,
+    ),
+  );
+
+/** Resolves to the page's segments as rounded [x1, y1, x2, y2]. */
+export async function readFixtureSegments(page, options) {
+  const linework = await readFixtureLinework(page, options);
+  return Array.from({ length: linework.segmentCount }, (_, index) =>
+    roundNumbers(linework.getSegment(index).flat()),
+  );
+}
+
+/** Resolves to the text of each of the page's runs. */
+export async function readFixtureTexts(page, options) {
+  const { textRuns } = await readFixtureLinework(page, options);
+  return textRuns.map(run => run.text);
+}
+
+/** Returns the operators that construct a path through `points`, without painting it. */
+export const buildPolylineContent = points =>
+  points
+    .map(
+      ([x, y], index) =>
+        `${x.toFixed(4)} ${y.toFixed(4)} ${index === 0 ? 'm' : 'l'}`,
+    )
+    .join(' ');
+
+/** Returns the vertices of an arc from angle 0, as a plotter flattens it. */
+export const getArcPoints = ({ center, radius, chordCount, degrees = 360 }) =>
+  Array.from({ length: chordCount + 1 }, (_, index) => {
+    const angle = (index / chordCount) * degrees * (Math.PI / 180);
+    return [
+      center[0] + radius * Math.cos(angle),
+      center[1] + radius * Math.sin(angle),
+    ];
+  });
