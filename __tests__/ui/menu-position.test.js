@@ -12,7 +12,7 @@ const getPositionAt = (x, y) =>
 
 test('opens below an anchor in the top half, down to the safe area', () => {
   expect(getPositionAt(20, 100)).toEqual({
-    left: 20,
+    left: 8,
     top: 144,
     maxHeight: 618,
   });
@@ -20,16 +20,16 @@ test('opens below an anchor in the top half, down to the safe area', () => {
 
 test('opens above an anchor in the bottom half, up to the safe area', () => {
   expect(getPositionAt(20, 700)).toEqual({
-    left: 20,
+    left: 8,
     bottom: 104,
     maxHeight: 638,
   });
 });
 
-test('aligns with the right edge of an anchor in the right half', () => {
-  expect(getPositionAt(340, 100).left + MENU_WIDTH_PX).toBe(380);
+test('is centred on the anchor', () => {
+  expect(getPositionAt(170, 100).left + MENU_WIDTH_PX / 2).toBe(190);
 });
 
-test('stays inside a window that is too narrow for the preferred alignment', () => {
-  expect(getPositionAt(170, 100).left + MENU_WIDTH_PX).toBe(392);
+test('stays inside the window beside an anchor at its edge', () => {
+  expect(getPositionAt(340, 100).left + MENU_WIDTH_PX).toBe(392);
 });

@@ -4,10 +4,12 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 import FlashMessage, { hideMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import { Icon } from './Icon.js';
 import { InlineAction } from './InlineAction.js';
 import { Text } from './Text.js';
 import { colors, radii, shadows, spacing } from './theme.js';
+import { toastStore } from './toast.js';
 
 // Clears the bottom tabs, the page stepper and a panel's footer buttons.
 const BOTTOM_OFFSET_PX = 76;
@@ -25,6 +27,7 @@ export function ToastHost() {
 // Only the action takes touches, so a toast never blocks the drawing under it.
 function Toast({ message: { message, type, action } }) {
   const insets = useSafeAreaInsets();
+  const bottomInsetPx = useStore(toastStore, state => state.bottomInsetPx);
 
   function runAction() {
     hideMessage();
@@ -34,7 +37,13 @@ function Toast({ message: { message, type, action } }) {
   return (
     <View
       role="alert"
-      style={[styles.toast, { marginBottom: insets.bottom + BOTTOM_OFFSET_PX }]}
+      style={[
+        styles.toast,
+        {
+          marginBottom:
+            Math.max(insets.bottom, bottomInsetPx) + BOTTOM_OFFSET_PX,
+        },
+      ]}
     >
       <View style={styles.message}>
         <Icon size={20} {...TONE_ICONS[type]} />

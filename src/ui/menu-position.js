@@ -3,15 +3,13 @@ import { spacing } from './theme.js';
 export const MENU_WIDTH_PX = 248;
 
 /**
- * Returns the absolute-position style of a menu beside `anchor` (`{ x, y, width, height }` in
+ * Returns the absolute-position style of a menu centred on `anchor` (`{ x, y, width, height }` in
  * window coordinates). The menu opens towards the side with more room and stays in the safe area.
  */
 export function getMenuPosition({ anchor, windowSize, insets }) {
   const anchorBottom = anchor.y + anchor.height;
-  const isInLeftHalf = anchor.x + anchor.width / 2 < windowSize.width / 2;
-  const preferredLeft = isInLeftHalf
-    ? anchor.x
-    : anchor.x + anchor.width - MENU_WIDTH_PX;
+
+  const preferredLeft = anchor.x + (anchor.width - MENU_WIDTH_PX) / 2;
   const maxLeft = windowSize.width - insets.right - spacing.sm - MENU_WIDTH_PX;
   const left = Math.max(
     insets.left + spacing.sm,

@@ -1,9 +1,8 @@
-import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../ui/theme.js';
 import { useLayout } from '../../ui/use-layout.js';
-import { useEditor, useEditorState } from '../editor-context.js';
+import { useEditorState } from '../editor-context.js';
 import { PanelHost } from '../panels/PanelHost.js';
 import { EditorHeader } from './EditorHeader.js';
 import { HintBar } from './HintBar.js';
@@ -11,6 +10,7 @@ import { MarkupMenu } from './MarkupMenu.js';
 import { ScaleChoiceDialog } from './ScaleChoiceDialog.js';
 import { TextEntryBar } from './TextEntryBar.js';
 import { ToolBar } from './ToolBar.js';
+import { useViewInsets } from './use-view-insets.js';
 import { ViewControls } from './ViewControls.js';
 
 /**
@@ -18,47 +18,23 @@ import { ViewControls } from './ViewControls.js';
  * it, and the controller is told how much they cover so that it can keep the selection in view.
  */
 export function EditorFrame({ headerAction, onClose, children }) {
-  const editor = useEditor();
   const { isWide } = useLayout();
   const { left, right } = useSafeAreaInsets();
   const isEnteringText = useEditorState(state => state.prompt?.type === 'text');
-  const [canvasLayout, setCanvasLayout] = useState(null);
-  const [uncoveredLayout, setUncoveredLayout] = useState(null);
-  const [barHeightPx, setBarHeightPx] = useState(0);
-
-  useEffect(() => {
-    if (canvasLayout && uncoveredLayout) {
-      editor.setViewInsets({
-        top: barHeightPx,
-        right: Math.max(0, canvasLayout.width - uncoveredLayout.width),
-        bottom: Math.max(
-          0,
-          canvasLayout.height - barHeightPx - uncoveredLayout.height,
-        ),
-      });
-    }
-  }, [editor, canvasLayout, uncoveredLayout, barHeightPx]);
+  const { onCanvasLayout, onBarLayout, onUncoveredLayout } = useViewInsets();
 
   return (
     <View style={[styles.frame, { paddingLeft: left, paddingRight: right }]}>
       <EditorHeader action={headerAction} onClose={onClose} />
       <ToolBar />
-      <View
-        style={styles.workArea}
-        onLayout={event => setCanvasLayout(event.nativeEvent.layout)}
-      >
+      <View style={styles.workArea} onLayout={onCanvasLayout}>
         <View style={StyleSheet.absoluteFill}>{children}</View>
         <MarkupMenu />
-        <View
-          onLayout={event => setBarHeightPx(event.nativeEvent.layout.height)}
-        >
+        <View onLayout={onBarLayout}>
           {isEnteringText ? <TextEntryBar /> : <HintBar />}
         </View>
         <View style={[styles.overlay, isWide && styles.row]}>
-          <View
-            style={styles.overlay}
-            onLayout={event => setUncoveredLayout(event.nativeEvent.layout)}
-          >
+          <View style={styles.overlay} onLayout={onUncoveredLayout}>
             <ViewControls />
           </View>
           <PanelHost />

@@ -5,7 +5,7 @@ import { Button } from '../../ui/Button.js';
 import { SegmentedControl } from '../../ui/SegmentedControl.js';
 import { StatusLine } from '../../ui/StatusLine.js';
 import { Text } from '../../ui/Text.js';
-import { colors, spacing } from '../../ui/theme.js';
+import { colors, spacing, TOUCH_TARGET_PX } from '../../ui/theme.js';
 import { useLayout } from '../../ui/use-layout.js';
 import { useEditor, useEditorState } from '../editor-context.js';
 
@@ -17,33 +17,44 @@ const ORIENTATION_OPTIONS = [
 
 /** Names the active tool's next step, beside the controls of that step. */
 export function HintBar() {
+  const { isCompact } = useLayout();
   const hint = useEditorState(state => state.hint);
   const controls = useEditorState(state => state.controls);
   if (!hint) {
     return null;
   }
+
+  const snapSwitch = controls.hasSnap && <SnapSwitch />;
+  const hasSecondRow =
+    isCompact && (controls.hasOrientation || controls.hasPointControls);
   return (
-    <View style={styles.bar}>
-      <Text
-        aria-live="polite"
-        variant="bodyMedium"
-        color="accentStrong"
-        style={styles.hint}
-      >
-        {hint}
-      </Text>
-      <View style={styles.controls}>
-        {controls.hasOrientation && <OrientationControl />}
-        {controls.hasSnap && <SnapSwitch />}
+    <View style={[styles.bar, !hasSecondRow && styles.row]}>
+      <View style={[styles.row, !hasSecondRow && styles.flexible]}>
+        <Text
+          aria-live="polite"
+          variant="bodyMedium"
+          color="accentStrong"
+          style={styles.hint}
+        >
+          {hint}
+        </Text>
+        {hasSecondRow && snapSwitch}
+      </View>
+      <View style={[styles.row, styles.controls]}>
+        {controls.hasOrientation && (
+          <OrientationControl
+            style={isCompact ? styles.flexible : styles.fixedWidth}
+          />
+        )}
+        {!hasSecondRow && snapSwitch}
         <DraftButtons controls={controls} />
       </View>
     </View>
   );
 }
 
-function OrientationControl() {
+function OrientationControl({ style }) {
   const editor = useEditor();
-  const { isCompact } = useLayout();
   const orientation = useEditorState(state => state.orientation);
   return (
     <SegmentedControl
@@ -51,7 +62,7 @@ function OrientationControl() {
       tone="accent"
       options={ORIENTATION_OPTIONS}
       value={orientation}
-      style={isCompact ? styles.compactOrientation : styles.orientation}
+      style={[styles.orientation, style]}
       onChange={editor.setOrientation}
     />
   );
@@ -108,6 +119,7 @@ function DraftButtons({ controls }) {
       <Button
         label="Done"
         icon={Check}
+        style={styles.doneButton}
         isDisabled={!controls.canFinish}
         onPress={editor.finishDraft}
       />
@@ -121,28 +133,21 @@ function BarButton(buttonProps) {
 
 const styles = StyleSheet.create({
   bar: {
-    alignItems: 'center',
     backgroundColor: colors.accentSoft,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
   },
-  hint: {
-    flexBasis: 200,
-    flexGrow: 1,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.md,
-  },
-  controls: {
+  row: {
     alignItems: 'center',
-    columnGap: spacing.xs,
     flexDirection: 'row',
-    flexShrink: 1,
-    flexWrap: 'wrap',
+    minHeight: TOUCH_TARGET_PX,
   },
-  orientation: { marginRight: spacing.sm, width: 300 },
-  compactOrientation: { width: 260 },
+  flexible: { flex: 1 },
+  fixedWidth: { width: 290 },
+  hint: { flex: 1, paddingHorizontal: spacing.sm },
+  controls: { gap: spacing.xs, justifyContent: 'flex-end' },
+  orientation: { marginHorizontal: spacing.sm },
+  doneButton: { marginHorizontal: spacing.sm },
   snapStatus: { padding: spacing.sm },
   button: { gap: 6, paddingHorizontal: spacing.sm },
 });

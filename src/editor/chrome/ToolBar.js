@@ -16,7 +16,7 @@ import { ToolButton } from './ToolButton.js';
 
 /** In the compact layout, Sheets and Schedule move to the header's menu. */
 export function ToolBar() {
-  const { isCompact } = useLayout();
+  const { isWide, isCompact } = useLayout();
   return (
     <View
       role="toolbar"
@@ -29,7 +29,7 @@ export function ToolBar() {
         showsHorizontalScrollIndicator={false}
         alwaysBounceHorizontal={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.tools}
+        contentContainerStyle={[styles.tools, isWide && styles.wideTools]}
       >
         <ToolButton toolId="select" />
         <Divider />
@@ -99,14 +99,14 @@ const styles = StyleSheet.create({
   tools: {
     alignItems: 'center',
     flexGrow: 1,
-    gap: 2,
     justifyContent: 'center',
     padding: spacing.xs,
   },
+  wideTools: { gap: 6 },
   divider: {
     backgroundColor: colors.border,
     height: 32,
-    marginHorizontal: spacing.sm,
+    marginHorizontal: 2,
     width: 1,
   },
 });

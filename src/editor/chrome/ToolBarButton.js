@@ -1,8 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../ui/Icon.js';
 import { Text } from '../../ui/Text.js';
-import { colors, radii, spacing } from '../../ui/theme.js';
+import { colors, radii, spacing, TOUCH_TARGET_PX } from '../../ui/theme.js';
 import { Touchable } from '../../ui/Touchable.js';
+import { useLayout } from '../../ui/use-layout.js';
+
+// Below this window width a tablet gets narrower buttons, so that every tool fits in portrait.
+const MIN_SPACIOUS_WIDTH_PX = 1100;
 
 /** An unavailable button is greyed but still takes a tap, which explains what the tool needs. */
 export function ToolBarButton({
@@ -13,6 +17,8 @@ export function ToolBarButton({
   children,
   ...touchableProps
 }) {
+  const { width, isCompact } = useLayout();
+  const isDense = !isCompact && width < MIN_SPACIOUS_WIDTH_PX;
   const inactiveColor = isAvailable ? 'icon' : 'textDisabled';
   const color = isActive ? 'accent' : inactiveColor;
   return (
@@ -20,7 +26,11 @@ export function ToolBarButton({
       aria-label={label}
       aria-selected={isActive}
       accessibilityHint={isAvailable ? undefined : 'Not available yet'}
-      style={[styles.button, isActive && styles.active]}
+      style={[
+        styles.button,
+        isDense && styles.dense,
+        isActive && styles.active,
+      ]}
       {...touchableProps}
     >
       <View style={styles.glyph}>
@@ -39,9 +49,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     justifyContent: 'center',
     minHeight: 52,
-    minWidth: 60,
+    minWidth: 56,
     paddingHorizontal: spacing.xs,
   },
+  dense: { minWidth: TOUCH_TARGET_PX },
   active: { backgroundColor: colors.accentSoft },
   glyph: { height: 27, justifyContent: 'center' },
 });

@@ -18,6 +18,10 @@ export function Panel({
   children,
 }) {
   const editor = useEditor();
+  const bodyStyle = [
+    styles.body,
+    { paddingBottom: footer ? spacing.xs : spacing.lg },
+  ];
   return (
     <View role="region" aria-label={title} style={styles.flexible}>
       <SheetHeader
@@ -27,12 +31,12 @@ export function Panel({
         onClose={editor.closePanel}
       />
       {hasOwnList ? (
-        <View style={[styles.flexible, styles.body]}>{children}</View>
+        <View style={[styles.flexible, bodyStyle]}>{children}</View>
       ) : (
         <ScrollView
           keyboardShouldPersistTaps="always"
           alwaysBounceVertical={false}
-          contentContainerStyle={styles.body}
+          contentContainerStyle={bodyStyle}
         >
           {children}
         </ScrollView>
@@ -64,7 +68,6 @@ const styles = StyleSheet.create({
   body: {
     flexGrow: 1,
     gap: spacing.md,
-    paddingBottom: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xs,
   },
@@ -72,6 +75,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingBottom: spacing.lg,
     paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
   },
   stack: { gap: spacing.md },
   row: { flexDirection: 'row', gap: spacing.lg },

@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     boxShadow: shadows.floating,
-    maxHeight: '52%',
+    maxHeight: '50%',
     paddingTop: 10,
   },
   expanded: { maxHeight: '80%' },

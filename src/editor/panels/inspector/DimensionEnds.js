@@ -5,80 +5,65 @@ import { Badge } from '../../../ui/Badge.js';
 import { ListGroup } from '../../../ui/ListGroup.js';
 import { ListRow } from '../../../ui/ListRow.js';
 import { Section } from '../../../ui/Section.js';
-import { Separator } from '../../../ui/Separator.js';
 import { useServices } from '../../../ui/services-context.js';
 import { Slider } from '../../../ui/Slider.js';
 import { Text } from '../../../ui/Text.js';
 import { spacing } from '../../../ui/theme.js';
 import { useEditor } from '../../editor-context.js';
-import { TagPicker } from './TagPicker.js';
 
 const TRIM_RANGE = { minimumValue: 0, maximumValue: 1, step: 0.05 };
 
-/** The tags and the witness leg trim of both ends of `dimension`. */
-export function DimensionEnds({ dimension }) {
+/** The tags and the witness leg trim of both ends. `onEditTags` receives the leg's index. */
+export function DimensionEnds({ dimension, onEditTags }) {
   return (
     <Section title="Ends">
       <ListGroup>
-        {getEndNames(dimension).map((name, legIndex) => (
-          <EndRows
-            key={legIndex}
+        {getEndNames(dimension).flatMap((name, legIndex) => [
+          <ListRow
+            key={`${name} tags`}
+            title={`${name} tags`}
+            trailing={<TagList tags={dimension.legs[legIndex].tags} />}
+            hasChevron
+            onPress={() => onEditTags(legIndex)}
+          />,
+          <TrimRow
+            key={`${name} trim`}
+            title={`${name} witness leg`}
             dimension={dimension}
             legIndex={legIndex}
-            name={name}
-          />
-        ))}
+          />,
+        ])}
       </ListGroup>
     </Section>
   );
 }
 
-function EndRows({ dimension, legIndex, name }) {
+function TrimRow({ title, dimension, legIndex }) {
   const { document } = useEditor();
   const { crypto } = useServices();
-  const [isPickingTags, setIsPickingTags] = useState(false);
-  const [dragKey, setDragKey] = useState(() => crypto.createUuid());
-  const { tags, trim } = dimension.legs[legIndex];
+  const [coalesceKey, setCoalesceKey] = useState(() => crypto.createUuid());
 
-  function updateLeg(patch, coalesceKey) {
+  function setTrim(trim) {
     document.updateMarkup(
       dimension.id,
       draft => {
-        Object.assign(draft.legs[legIndex], patch);
+        draft.legs[legIndex].trim = trim;
       },
       { coalesceKey },
     );
   }
 
-  const trimSlider = (
+  const slider = (
     <Slider
-      label={`${name} witness leg trim`}
-      value={trim}
+      label={`${title} trim`}
+      value={dimension.legs[legIndex].trim}
       style={styles.slider}
-      onValueChange={value => updateLeg({ trim: value }, dragKey)}
-      onSlidingComplete={() => setDragKey(crypto.createUuid())}
+      onValueChange={setTrim}
+      onSlidingComplete={() => setCoalesceKey(crypto.createUuid())}
       {...TRIM_RANGE}
     />
   );
-  return (
-    <>
-      <ListRow
-        title={`${name} tags`}
-        aria-expanded={isPickingTags}
-        trailing={<TagList tags={tags} />}
-        hasChevron
-        onPress={() => setIsPickingTags(!isPickingTags)}
-      />
-      {isPickingTags && (
-        <TagPicker
-          tags={tags}
-          onChange={nextTags => updateLeg({ tags: nextTags })}
-        />
-      )}
-      <Separator />
-      <ListRow title={`${name} witness leg`} trailing={trimSlider} />
-    </>
-  );
+  return <ListRow title={title} trailing={slider} />;
 }
 
 function TagList({ tags }) {
@@ -95,7 +80,7 @@ function TagList({ tags }) {
 }
 
 const styles = StyleSheet.create({
-  slider: { width: '44%' },
+  slider: { width: '42%' },
   tags: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,13 +1,17 @@
+import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import {
   formatDNumber,
   summarizeDimension,
 } from '../../../markups/dimension-summary.js';
+import { Button } from '../../../ui/Button.js';
+import { useLayout } from '../../../ui/use-layout.js';
 import { useEditor, useEditorState } from '../../editor-context.js';
 import { Panel, PanelColumns } from '../Panel.js';
 import { CapControl } from '../style/CapControl.js';
 import { DimensionEnds } from './DimensionEnds.js';
 import { DimensionValue } from './DimensionValue.js';
+import { EndTagsPanel } from './EndTagsPanel.js';
 import { MarkupActions } from './MarkupActions.js';
 import { ReadingKeypadPanel } from './ReadingKeypadPanel.js';
 import { ReadingsTable } from './ReadingsTable.js';
@@ -15,8 +19,10 @@ import { ScaleInfo } from './ScaleInfo.js';
 
 export function DimensionInspector({ dimension }) {
   const editor = useEditor();
+  const { isCompact } = useLayout();
   const isKeypadOpen = useEditorState(state => state.panel === 'keypad');
   const [editedReadingId, setEditedReadingId] = useState(null);
+  const [taggedLegIndex, setTaggedLegIndex] = useState(null);
 
   function openKeypad(readingId) {
     setEditedReadingId(readingId);
@@ -33,12 +39,28 @@ export function DimensionInspector({ dimension }) {
       />
     );
   }
+  if (taggedLegIndex !== null) {
+    return (
+      <EndTagsPanel
+        dimension={dimension}
+        legIndex={taggedLegIndex}
+        onBack={() => setTaggedLegIndex(null)}
+      />
+    );
+  }
 
   const summary = summarizeDimension(dimension);
+  // A phone's sheet is too short to show the end of the table, so it pins this action.
+  const addReading = () => openKeypad(null);
   return (
     <Panel
       title={`Dimension ${formatDNumber(dimension)}`}
       actions={<MarkupActions markupId={dimension.id} />}
+      footer={
+        isCompact && (
+          <Button label="Add reading" icon={Plus} onPress={addReading} />
+        )
+      }
     >
       <PanelColumns>
         <>
@@ -46,7 +68,8 @@ export function DimensionInspector({ dimension }) {
           <ReadingsTable
             dimension={dimension}
             summary={summary}
-            onOpenKeypad={openKeypad}
+            onRetype={openKeypad}
+            onAdd={isCompact ? null : addReading}
           />
         </>
         <>
@@ -54,7 +77,7 @@ export function DimensionInspector({ dimension }) {
             value={dimension.style.capStyle}
             onChange={capStyle => editor.setStyle({ capStyle })}
           />
-          <DimensionEnds dimension={dimension} />
+          <DimensionEnds dimension={dimension} onEditTags={setTaggedLegIndex} />
           <ScaleInfo markup={dimension} />
         </>
       </PanelColumns>

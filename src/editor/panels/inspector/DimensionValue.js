@@ -21,10 +21,7 @@ export function DimensionValue({ dimension, summary }) {
           <>
             <Badge label="FIELD" tone="accent" />
             <Text variant="secondary" color="textMuted">
-              {formatReadingByline(
-                dimension.authorInitials,
-                leadingReading.createdAt ?? dimension.updatedAt,
-              )}
+              {formatReadingByline(dimension, leadingReading)}
             </Text>
           </>
         )}

@@ -21,7 +21,7 @@ const SOURCE_NAMES = {
 };
 
 /** A row of the readings table. A stored reading opens a menu; the measured one is derived and has none. */
-export function ReadingRow({ dimension, reading, isFlagged, onEdit }) {
+export function ReadingRow({ dimension, reading, isFlagged, onRetype }) {
   const { document } = useEditor();
   const menu = useMenu();
   const [isRenaming, setIsRenaming] = useState(false);
@@ -38,7 +38,7 @@ export function ReadingRow({ dimension, reading, isFlagged, onEdit }) {
     onPress: () => deleteReading(document, dimension, reading.id),
   };
   const typedItems = [
-    { label: 'Retype value', icon: Pencil, onPress: onEdit },
+    { label: 'Retype value', icon: Pencil, onPress: onRetype },
     { label: 'Rename', icon: Tag, onPress: () => setIsRenaming(true) },
     createGoverningItem(document, dimension, reading.id),
     deleteItem,
@@ -49,6 +49,7 @@ export function ReadingRow({ dimension, reading, isFlagged, onEdit }) {
       <ListRow
         ref={menu.anchorRef}
         accessible
+        isSelected={Boolean(menu.anchor)}
         aria-label={`${reading.label}, ${sourceText}, ${valueText}`}
         title={
           <>

@@ -11,8 +11,8 @@ import {
 import { useUnits } from '../editor-hooks.js';
 import { ReadingRow } from './ReadingRow.js';
 
-/** `onOpenKeypad` receives the id of the reading to retype, or null for a new one. */
-export function ReadingsTable({ dimension, summary, onOpenKeypad }) {
+/** `onRetype` receives a reading's id. With `onAdd`, the table ends in an "Add reading" row. */
+export function ReadingsTable({ dimension, summary, onRetype, onAdd }) {
   const typedCount = summary.readings.filter(
     ({ source }) => source === 'typed',
   ).length;
@@ -27,17 +27,19 @@ export function ReadingsTable({ dimension, summary, onOpenKeypad }) {
             reading.id === summary.leadingReading.id &&
             summary.deviation?.level === 'flagged'
           }
-          onEdit={() => onOpenKeypad(reading.id)}
+          onRetype={() => onRetype(reading.id)}
         />
       ))}
       {typedCount > 1 && <ReadingRange summary={summary} />}
-      <ListRow
-        title="Add reading"
-        titleVariant="bodyStrong"
-        icon={Plus}
-        color="accent"
-        onPress={() => onOpenKeypad(null)}
-      />
+      {onAdd && (
+        <ListRow
+          title="Add reading"
+          titleVariant="bodyStrong"
+          icon={Plus}
+          color="accent"
+          onPress={onAdd}
+        />
+      )}
     </ListGroup>
   );
 }

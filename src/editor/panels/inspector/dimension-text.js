@@ -1,4 +1,4 @@
-import { isSameDay } from 'date-fns/isSameDay';
+import { isToday } from 'date-fns/isToday';
 import { getDisplayedDeltaMm } from '../../../markups/dimension-summary.js';
 import { formatEventTime } from '../../../ui/format-time.js';
 import { formatDifference } from '../../../units/format-length.js';
@@ -19,8 +19,9 @@ export function describeDeviation(summary, units) {
   };
 }
 
-/** Returns who took a field reading and on which day: 'FL · today'. */
-export function formatReadingByline(initials, time, now = Date.now()) {
-  const day = isSameDay(time, now) ? 'today' : formatEventTime(time, now);
-  return initials ? `${initials} · ${day}` : day;
+/** Returns 'FL · today'. A desktop dimension names its drafter, who did not take the reading. */
+export function formatReadingByline(dimension, reading) {
+  const time = reading.createdAt ?? dimension.updatedAt;
+  const day = isToday(time) ? 'today' : formatEventTime(time);
+  return dimension.isFromDesktop ? day : `${dimension.authorInitials} · ${day}`;
 }

@@ -1,13 +1,9 @@
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useState } from 'react';
 import { formatScale } from '../../../scale/scale.js';
 import { Button } from '../../../ui/Button.js';
 import { FieldError } from '../../../ui/FieldError.js';
 import { formatCount } from '../../../ui/format-count.js';
-import { Icon } from '../../../ui/Icon.js';
 import { InlineAction } from '../../../ui/InlineAction.js';
-import { ListRow } from '../../../ui/ListRow.js';
 import { Text } from '../../../ui/Text.js';
 import { showToast } from '../../../ui/toast.js';
 import { useCancellableTask } from '../../../ui/use-cancellable-task.js';
@@ -17,6 +13,7 @@ import {
   useEditorState,
 } from '../../editor-context.js';
 import { CardList } from '../CardList.js';
+import { CheckboxRow, toggleValue } from '../CheckboxRow.js';
 import { useUnits } from '../editor-hooks.js';
 import { Panel } from '../Panel.js';
 import { TaskProgress } from '../TaskProgress.js';
@@ -31,14 +28,6 @@ export function ApplyScalePanel({ scale, onBack }) {
   );
   const [pageIndices, setPageIndices] = useState([]);
   const isEverySheetChosen = pageIndices.length === otherPageIndices.length;
-
-  function toggleSheet(pageIndex) {
-    setPageIndices(
-      pageIndices.includes(pageIndex)
-        ? pageIndices.filter(other => other !== pageIndex)
-        : [...pageIndices, pageIndex],
-    );
-  }
 
   const selectAllButton = (
     <InlineAction
@@ -65,7 +54,7 @@ export function ApplyScalePanel({ scale, onBack }) {
           <SheetCheckbox
             pageIndex={item}
             isChecked={pageIndices.includes(item)}
-            onPress={() => toggleSheet(item)}
+            onPress={() => setPageIndices(toggleValue(pageIndices, item))}
           />
         )}
       />
@@ -73,25 +62,13 @@ export function ApplyScalePanel({ scale, onBack }) {
   );
 }
 
-function SheetCheckbox({ pageIndex, isChecked, onPress }) {
+function SheetCheckbox({ pageIndex, ...rowProps }) {
   const sheetScale = useDocumentState(state => state.sheetScales[pageIndex]);
   return (
-    <ListRow
-      role="checkbox"
-      aria-checked={isChecked}
+    <CheckboxRow
       title={`Sheet ${pageIndex + 1}`}
-      leading={
-        <Icon
-          icon={isChecked ? SquareCheck : Square}
-          color={isChecked ? 'accent' : 'textMuted'}
-        />
-      }
-      trailing={
-        <Text variant="secondary" color="textMuted">
-          {summarizeScaleInForce(sheetScale).title}
-        </Text>
-      }
-      onPress={onPress}
+      detail={summarizeScaleInForce(sheetScale).title}
+      {...rowProps}
     />
   );
 }

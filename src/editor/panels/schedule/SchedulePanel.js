@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
+import { hasScaleConflict } from '../../../markups/markup.js';
 import {
   buildMarkupRows,
   buildScheduleRows,
@@ -19,16 +20,21 @@ const renderMarkupRow = ({ item }) => <MarkupRow row={item} />;
 
 function useRowsByTab() {
   const markups = useDocumentState(state => state.markups);
+  const sheetScales = useDocumentState(state => state.sheetScales);
   const units = useUnits();
   return useMemo(() => {
     const markupList = Object.values(markups);
     const dimensions = buildScheduleRows(markupList, units);
     return {
       dimensions,
-      flagged: dimensions.filter(row => row.isFlagged),
+      flagged: dimensions.filter(
+        row =>
+          row.isFlagged ||
+          hasScaleConflict(markups[row.id], sheetScales[row.pageIndex]),
+      ),
       markups: buildMarkupRows(markupList, units),
     };
-  }, [markups, units]);
+  }, [markups, sheetScales, units]);
 }
 
 /** Lists the dimensions and the other markups of the whole document. */

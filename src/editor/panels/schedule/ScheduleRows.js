@@ -35,9 +35,9 @@ export const DimensionRow = memo(function DimensionRow({ row }) {
             tone={row.deviationLevel === 'flagged' ? 'warning' : 'neutral'}
           />
         )}
-        {row.tags.map(tag => (
-          <Badge key={tag} label={tag} />
-        ))}
+        {row.tags.length > 0 && (
+          <Badge label={row.tags.join(' · ')} style={styles.tags} />
+        )}
         <ScaleConflictBadge row={row} />
       </View>
     </JumpRow>
@@ -125,6 +125,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     rowGap: spacing.xs,
   },
+  tags: { flexShrink: 1 },
   description: { alignItems: 'flex-start', flex: 1 },
   byline: {
     alignItems: 'center',
