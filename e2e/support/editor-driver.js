@@ -17,15 +17,20 @@ const MAX_PINCH_FACTOR = 8;
 // Keeps a zoomed rectangle clear of the hint bar and the floating buttons.
 const ZOOM_MARGIN_PX = 64;
 
-/** Runs in the page. Resolves once `element` has not moved for `frameCount` frames. */
-async function waitForStillElement(element, frameCount) {
-  let previousBox = null;
-  for (let stillCount = 0; stillCount < frameCount;) {
-    await new Promise(requestAnimationFrame);
-    const box = JSON.stringify(element.getBoundingClientRect());
-    stillCount = box === previousBox ? stillCount + 1 : 0;
-    previousBox = box;
-  }
+/**
+ * Resolves once `element` has not moved for `frameCount` frames. It runs in the page, so it
+ * avoids async syntax, which Babel would turn into a call to a helper.
+ */
+function waitForStillElement(element, frameCount) {
+  return new Promise(resolve => {
+    function checkFrame(previousBox, stillCount) {
+      const box = JSON.stringify(element.getBoundingClientRect());
+      const count = box === previousBox ? stillCount + 1 : 0;
+      if (count >= frameCount) resolve();
+      else requestAnimationFrame(() => checkFrame(box, count));
+    }
+    checkFrame(null, 0);
+  });
 }
 
 /** Drives the sheet with real touch events. Points and rectangles are in PDF user space. */

@@ -26,12 +26,7 @@ export function LoupeLabel({ center, canvasWidth, valueText, snap }) {
     <View style={[styles.row, position]}>
       <View style={styles.pill}>
         {valueText ? (
-          <Text
-            variant="bodyStrong"
-            color="onHeader"
-            isTabular
-            allowFontScaling={false}
-          >
+          <Text variant="bodyStrong" color="onHeader" allowFontScaling={false}>
             {valueText}
           </Text>
         ) : null}

@@ -1,10 +1,6 @@
 // Display lists for labels that keep their screen size and are never saved.
 import { getDisplayAxes } from '../geometry/page-transform.js';
-import {
-  getDotProduct,
-  offsetPoint,
-  subtractPoints,
-} from '../geometry/point.js';
+import { getDotProduct, subtractPoints } from '../geometry/point.js';
 import { getRectCorners, isPointInRect } from '../geometry/rect.js';
 import { getLegibleColor } from '../markups/colors.js';
 import {
@@ -28,31 +24,30 @@ import { colors, typography } from '../ui/theme.js';
 const BADGE_HEIGHT_PX = 18;
 const BADGE_FONT_SIZE_PX = typography.toolLabel.fontSize;
 const BADGE_PADDING_PX = 7;
-const REGION_LABEL_INSET_PX = 16;
+const BADGE_GAP_PX = 4;
 // Handwriting is many markups. One author gets at most one badge in a square of this size.
 const BADGE_SPACING_PX = 120;
 
-/** Returns a pill whose text starts at `start`, on its centre line. */
-function buildBadge({ text, start, color }, { page, pixelSize }) {
+/** Returns a pill below the top edge at `corner`: right of the corner if `isInside`, or else left of it. */
+function buildBadge({ text, corner, color, isInside }, { page, pixelSize }) {
   const font = {
     fontSize: BADGE_FONT_SIZE_PX * pixelSize,
     weight: 'bold',
     color: colors.onAccent,
     opacity: 1,
   };
-  const textWidth = measureText(text, font);
+  const width = measureText(text, font) + 2 * BADGE_PADDING_PX * pixelSize;
   const height = BADGE_HEIGHT_PX * pixelSize;
-  const frame = moveFrame(createUprightFrame(start, page.rotation), [
-    textWidth / 2,
-    0,
-  ]);
-  const pillRect = createCenteredRect(
-    textWidth + 2 * BADGE_PADDING_PX * pixelSize,
-    height,
+  const gap = BADGE_GAP_PX * pixelSize;
+  const frame = moveFrame(
+    createUprightFrame(corner, page.rotation),
+    isInside
+      ? [gap + width / 2, -gap - height / 2]
+      : [-gap - width / 2, -height / 2],
   );
   const commands = transformCommands(
     frame,
-    createRoundedRectCommands(pillRect, height / 2),
+    createRoundedRectCommands(createCenteredRect(width, height), height / 2),
   );
   return [
     createFillItem(commands, { color, opacity: 1 }),
@@ -78,18 +73,18 @@ export function buildInitialsBadges({
   const { page } = context;
   const occupiedCells = new Set();
   return markups.flatMap(markup => {
-    const start = getTopLeftCorner(getMarkupBounds(markup, context), page);
-    const cell = start.map(value =>
+    const corner = getTopLeftCorner(getMarkupBounds(markup, context), page);
+    const cell = corner.map(value =>
       Math.floor(value / (BADGE_SPACING_PX * pixelSize)),
     );
     const cellKey = `${markup.authorId}/${cell}`;
-    if (!isPointInRect(start, visibleRect) || occupiedCells.has(cellKey)) {
+    if (!isPointInRect(corner, visibleRect) || occupiedCells.has(cellKey)) {
       return [];
     }
     occupiedCells.add(cellKey);
     const badge = {
       text: markup.authorInitials,
-      start,
+      corner,
       color: getLegibleColor(markup.style.color),
     };
     return buildBadge(badge, { page, pixelSize });
@@ -98,18 +93,15 @@ export function buildInitialsBadges({
 
 /** Returns the scale of each of `regions` that has one, inside its top left corner. */
 export function buildRegionBadges({ regions, page, pixelSize }) {
-  const { right, up } = getDisplayAxes(page.rotation);
-  const downRight = subtractPoints(right, up);
   return regions
     .filter(({ scale }) => scale)
     .flatMap(({ rect, scale }) => {
-      const corner = getTopLeftCorner(rect, page);
-      const start = offsetPoint(
-        corner,
-        downRight,
-        REGION_LABEL_INSET_PX * pixelSize,
-      );
-      const badge = { text: formatScale(scale), start, color: colors.accent };
+      const badge = {
+        text: formatScale(scale),
+        corner: getTopLeftCorner(rect, page),
+        color: colors.accent,
+        isInside: true,
+      };
       return buildBadge(badge, { page, pixelSize });
     });
 }

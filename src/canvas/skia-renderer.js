@@ -35,8 +35,11 @@ export const toSkiaRect = rect => ({
   height: getRectHeight(rect),
 });
 
+// On the device, fromBytes reads the whole ArrayBuffer and ignores a view's offset and length.
+const toSkiaData = bytes => Skia.Data.fromBytes(new Uint8Array(bytes));
+
 export function decodeImage(bytes) {
-  const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(bytes));
+  const image = Skia.Image.MakeImageFromEncoded(toSkiaData(bytes));
   if (!image) {
     throw new Error(`${bytes.length} bytes are not a decodable image`);
   }
@@ -45,7 +48,7 @@ export function decodeImage(bytes) {
 
 function getFont(weight) {
   if (!fontsByWeight.has(weight)) {
-    const data = Skia.Data.fromBytes(getFontBytes(weight));
+    const data = toSkiaData(getFontBytes(weight));
     const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(data);
     const font = Skia.Font(typeface, FONT_SIZE);
     font.setLinearMetrics(true);

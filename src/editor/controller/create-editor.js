@@ -84,8 +84,12 @@ export function createEditor({ session, settings, user, showToast }) {
   store.subscribe(() => publishDerivedState(editor));
   const unsubscribeFromDocument = document.store.subscribe(
     (state, previousState) => {
-      if (state.revision !== previousState.revision) {
+      // Committing a drag of the old version would overwrite the new one.
+      const markupId = getState().selectedMarkupId;
+      if (state.markups[markupId] !== previousState.markups[markupId]) {
         editor.handlePointerCancel();
+      }
+      if (state.revision !== previousState.revision) {
         dropStaleReferences(editor);
       }
       publishDerivedState(editor);

@@ -39,5 +39,23 @@ export function createHistoryActions(editor) {
     });
   }
 
-  return { undo, redo, showUndoToast };
+  /** Call before discarding typed text or an outline. They are not in the history, so the toast restores them itself. */
+  function showDiscardToast(message) {
+    const { page, toolId, draftPoints, prompt } = getState();
+    function restoreDraft() {
+      if (
+        getState().page === page &&
+        editor.isToolEnabled(toolId) &&
+        !getState().readOnlyReason
+      ) {
+        editor.activateTool(toolId);
+        editor.setState({ draftPoints, prompt });
+      }
+    }
+    editor.showToast(message, {
+      action: { label: 'Undo', onPress: restoreDraft },
+    });
+  }
+
+  return { undo, redo, showUndoToast, showDiscardToast };
 }

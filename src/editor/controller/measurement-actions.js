@@ -3,11 +3,8 @@ import {
   describeMeasurementChange,
   getMeasuredText,
 } from './markup-messages.js';
-import {
-  getScaleFields,
-  hasMovedPoints,
-  resolveMarkupScale,
-} from './measurement-scale.js';
+import { getScaleFields, resolveMarkupScale } from './measurement-scale.js';
+import { movePhotoMarkups } from './photo-markups.js';
 
 const needsTypedReading = markup =>
   markup.kind === 'dimension' &&
@@ -18,13 +15,24 @@ export function createMeasurementActions(editor) {
   const { document, getState, setState } = editor;
 
   function updateMarkup(markup, original) {
-    const storedMarkup = document.updateMarkup(markup.id, () => markup);
-    if (hasMovedPoints(markup, original)) {
-      editor.showUndoToast(
-        describeMeasurementChange(original, markup, editor.getUnits()),
-      );
+    const coalesceKey = `drag/${document.store.getState().revision}`;
+    for (const changedMarkup of [
+      markup,
+      ...movePhotoMarkups(editor, original, markup),
+    ]) {
+      document.updateMarkup(changedMarkup.id, () => changedMarkup, {
+        coalesceKey,
+      });
     }
-    return storedMarkup;
+    const message = describeMeasurementChange(
+      original,
+      markup,
+      editor.getUnits(),
+    );
+    if (message) {
+      editor.showUndoToast(message);
+    }
+    return editor.getMarkup(markup.id);
   }
 
   function storeMarkup(markup, { original, onCommit }) {

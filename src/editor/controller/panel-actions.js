@@ -34,13 +34,24 @@ export function createPanelActions(editor) {
     openPanel(getState().panel === 'keypad' ? 'inspector' : null);
   }
 
+  function cancelPrompt() {
+    const { prompt } = getState();
+    if (
+      prompt?.text &&
+      prompt.text !== editor.getMarkup(prompt.markup.id)?.text
+    ) {
+      editor.showDiscardToast('Text discarded.');
+    }
+    setState({ prompt: null });
+  }
+
   /** Closes the topmost prompt, panel or draft. Returns false if there is none, so that Back leaves the editor. */
   function handleBack() {
     const { prompt, panel, draftPoints } = getState();
     if (prompt?.type === 'text') {
       editor.submitText();
     } else if (prompt) {
-      editor.cancelPrompt();
+      cancelPrompt();
     } else if (panel) {
       closePanel();
     } else if (draftPoints.length > 0) {
@@ -56,7 +67,7 @@ export function createPanelActions(editor) {
     openScalePanel,
     closePanel,
     togglePanel: panel => openPanel(getState().panel === panel ? null : panel),
-    cancelPrompt: () => setState({ prompt: null }),
+    cancelPrompt,
     handleBack,
   };
 }

@@ -88,7 +88,7 @@ export function createSelectionActions(editor) {
 
   function deleteMarkup(markupId) {
     const markupName = getMarkupName(editor.getMarkup(markupId));
-    editor.cancelPrompt();
+    setState({ prompt: null });
     document.deleteMarkup(markupId);
     editor.showUndoToast(`${markupName} deleted.`);
   }

@@ -50,7 +50,7 @@ export function createTextActions(editor) {
       return;
     }
     const text = prompt.text.trim();
-    editor.cancelPrompt();
+    setState({ prompt: null });
     if (text) {
       storeText(prompt.markup, text);
     } else if (editor.getMarkup(prompt.markup.id)) {

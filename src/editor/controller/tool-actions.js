@@ -74,7 +74,11 @@ export function createToolActions(editor) {
 
   function cancelDraft() {
     editor.handlePointerCancel();
-    editor.getTool().cancelDraft?.(editor);
+    const tool = editor.getTool();
+    if (tool.keepDraft && getState().draftPoints.length > 1) {
+      editor.showDiscardToast('Outline discarded.');
+    }
+    tool.cancelDraft?.(editor);
     resetTool();
   }
 

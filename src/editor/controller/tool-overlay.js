@@ -1,4 +1,5 @@
 import { buildDragDisplayList, getMarkupBounds } from '../../markups/markup.js';
+import { listRegions } from '../tools/scale-region-tool.js';
 import { getMeasuredText } from './markup-messages.js';
 
 // With fewer handles than this, a dashed box shows which markup is selected.
@@ -30,6 +31,6 @@ export function getToolOverlay(editor) {
     handlePoints,
     guidePoints,
     highlightRects,
-    regions,
+    regions: prompt?.type === 'scale-choice' ? listRegions(editor) : regions,
   };
 }

@@ -10,6 +10,7 @@ import { invertMatrix, transformPoint } from '../../geometry/matrix.js';
 import { getPageTransform } from '../../geometry/page-transform.js';
 import {
   expandRect,
+  getBoundingRect,
   getRectCenter,
   getRectHeight,
   getRectWidth,
@@ -70,23 +71,17 @@ export function createViewActions(editor) {
     }
   }
 
-  function getDisplayBounds(markup) {
-    const bounds = getMarkupBounds(markup, editor.getMarkupContext());
-    return getDisplayRect(getState().page, bounds);
-  }
-
   function focusMarkup(markup) {
     const state = getState();
-    const bounds = getDisplayBounds(markup);
+    const rect = getMarkupBounds(markup, editor.getMarkupContext());
+    const bounds = getDisplayRect(state.page, rect);
     const margin =
       JUMP_MARGIN_RATIO * Math.max(getRectWidth(bounds), getRectHeight(bounds));
     const maxScale = Math.max(MAX_JUMP_SCALE, getWholeSheetScale(state));
     requestViewport(
       fitRect(expandRect(bounds, margin), getUncoveredArea(state), maxScale),
     );
-    setState({
-      flash: { rect: getMarkupBounds(markup, editor.getMarkupContext()) },
-    });
+    setState({ flash: { rect } });
     const isEditable = editor.document.canEditMarkup(markup);
     editor.selectMarkup(isEditable ? markup.id : null);
   }
@@ -118,20 +113,27 @@ export function createViewActions(editor) {
     }
   }
 
-  /** Moves the sheet just enough to uncover the markup that is selected or being typed. */
-  function revealActiveMarkup() {
-    const state = getState();
-    const markup =
-      state.prompt?.markup ?? editor.getMarkup(state.selectedMarkupId);
-    if (!markup) {
-      return false;
+  /** Returns the bounds of what the user is working on, which no panel may cover, or null. */
+  function getActiveRect() {
+    const { prompt, selectedMarkupId, draftPoints } = getState();
+    const markup = prompt?.markup ?? editor.getMarkup(selectedMarkupId);
+    if (markup) {
+      return getMarkupBounds(markup, editor.getMarkupContext());
     }
-    const area = getUncoveredArea(state);
-    const viewport = revealRect(state.viewport, getDisplayBounds(markup), area);
+    return draftPoints.length > 0 ? getBoundingRect(draftPoints) : null;
+  }
+
+  function revealUserRect(rect) {
+    const state = getState();
+    const displayRect = getDisplayRect(state.page, rect);
+    const viewport = revealRect(
+      state.viewport,
+      displayRect,
+      getUncoveredArea(state),
+    );
     if (viewport !== state.viewport) {
       requestViewport(viewport, state.isFitted);
     }
-    return true;
   }
 
   function updateLayout(layoutPatch) {
@@ -142,16 +144,20 @@ export function createViewActions(editor) {
       initializeViewport(initialView);
       return;
     }
-    const isUserPlacingPoints =
-      editor.isPointerDown() || state.draftPoints.length > 0;
-    const isSameArea = shallow(
-      getUncoveredArea(previousState),
-      getUncoveredArea(state),
-    );
-    if (isUserPlacingPoints || isSameArea) {
+    if (editor.isPointerDown()) {
       return;
     }
-    if (!revealActiveMarkup() && state.isFitted) {
+    const previousArea = getUncoveredArea(previousState);
+    const [hasLeftMoved, hasTopMoved, hasRightMoved, hasBottomMoved] =
+      getUncoveredArea(state).map(
+        (edge, index) => edge !== previousArea[index],
+      );
+    // The top edge is the hint bar's, which comes and goes with every change of tool.
+    const hasPanelMoved = hasLeftMoved || hasRightMoved || hasBottomMoved;
+    const activeRect = getActiveRect();
+    if (activeRect && (hasPanelMoved || (hasTopMoved && state.prompt))) {
+      revealUserRect(activeRect);
+    } else if (hasPanelMoved && state.isFitted) {
       fitPage();
     }
   }

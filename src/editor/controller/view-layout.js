@@ -6,7 +6,7 @@ const MAX_ZOOM = 30;
 const MIN_ZOOM = 0.75;
 const MARGIN_PX = 16;
 const MIN_AREA_SIZE_PX = 64;
-// Always reserved, so that showing or hiding the hint bar never moves the sheet.
+// Always reserved, so that the hint bar covers none of a fitted sheet.
 const HINT_BAR_INSET_PX = 48;
 
 const getPageRect = page => getDisplayRect(page, page.cropBox);

@@ -50,6 +50,7 @@ export const MarkupLayers = memo(function MarkupLayers({
   const page = useEditorState(state => state.page);
   const toolId = useEditorState(state => state.toolId);
   const editedMarkupId = useEditorState(selectEditedMarkupId);
+  // The live stroke needs the tool styles too, so this subscribes to every setting.
   const { units } = useStore(editor.settings.store);
 
   const context = useMemo(() => ({ page, units }), [page, units]);

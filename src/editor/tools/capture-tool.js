@@ -1,7 +1,7 @@
 import { getDistance } from '../../geometry/point.js';
 import { moveHandle } from '../../markups/markup.js';
 import { resolvePrintedLength } from '../../scale/printed-length.js';
-import { findMarkupAt } from '../controller/markup-index.js';
+import { findMarkupAt, searchMarkups } from '../controller/markup-index.js';
 import { applyPreviewScale } from '../controller/measurement-scale.js';
 import { startDimensionPlacement } from './dimension-tool.js';
 import { getPlacementScale } from './point-placement.js';
@@ -21,7 +21,6 @@ function commitCapture(editor, printed, dimension) {
   const lengthMm = resolvePrintedLength(printed, {
     scale: dimension.scale,
     points: dimension.geometry.points,
-    units: editor.getUnits(),
   });
   const reading = {
     id: 'captured',
@@ -39,8 +38,7 @@ function commitCapture(editor, printed, dimension) {
 }
 
 function findExistingCapture(editor, { witnessPoints }) {
-  return editor
-    .getPageMarkups()
+  return searchMarkups(editor, witnessPoints[0], SAME_POINT_TOLERANCE_PT)
     .filter(editor.document.canEditMarkup)
     .filter(({ readings }) =>
       readings?.some(({ source }) => source === 'captured'),
@@ -105,7 +103,10 @@ function getOverlay(editor) {
   const { unclearDimension, draftPoints } = editor.getState();
   const dimensions = unclearDimension
     ? [unclearDimension]
-    : listPrintedDimensions(editor);
+    : listPrintedDimensions(editor).filter(
+        printed =>
+          !printed.witnessPoints || !findExistingCapture(editor, printed),
+      );
   return {
     handlePoints: draftPoints,
     highlightRects: dimensions.map(({ bounds }) => bounds),

@@ -19,6 +19,8 @@ export function createInkTool(kind, hint) {
       startsOnPress: true,
       commitDrag: (preview, { trail }) => commitStroke(editor, trail),
     }),
-    findMenuTarget: findOwnKindAt,
+    // Slow, small handwriting with a stylus would pass for a long press.
+    findMenuTarget: (editor, pointer) =>
+      pointer.isStylus ? undefined : findOwnKindAt(editor, pointer),
   };
 }

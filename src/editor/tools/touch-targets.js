@@ -25,10 +25,13 @@ export function findLabelAt(labels, pointer) {
     )[0];
 }
 
-/** A drawing tool opens the menu of its own kind only, since users pause over other markups before drawing. */
+/** Returns an editable markup of the active tool's kind. Users pause over other markups before they draw. */
 export function findOwnKindAt(editor, pointer) {
   const markup = findMarkupAt(editor, pointer);
-  return markup?.kind === editor.getState().toolId ? markup : undefined;
+  const isOwnKind = markup?.kind === editor.getState().toolId;
+  return isOwnKind && editor.document.canEditMarkup(markup)
+    ? markup
+    : undefined;
 }
 
 /** Like `findOwnKindAt`, except where the user is holding still to place a point. */

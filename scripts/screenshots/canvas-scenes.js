@@ -1,0 +1,67 @@
+import {
+  ELEVATION,
+  openSampleElevation,
+} from '../../e2e/support/panel-driver.js';
+
+export const scenes = {
+  async snapping({ openApp, saveScreenshot }) {
+    const app = await openApp();
+    const { editor, panels } = await openSampleElevation(app);
+    await editor.zoomToRect(ELEVATION.viewRect);
+    await editor.selectTool('Dimension');
+    await panels.tapControl('radio', 'Horizontal');
+    await editor.drawDimension([126, 612], [693, 612]);
+    await editor.tapPoint([247.5, 387]);
+    await editor.pressPoint([500, 420]);
+    await editor.slideToPoint([543, 386]);
+    await saveScreenshot(app, 'canvas-snapping');
+  },
+
+  async scannedSheet({ openApp, saveScreenshot }) {
+    const app = await openApp();
+    const { editor, panels } = await openSampleElevation(app, {
+      isCalibrated: false,
+    });
+    await panels.tapButtons('Next sheet', 'Next sheet');
+    await editor.waitForSheet();
+    await panels.openScalePanel();
+    await editor.waitForSheet();
+    await editor.tapPoint([270, 189]);
+    await editor.pressPoint([560, 230]);
+    await editor.slideToPoint([594, 189]);
+    await saveScreenshot(app, 'canvas-scan-loupe');
+  },
+
+  async markupKinds({ openApp, saveScreenshot }) {
+    const app = await openApp();
+    const { editor } = await openSampleElevation(app);
+    await editor.zoomToRect(ELEVATION.viewRect);
+    await editor.selectTool('Highlight');
+    await editor.dragPoint([370, 183], [450, 183]);
+    await editor.selectTool('Pen');
+    await editor.dragPoint([560, 440], [575, 420], [620, 470]);
+    await editor.selectTool('Cloud');
+    await editor.dragPoint([560, 192], [670, 226]);
+    await editor.selectTool('Area');
+    await editor.tapPoints(
+      [139.5, 612],
+      [247.5, 612],
+      [247.5, 477],
+      [139.5, 477],
+      [139.5, 612],
+    );
+    await editor.selectTool('Count');
+    await editor.tapPoints([290, 560], [370, 560], [450, 560]);
+    await editor.selectTool('Callout');
+    await editor.tapPoints([200, 396], [250, 440]);
+    await app.page
+      .getByRole('textbox', { name: 'Callout text' })
+      .fill('Scribe top ±1/8″');
+    await saveScreenshot(app, 'canvas-typing');
+    await app.tapButton('Done');
+    await editor.selectTool('Select');
+    await editor.tapPoint([200, 520]);
+    await editor.waitForSheet();
+    await saveScreenshot(app, 'canvas-markups');
+  },
+};
