@@ -72,7 +72,6 @@ export function summarizeDimension(markup) {
     isField: Boolean(governing),
     measuredMm: measured?.lengthMm ?? null,
     printedMm: captured[0]?.lengthMm ?? null,
-    drawingMm: drawingReading?.lengthMm ?? null,
     leadingReading,
     drawingReading,
     readings: [...captured, measured, ...typed]

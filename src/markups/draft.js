@@ -31,3 +31,24 @@ export function createDraft(
     geometry: { ...geometry, rotation: page.rotation },
   };
 }
+
+const IDENTITY_KEYS = [
+  'id',
+  'authorId',
+  'authorName',
+  'authorInitials',
+  'createdAt',
+  'updatedAt',
+  'isFromDesktop',
+];
+
+/** Returns { identity, draft }: who made `markup` and when, and the rest of it. */
+export function separateIdentity(markup) {
+  const identity = {};
+  const draft = { ...markup };
+  for (const key of IDENTITY_KEYS) {
+    identity[key] = markup[key];
+    delete draft[key];
+  }
+  return { identity, draft };
+}

@@ -12,7 +12,7 @@ import {
   getDisplayListBounds,
   hitTestDisplayList,
 } from './display-list.js';
-import { createDraft } from './draft.js';
+import { createDraft, separateIdentity } from './draft.js';
 import { createTranslation } from './frames.js';
 import { transformMarkup } from './handles.js';
 import { KINDS } from './kind-registry.js';
@@ -86,16 +86,7 @@ export const translateMarkup = (markup, offset) =>
 
 /** Returns a draft for Duplicate. A dimension's number and readings belong to the original's position, and are not copied. */
 export function copyMarkup(markup, offset) {
-  const {
-    id,
-    authorId,
-    authorName,
-    authorInitials,
-    createdAt,
-    updatedAt,
-    isFromDesktop,
-    ...draft
-  } = translateMarkup(markup, offset);
+  const { draft } = separateIdentity(translateMarkup(markup, offset));
   if (markup.kind !== 'dimension') return draft;
   const { previousDNumber, appearance, ...dimension } = draft;
   return {

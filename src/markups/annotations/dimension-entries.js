@@ -1,17 +1,21 @@
 // The /Line annotation of a dimension.
-import { CodedError } from '../../core/coded-error.js';
 import { getDisplayAxes } from '../../geometry/page-transform.js';
 import {
+  getDistance,
   getDotProduct,
   offsetPoint,
   subtractPoints,
 } from '../../geometry/point.js';
 import { getNumber } from '../../pdf/pdf-objects.js';
-import { parseLength } from '../../units/parse-length.js';
 import { LEG_EXTENSION_EM } from '../dimension-drawing.js';
 import { getDimensionLine, getOffsetOfPoint } from '../dimension-geometry.js';
 import { formatCaption, summarizeDimension } from '../dimension-summary.js';
 import { getLineEnding } from '../line-caps.js';
+import {
+  contradictsLength,
+  hasAdjustedValue,
+  parseCaption,
+} from './desktop-captions.js';
 import {
   encodeColor,
   readContents,
@@ -24,7 +28,6 @@ import {
   readCappedLineStyle,
   writeLineStyle,
 } from './style-entries.js';
-import { hasAdjustedValue } from './vertex-entries.js';
 
 // Desktop programs round coordinates to about six significant digits.
 const AXIS_TOLERANCE_PT = 0.02;
@@ -67,6 +70,7 @@ function readGeometry({ dict, privateData: { projection } }, { rotation }) {
     Math.abs(getDotProduct(subtractPoints(end, start), normal)) >
     AXIS_TOLERANCE_PT;
   if (wasReshaped) return aligned;
+  // Subtracting from 0 avoids a negative zero.
   const orientDistance = distance => (span < 0 ? 0 - distance : distance);
   return {
     ...projected,
@@ -129,15 +133,6 @@ export function writeDimension(markup, { units }) {
   };
 }
 
-function parseCaption(caption, defaultUnit) {
-  try {
-    return parseLength(caption.replace(/\s*FIELD\s*$/i, ''), { defaultUnit });
-  } catch (error) {
-    if (error instanceof CodedError) return null;
-    throw error;
-  }
-}
-
 /** A field caption is free text on the desktop. If it was changed to another length, that length is what gets printed, so it governs. */
 function readReadings({ dict, privateData }) {
   const { fieldCaption, governingReadingId = null } = privateData;
@@ -147,7 +142,7 @@ function readReadings({ dict, privateData }) {
   const caption = readContents(dict);
   const lengthMm =
     fieldCaption && caption.trim() !== fieldCaption.text
-      ? parseCaption(caption, fieldCaption.unit)
+      ? parseCaption(caption.replace(/FIELD\s*$/i, ''), fieldCaption.unit)
       : null;
   if (!lengthMm) return { readings, governingReadingId };
   const reading = {
@@ -165,10 +160,15 @@ function readReadings({ dict, privateData }) {
 
 export function readDimension(annotation, page) {
   const { dict, subtype, privateData } = annotation;
-  if (subtype !== 'Line' || readPoints(dict, 'L').length !== 2) return null;
+  const points = subtype === 'Line' ? readPoints(dict, 'L') : [];
+  if (points.length !== 2) return null;
   const scale = readScale(annotation, page);
-  const isOurs = privateData.kind === 'dimension';
-  if (!isOurs && (!scale || hasAdjustedValue(dict))) return null;
+  const isLive =
+    privateData.kind === 'dimension' ||
+    (scale &&
+      !hasAdjustedValue(dict) &&
+      !contradictsLength(dict, getDistance(...points) * scale.mmPerPoint));
+  if (!isLive) return null;
   const { startCapStyle, ...style } = readCappedLineStyle(dict);
   return {
     geometry: readGeometry(annotation, page),

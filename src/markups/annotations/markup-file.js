@@ -2,11 +2,11 @@
 import { createTimeSlicer } from '../../core/time-slicer.js';
 import { getRawEntry, patchDict } from '../../pdf/pdf-objects.js';
 import { hasDesktopAppearance } from '../desktop-appearance.js';
+import { listAppearanceDicts } from './annotation-parts.js';
 import { createMarkupWriter } from './markup-writer.js';
 import { loadPrivateData, writePrivateData } from './private-data.js';
 import { readStoredPage } from './read-page.js';
 import { createSharedObjects } from './shared-objects.js';
-import { listAppearanceDicts } from './write-markup.js';
 import { writePage } from './write-page.js';
 
 const FIRST_D_NUMBER = 1;

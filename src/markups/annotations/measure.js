@@ -36,7 +36,7 @@ const UNIT_LABELS = [
   },
   { pattern: /^(m|met(er|re)s?)$/, unit: 'mm', mmPerUnit: MM_PER_UNIT.m },
 ];
-const AREA_DENOMINATOR = 100;
+const DEFAULT_DENOMINATOR = 100;
 
 export const REVU_MEASUREMENT_TYPES = { count: 128, area: 129, length: 130 };
 
@@ -62,7 +62,7 @@ function createNumberFormats(mmPerPoint, { unit, precision }) {
       D: [createNumberFormat('mm', 1, { D: 1 })],
       A: [
         createNumberFormat('sq m', 1 / MM_PER_UNIT.m ** 2, {
-          D: AREA_DENOMINATOR,
+          D: DEFAULT_DENOMINATOR,
         }),
       ],
     };
@@ -73,7 +73,7 @@ function createNumberFormats(mmPerPoint, { unit, precision }) {
       D: [createFractionFormat('"', 1, precision)],
       A: [
         createNumberFormat('sf', 1 / INCHES_PER_FOOT ** 2, {
-          D: AREA_DENOMINATOR,
+          D: DEFAULT_DENOMINATOR,
         }),
       ],
     };
@@ -84,7 +84,7 @@ function createNumberFormats(mmPerPoint, { unit, precision }) {
       createFractionFormat("'", 1, precision, '-'),
       createFractionFormat('"', INCHES_PER_FOOT, precision),
     ],
-    A: [createNumberFormat('sf', 1, { D: AREA_DENOMINATOR })],
+    A: [createNumberFormat('sf', 1, { D: DEFAULT_DENOMINATOR })],
   };
 }
 
@@ -108,31 +108,32 @@ export function writeMeasurementEntries(quantity, scale, units) {
   };
 }
 
-/** Returns the factor and the normalized unit label of the first number format under `key`. */
-function readNumberFormat(measure, key) {
-  const numberFormat = getArray(measure, key)?.[0];
-  return {
+/** Returns the number formats under `key`, from the largest unit to the smallest, with normalized labels. */
+export const readNumberFormats = (measure, key) =>
+  (getArray(measure, key) ?? []).map(numberFormat => ({
     factor: getNumber(numberFormat, 'C'),
+    denominator: getNumber(numberFormat, 'D') ?? DEFAULT_DENOMINATOR,
     label: (getText(numberFormat, 'U') ?? '')
       .replace(/[\s.\0]/g, '')
       .toLowerCase(),
-  };
-}
+  }));
+
+export const findUnit = label =>
+  UNIT_LABELS.find(({ pattern }) => pattern.test(label));
 
 /**
  * Returns the Scale of `measure`, or null if its unit is unknown or it differs between x and y.
  * `blankLabel` names the unit of a dictionary that has none.
  */
 export function readMeasure(measure, { userUnit }, blankLabel = '') {
-  const x = readNumberFormat(measure, 'X');
-  const distance = readNumberFormat(measure, 'D');
-  const yFactor = readNumberFormat(measure, 'Y').factor ?? x.factor;
+  const [x = {}] = readNumberFormats(measure, 'X');
+  const [y = x] = readNumberFormats(measure, 'Y');
+  const [distance = {}] = readNumberFormats(measure, 'D');
   // A caption is the length times the factor of /X and then of /D, in the unit of /D.
   const unitsPerPoint = x.factor * (distance.factor ?? 1);
   const label = distance.label || x.label || blankLabel;
-  const { unit, mmPerUnit } =
-    UNIT_LABELS.find(({ pattern }) => pattern.test(label)) ?? {};
-  if (!unit || !(unitsPerPoint > 0) || yFactor !== x.factor) return null;
+  const { unit, mmPerUnit } = findUnit(label) ?? {};
+  if (!unit || !(unitsPerPoint > 0) || y.factor !== x.factor) return null;
   return createScale({
     source: 'calibrated',
     mmPerPoint: unitsPerPoint * mmPerUnit,

@@ -5,27 +5,35 @@ import { loadPrivateData } from './private-data.js';
 import { readMarkup } from './read-markup.js';
 import { readViewports } from './viewports.js';
 
+/** A desktop copy has the private data of its original and another /NM. */
+const hasOwnPrivateId = ({ dict, privateData: { id, name } }) =>
+  Boolean(id) && (getText(dict, 'NM') ?? name) === name;
+
+/** A marker belongs with its group's primary annotation. Ours also stay together once that is gone. */
+function getCountKey(marker, annotationsByRef) {
+  const primaryRef = getRawEntry(marker.dict, 'IRT') ?? marker.ref;
+  const owner = [marker, annotationsByRef.get(primaryRef)].find(
+    annotation =>
+      annotation && isCountMarker(annotation) && hasOwnPrivateId(annotation),
+  );
+  const groupId = owner?.privateData.id ?? primaryRef;
+  return groupId ? `${groupId} ${getText(marker.dict, 'Subj')}` : marker;
+}
+
 /** Returns the annotations of each markup. Only the markers of one count form a group of several. */
 function groupAnnotations(annotations) {
+  const annotationsByRef = new Map(
+    annotations.map(annotation => [annotation.element, annotation]),
+  );
   const groups = new Map();
   for (const annotation of annotations.filter(({ isMarkup }) => isMarkup)) {
-    const { dict, ref } = annotation;
-    const primaryRef = getRawEntry(dict, 'IRT') ?? ref;
-    const key =
-      isCountMarker(annotation) && primaryRef
-        ? `${primaryRef} ${getText(dict, 'Subj')}`
-        : annotation;
+    const key = isCountMarker(annotation)
+      ? getCountKey(annotation, annotationsByRef)
+      : annotation;
     if (!groups.has(key)) groups.set(key, []);
     groups.get(key).push(annotation);
   }
   return [...groups.values()];
-}
-
-/** A desktop copy has the private data of its original and another /NM. A duplicated page repeats both. */
-function ownsPrivateId({ dict, privateData: { id, name } }, usedIds) {
-  return (
-    Boolean(id) && !usedIds.has(id) && (getText(dict, 'NM') ?? name) === name
-  );
 }
 
 /** Returns an id that stays the same while the annotation is unedited, also if objects are renumbered. */
@@ -42,7 +50,9 @@ export const getPageLocalId = id => id.replace(/^desktop-\d+-/, '');
 /** Returns the identity of each group, and adds the ids to `usedIds`. Stored ids take precedence over derived ones. */
 function assignIdentities({ groups, page, pageData, usedIds }) {
   const storedIdentities = groups.map(([annotation]) => {
-    if (!ownsPrivateId(annotation, usedIds)) return null;
+    // A duplicated page repeats both the id and the /NM.
+    if (!hasOwnPrivateId(annotation) || usedIds.has(annotation.privateData.id))
+      return null;
     usedIds.add(annotation.privateData.id);
     return annotation.privateData;
   });

@@ -1,11 +1,5 @@
 import { getPolygonEdges } from '../../geometry/polygon.js';
-import {
-  getArray,
-  getDict,
-  getName,
-  getNumber,
-  getNumbers,
-} from '../../pdf/pdf-objects.js';
+import { getDict, getName, getNumbers } from '../../pdf/pdf-objects.js';
 import { readContents, readPoints } from './entry-values.js';
 import { readShapeStyle, writeShapeStyle } from './style-entries.js';
 
@@ -71,14 +65,6 @@ export function readVertices({ dict, subtype }) {
       : flattenCurve(curve);
   });
 }
-
-/** Tests whether Revu adds a slope, a rise or a cutout to the value, which the points alone would then misstate. */
-export const hasAdjustedValue = dict =>
-  Boolean(
-    getNumber(dict, 'Slope') ||
-    getNumber(dict, 'RiseDrop') ||
-    getArray(dict, 'Cutouts')?.length,
-  );
 
 export const hasCloudyBorder = dict =>
   getName(getDict(dict, 'BE'), 'S') === 'C';

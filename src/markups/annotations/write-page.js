@@ -62,15 +62,18 @@ function addDependents(deleted, annotations) {
   return all;
 }
 
-/** A member of a group outlives the group's primary annotation as a markup of its own. */
-function detachFromDeleted(annotation, deletedRefs) {
-  if (!annotation.ref || !deletedRefs.has(getRawEntry(annotation.dict, 'IRT')))
-    return annotation;
-  return {
-    ...annotation,
-    dict: patchDict(annotation.dict, { IRT: undefined, RT: undefined }),
-    isChanged: true,
-  };
+/** The first remaining member of a group takes over from a deleted primary annotation. */
+function replaceDeletedPrimaries(annotations, deletedRefs) {
+  const successorsByRef = new Map();
+  return annotations.map(annotation => {
+    const { ref, dict } = annotation;
+    const primaryRef = getRawEntry(dict, 'IRT');
+    if (!ref || !deletedRefs.has(primaryRef)) return annotation;
+    const successorRef = successorsByRef.get(primaryRef);
+    if (!successorRef) successorsByRef.set(primaryRef, ref);
+    const entries = { IRT: successorRef, RT: successorRef && 'Group' };
+    return { ...annotation, dict: patchDict(dict, entries), isChanged: true };
+  });
 }
 
 function writeAnnotations(storedPage, markups, writtenById) {
@@ -79,9 +82,10 @@ function writeAnnotations(storedPage, markups, writtenById) {
   const deletedRefs = new Set(
     [...deleted].map(({ ref }) => ref).filter(Boolean),
   );
-  const annotations = edits.annotations
-    .filter(annotation => !deleted.has(annotation))
-    .map(annotation => detachFromDeleted(annotation, deletedRefs));
+  const annotations = replaceDeletedPrimaries(
+    edits.annotations.filter(annotation => !deleted.has(annotation)),
+    deletedRefs,
+  );
   return {
     elements: annotations.map(({ element }) => element),
     objects: annotations

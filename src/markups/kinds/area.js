@@ -6,13 +6,16 @@ import {
 } from '../../geometry/polygon.js';
 import { isMeasurable } from '../../scale/scale.js';
 import { formatArea } from '../../units/format-length.js';
+import {
+  contradictsArea,
+  hasAdjustedValue,
+} from '../annotations/desktop-captions.js';
 import { readScale, writeMeasurementEntries } from '../annotations/measure.js';
 import {
   encodeDefaultStyle,
   readFontSize,
 } from '../annotations/style-entries.js';
 import {
-  hasAdjustedValue,
   readPolygonFields,
   writePolygonEntries,
 } from '../annotations/vertex-entries.js';
@@ -26,7 +29,7 @@ import { POLYGON_KIND } from './polygon.js';
 const MAX_DESKTOP_VERTEX_COUNT = 300;
 
 /** Returns null without a scale, without an interior, or if the outline crosses itself. */
-export function getAreaMm2({ geometry: { points }, scale }) {
+function getAreaMm2({ geometry: { points }, scale }) {
   if (!isMeasurable(scale) || points.length < 3 || isSelfIntersecting(points))
     return null;
   return getPolygonArea(points) * scale.mmPerPoint ** 2;
@@ -82,7 +85,8 @@ function readAnnotation(annotation, page) {
   const isLive =
     privateData.kind === 'area' ||
     (polygon.geometry.points.length <= MAX_DESKTOP_VERTEX_COUNT &&
-      getAreaMm2(fields) !== null);
+      getAreaMm2(fields) !== null &&
+      !contradictsArea(dict, polygon.geometry.points));
   return isLive ? fields : null;
 }
 

@@ -3,6 +3,10 @@ import { getDistance, getMidpoint } from '../../geometry/point.js';
 import { getPolylineEdges, getPolylineLength } from '../../geometry/polygon.js';
 import { isMeasurable } from '../../scale/scale.js';
 import { formatLength } from '../../units/format-length.js';
+import {
+  contradictsLength,
+  hasAdjustedValue,
+} from '../annotations/desktop-captions.js';
 import { encodeColor, readContents } from '../annotations/entry-values.js';
 import { readScale, writeMeasurementEntries } from '../annotations/measure.js';
 import {
@@ -10,11 +14,7 @@ import {
   readCappedLineStyle,
   writeLineStyle,
 } from '../annotations/style-entries.js';
-import {
-  hasAdjustedValue,
-  readVertices,
-  writeVertices,
-} from '../annotations/vertex-entries.js';
+import { readVertices, writeVertices } from '../annotations/vertex-entries.js';
 import { INK_COLORS } from '../colors.js';
 import { createUprightFrame } from '../frames.js';
 import { VERTEX_HANDLES } from '../handles.js';
@@ -78,6 +78,11 @@ function readAnnotation(annotation, page) {
       ? readScale(annotation, page)
       : null;
   if (points.length < 2 || (intent && !scale)) return null;
+  if (
+    scale &&
+    contradictsLength(dict, getPolylineLength(points) * scale.mmPerPoint)
+  )
+    return null;
   // The last line of a measurement's /Contents is its value, which is derived.
   const lines = readContents(dict).split('\n');
   return {
