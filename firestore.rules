@@ -17,22 +17,15 @@ service cloud.firestore {
       return isEmployee() && request.auth.uid == userId;
     }
 
-    function isText(value, maxLength) {
-      return value is string && value.size() <= maxLength;
-    }
-
     match /users/{userId} {
       allow read: if isEmployee();
 
       match /settings/preferences {
         function isValidPreferences(data) {
-          let notifications = data.get('notifications', {});
-          return data.keys().hasOnly(['units', 'toolStyles', 'notifications'])
-            && data.get('units', {}) is map
-            && data.get('toolStyles', {}) is map
-            && notifications.keys().hasOnly(['isPushEnabled', 'isEmailEnabled'])
-            && notifications.get('isPushEnabled', true) is bool
-            && notifications.get('isEmailEnabled', true) is bool;
+          return data.keys().hasOnly(['notifications'])
+            && data.notifications.keys().hasOnly(['isPushEnabled', 'isEmailEnabled'])
+            && data.notifications.get('isPushEnabled', true) is bool
+            && data.notifications.get('isEmailEnabled', true) is bool;
         }
 
         allow get: if isUser(userId);
@@ -46,7 +39,7 @@ service cloud.firestore {
               'revisionNumber', 'draft', 'updatedAt', 'expiresAt'
             ])
             && handoffId == data.deviceId + '_' + data.checkSetId
-            && isText(data.deviceName, 256)
+            && data.deviceName is string
             && (data.view == null || data.view is map)
             && data.isOpen is bool
             && data.revisionNumber is int

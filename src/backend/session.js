@@ -83,7 +83,11 @@ export function subscribeAsUser(
         onServerSnapshot(snapshot);
       }
     },
-    error: error => onError(convertFirebaseError(error)),
+    error(error) {
+      // If the account was disabled, the failed refresh makes Auth sign the user out.
+      firebase.auth.currentUser?.getIdToken(true).catch(() => {});
+      onError(convertFirebaseError(error));
+    },
   };
   return subscribePerSession(firebase, sessionUserId =>
     sessionUserId === userId

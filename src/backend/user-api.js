@@ -27,12 +27,10 @@ export function createUserApi(firebase) {
         onError,
       }),
 
-    /** Replaces each top-level key of `preferences`. Stays pending while offline. */
+    /** `preferences` is `{ notifications }`. Stays pending while offline. */
     savePreferences: (userId, preferences) =>
       runAsUser(firebase, userId, () =>
-        setDoc(getPreferencesRef(userId), preferences, {
-          mergeFields: Object.keys(preferences),
-        }),
+        setDoc(getPreferencesRef(userId), preferences),
       ),
 
     subscribeToPreferences: (userId, onChange, onError) =>
