@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import {
   adoptCalibration,
   adoptNote,
@@ -209,6 +210,56 @@ describe('tapping one note', () => {
     ]).toEqual([null, 100]);
   });
 
+  test('does not resize confirmed notes to fit a larger untitled view', async () => {
+    const untitledView = drawView([100, 500], {
+      ratio: 48,
+      inches: [24, 30, 36, 42, 48],
+    });
+    const analysis = await analyzeViews(
+      VIEW_24,
+      { note: NOTE_12 },
+      untitledView,
+      drawTitleBlock(NOTE_24),
+    );
+
+    expect(
+      getRatios(adoptFirstNote(analysis), [LEFT, RIGHT, [380, 520]]),
+    ).toEqual([24, 12, 48]);
+  });
+
+  test('asks in a view whose two dimensions contradict a note that holds elsewhere', async () => {
+    const analysis = await analyzeViews(VIEW_24, {
+      note: NOTE_24,
+      ratio: 12,
+      inches: [12, 30],
+    });
+
+    expect(getRatios(adoptFirstNote(analysis))).toEqual([24, 'ambiguous']);
+  });
+
+  test('asks where a proven CAD viewport contradicts an unverified note', async () => {
+    const scale = createScale({ source: 'calibrated', ratio: 24, unit: 'in' });
+    const analysis = await analyzeContent(
+      drawViews(VIEW_24, { note: NOTE_12 }),
+      {
+        desktopViewports: [{ rect: [50, 100, 1100, 700], scale }],
+      },
+    );
+
+    expect(getRatios(adoptFirstNote(analysis))).toEqual([24, 'ambiguous']);
+  });
+
+  test('finds a frame in a corner of the border', async () => {
+    const frames = ['20 20 1184 752 re S', '650 20 m 650 500 l 1204 500 l S'];
+    const analysis = await analyzeViews(
+      { note: NOTE_24 },
+      { note: NOTE_12 },
+      frames,
+    );
+
+    expect(getRatioAt(adoptFirstNote(analysis), [1190, 490])).toBe(12);
+  });
+
   test('keeps the scale to its view when the title block says NTS', async () => {
     const analysis = await analyzeViews(
       VIEW_24,
@@ -240,6 +291,47 @@ describe('tapping one note', () => {
 
     expect(getRatios(adoptFirstNote(analysis), points)).toEqual(expectedRatios);
   });
+});
+
+test('no arrangement of views is measured at a wrong scale after one tap', async () => {
+  const origins = [
+    [100, 100],
+    [700, 100],
+    [100, 480],
+    [700, 480],
+  ];
+  const viewArbitrary = fc.record({
+    ratio: fc.constantFrom(15, 20, 25, 50),
+    evidence: fc.constantFrom(
+      { hasNote: true, inches: [] },
+      { hasNote: true, inches: [12, 18, 30] },
+      { hasNote: false, inches: [12, 18, 30] },
+      { hasNote: false, inches: [18, 30] },
+      { hasNote: false, inches: [36] },
+    ),
+  });
+  const property = fc.asyncProperty(
+    fc.array(viewArbitrary, { minLength: 2, maxLength: 4 }),
+    async views => {
+      const { layout } = await analyzeContent(
+        views.map(({ ratio, evidence: { hasNote, inches } }, index) =>
+          drawView(origins[index], {
+            ratio,
+            inches,
+            note: hasNote && `SCALE 1:${ratio}`,
+          }),
+        ),
+      );
+      views.forEach(({ ratio }, index) => {
+        const [x, y] = origins[index];
+        expect([ratio, 'ambiguous', 'uncalibrated']).toContain(
+          getRatioAt(layout, [x + 150, y + 75]),
+        );
+      });
+    },
+  );
+
+  await fc.assert(property, { seed: 16, numRuns: 100 });
 });
 
 describe('a calibration', () => {

@@ -2,7 +2,6 @@ import {
   findScaleNotes,
   formatRatio,
   isNotToScaleNote,
-  parseScaleNote,
 } from '../../src/units/scale-note.js';
 
 test.each([
@@ -12,6 +11,9 @@ test.each([
   [`1½" = 1'-0"`, 8],
   [`1/4'' =  1' - 0''`, 48],
   [`1/4 = 1'-0`, 48],
+  [`LEVEL 1 1/4" = 1'-0"`, 48],
+  [`SECTION 1 1/2" = 1'-0"`, 8],
+  [`Scale 1 1/2" (38) = 1'-0" (305)`, 8],
   ['1” = 4’', 48],
   [`1" = 20'`, 240],
   [`6" = 1'-0"`, 2],
@@ -46,6 +48,7 @@ test.each([
   '1:44 P.M.',
   '1:50 PM',
   '11:50',
+  '3/4/2026 1:25',
   '1:20:33',
   '1/12/2026',
   'SHEET 1/3',
@@ -53,11 +56,11 @@ test.each([
   '0" = 1"',
   'PROVIDE TEMPLATE AT FULL SIZE',
 ])('finds no scale in %s', text => {
-  expect(parseScaleNote(text)).toBeNull();
+  expect(findScaleNotes(text)).toEqual([]);
 });
 
 test('accepts an unusual ratio next to a separate label', () => {
-  expect(parseScaleNote('1 / 15', { hasLabel: true }).ratio).toBe(15);
+  expect(findScaleNotes('1 / 15', { hasLabel: true })[0].ratio).toBe(15);
 });
 
 test.each(['1:200 AT A1 SHEET | 1:400 AT A3 SHEET', 'A1 1:200, A3 1:400'])(

@@ -6,10 +6,8 @@ import {
   getRectArea,
   isPointInRect,
 } from '../geometry/rect.js';
-import { isSimilarRatio, verifyRatio } from './claims.js';
 import { selectCertain } from './dimensions/find-dimensions.js';
 import { findBest } from './find-best.js';
-import { fitRatio, isDisproved, isProven } from './ratio-fit.js';
 import { createScale, isMeasurable, isSameScale } from './scale.js';
 import {
   addRegion,
@@ -19,6 +17,13 @@ import {
   resolveScale,
   updateRegion,
 } from './sheet-scale.js';
+import { verifyRatio } from './verification/claims.js';
+import {
+  fitRatio,
+  isDisproved,
+  isProven,
+  isSimilarRatio,
+} from './verification/ratio-fit.js';
 
 // Short spans agree with almost any nearby scale, so most of the dimensions must agree.
 const MIN_AGREEING_SHARE = 0.8;

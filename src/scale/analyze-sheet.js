@@ -1,44 +1,52 @@
 import { createTimeSlicer, throwIfAborted } from '../core/time-slicer.js';
 import { listCaptureTargets } from './capture-targets.js';
-import { createViewClaims, createViewportClaims } from './claims.js';
 import { selectCertain } from './dimensions/find-dimensions.js';
-import { readEvidence } from './evidence.js';
-import { buildLayout } from './layout.js';
-import { proposeLayout, proposeViewport } from './proposal.js';
-import { getSampleRatio, isAgreeing } from './ratio-fit.js';
 import { NOT_TO_SCALE } from './scale.js';
-import { assignViewScales } from './view-scales.js';
+import {
+  coversPage,
+  createViewClaims,
+  createViewportClaims,
+} from './verification/claims.js';
+import { readEvidence } from './verification/evidence.js';
+import { buildLayout } from './verification/layout.js';
+import { proposeLayout, proposeViewport } from './verification/proposal.js';
+import {
+  findStandardRatio,
+  getSampleRatio,
+  isAgreeing,
+  isProven,
+} from './verification/ratio-fit.js';
+import { assignViewScales } from './verification/view-scales.js';
 import { findViews } from './views/find-views.js';
 
 // Neighbouring drafting scales, such as 1:20 and 1:25, differ by at least this factor.
 const MIN_SCALE_STEP = 1.2;
 
+const isScaleStepApart = (a, b) => Math.max(a / b, b / a) >= MIN_SCALE_STEP;
+
+/** Dividing a sheet into views is needed only if its evidence disagrees. */
 function mayHaveSeveralScales({ notes, notToScaleNotes, dimensions, fits }) {
   const certainDimensions = selectCertain(dimensions);
+  const noteRatio = notes[0]?.pageRatio;
   const mainRatio =
-    fits[0]?.ratio ??
-    notes[0]?.pageRatio ??
-    certainDimensions.map(getSampleRatio)[0];
+    fits[0]?.ratio ?? noteRatio ?? certainDimensions.map(getSampleRatio)[0];
   if (!mainRatio) return false;
-  const isAtOtherScale = dimension => {
-    const factor = getSampleRatio(dimension) / mainRatio;
-    return (
-      Math.max(factor, 1 / factor) >= MIN_SCALE_STEP &&
-      !isAgreeing(dimension, mainRatio)
-    );
-  };
+  const isAtOtherScale = dimension =>
+    !isAgreeing(dimension, mainRatio) &&
+    isScaleStepApart(getSampleRatio(dimension), mainRatio);
+  // A ratio that is no drafting scale comes from resizing the whole sheet.
+  const isResized = isProven(fits[0]) && !findStandardRatio(fits[0]);
   return (
     notToScaleNotes.length > 0 ||
-    notes.some(({ pageRatio }) => pageRatio !== notes[0].pageRatio) ||
+    notes.some(({ pageRatio }) => pageRatio !== noteRatio) ||
     fits.length > 1 ||
     certainDimensions.some(isAtOtherScale) ||
-    // Sheets are often reduced and seldom enlarged, so this is more likely an untitled detail.
-    notes[0]?.pageRatio / mainRatio >= MIN_SCALE_STEP
+    (!isResized && isScaleStepApart(noteRatio ?? mainRatio, mainRatio))
   );
 }
 
 /** Returns the sheet's `views`, each with its `claim` and `scale`, and the distinct `claims`, best supported first. */
-async function findScaledViews(evidence, sheet) {
+async function findScaledViews(evidence, sheet, desktopViewports) {
   const { notes, notToScaleNotes, dimensions, fits } = evidence;
   const unscaledViews = mayHaveSeveralScales(evidence)
     ? await findViews({
@@ -47,7 +55,14 @@ async function findScaledViews(evidence, sheet) {
         dimensions,
       })
     : [{ rect: null, note: notes[0], dimensions }];
-  const views = assignViewScales({ views: unscaledViews, notes, fits });
+  const views = assignViewScales({
+    views: unscaledViews,
+    notes,
+    fits,
+    viewports: desktopViewports.filter(
+      ({ rect }) => !coversPage(rect, sheet.page),
+    ),
+  });
   const claimsByHypothesis = createViewClaims(views, sheet.page);
   return {
     views: views.map(({ hypothesis, ...view }) => {
@@ -80,7 +95,11 @@ export async function analyzeSheet({
   throwIfAborted(signal);
   const sheet = { linework, page, slicer: createTimeSlicer({ signal }) };
   const evidence = await readEvidence({ ...sheet, units });
-  const { views, claims } = await findScaledViews(evidence, sheet);
+  const { views, claims } = await findScaledViews(
+    evidence,
+    sheet,
+    desktopViewports,
+  );
   const layout = buildLayout(views, evidence.notToScaleNotes);
   const viewportClaims = createViewportClaims({
     desktopViewports,
@@ -95,7 +114,8 @@ export async function analyzeSheet({
       bounds,
       ratio,
       unit,
-      claimId: views.find(({ note }) => note?.id === id).claim.id,
+      claimId: views.find(({ note, claim }) => claim && note?.id === id).claim
+        .id,
     })),
     claims: [...claims, ...viewportClaims],
     layout,

@@ -1,6 +1,6 @@
-import { isAgreeing } from './ratio-fit.js';
 import { isMeasurable } from './scale.js';
 import { findRegion, listScales } from './sheet-scale.js';
+import { isAgreeing } from './verification/ratio-fit.js';
 
 const FONT_SIZE_TOLERANCE = 0.1;
 

@@ -2,13 +2,13 @@
 import { getDistance } from '../geometry/point.js';
 import { MM_PER_UNIT } from '../units/constants.js';
 import { findBest } from './find-best.js';
+import { isMeasurable } from './scale.js';
 import {
   findStandardRatio,
   fitRatio,
   isProven,
   selectAgreeing,
-} from './ratio-fit.js';
-import { isMeasurable } from './scale.js';
+} from './verification/ratio-fit.js';
 
 const METRIC_UNITS = ['mm', 'cm', 'm'];
 const BARE_UNITS = [...METRIC_UNITS, 'in'];
@@ -19,8 +19,7 @@ const TYPICAL_PRINT_FACTOR = 0.65;
 const getCloseness = (a, b) => -Math.abs(Math.log(a / b));
 
 /** Returns 'mm' or 'in' for any length unit or unit setting. */
-export const getUnitSystem = unit =>
-  METRIC_UNITS.includes(unit) ? 'mm' : 'in';
+const getUnitSystem = unit => (METRIC_UNITS.includes(unit) ? 'mm' : 'in');
 
 /** Gives each bare number among `dimensions` its `lengthMm` and `unit`. */
 export const applyBareUnit = (dimensions, bareUnit) =>

@@ -32,9 +32,11 @@ const BARE_LABEL_PATTERN = new RegExp(
 );
 const NOT_TO_SCALE_PATTERN =
   /\bN\.? ?T\.? ?S\b|\bnot +to +scale\b|\bno +scale\b|\bscale *:? *none\b/i;
-// Slopes, mixes and times of day are also written as ratios.
+// Slopes, mixes and the times in plot stamps are also written as ratios.
 const OTHER_RATIO_PATTERN =
-  /\b(slopes?|sloped|pitch|falls?|gradient|ramp|mix|ratio|max|min|taper)\b|\d *[ap]\.?m\b/i;
+  /\b(slopes?|sloped|pitch|falls?|gradient|ramp|mix|ratio|max|min|taper)\b|\d *[ap]\.?m\b|\d[/.-]\d+[/.-]\d\d/i;
+// In `LEVEL 1 1/4" = 1'-0"` the first number belongs to the title. Only 1 1/2" is a drafting scale.
+const VIEW_NUMBER_PATTERN = /(\b(?!scale)[a-z]+ (?!1 1\/2)\d+) (?=\d\/)/gi;
 const PAPER_SIZE_PATTERN =
   /\b(A[0-4]|(?:ARCH|ANSI) ?[A-E]1?|\d+(?:\.\d)?"? ?X ?\d\d)\b/i;
 
@@ -129,7 +131,7 @@ function parseMatch(form, match, hasLabel) {
  */
 export function findScaleNotes(text, { hasLabel = false } = {}) {
   if (text.length > MAX_LINE_LENGTH) return [];
-  const line = normalizeMarks(text);
+  const line = normalizeMarks(text).replace(VIEW_NUMBER_PATTERN, '$1;');
   const notes = NOTE_FORMS.flatMap(form =>
     [...line.matchAll(form.pattern)].map(match =>
       parseMatch(form, match, hasLabel),
@@ -151,12 +153,6 @@ export function findScaleNotes(text, { hasLabel = false } = {}) {
       paperSize: paperSize?.replace(/[" ]/g, '').toUpperCase() ?? null,
     };
   });
-}
-
-/** Returns `{ ratio, unit }` for the first scale in `text`, or null. */
-export function parseScaleNote(text, options) {
-  const [note] = findScaleNotes(text, options);
-  return note ? { ratio: note.ratio, unit: note.unit } : null;
 }
 
 /** Formats real length over paper length as drafters write it in `unit` ('in' or 'mm'). */

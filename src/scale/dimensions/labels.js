@@ -2,7 +2,7 @@ import {
   findDimensionTexts,
   parseTagLine,
 } from '../../units/dimension-text.js';
-import { getTextBox } from '../text-lines.js';
+import { getTextBox } from '../text/text-lines.js';
 import { projectOntoAxis } from './axis.js';
 
 const MAX_TAG_DROP_EM = 2.4;

@@ -1,13 +1,17 @@
 // Finds the sheet border and the lines that divide it into cells. A frame line is a rectangle of zero width or height.
+import { getDistance } from '../../geometry/point.js';
 import { expandRect, isPointInRect } from '../../geometry/rect.js';
 import { mergeIntervals } from '../dimensions/axis.js';
 
 // Shares of the page's size.
 const MIN_SEGMENT_SHARE = 0.015;
 const MIN_DIVIDER_SHARE = 0.1;
-const MIN_BORDER_SHARE = 0.75;
-const MAX_BORDER_INSET_SHARE = 0.08;
 const MAX_JOINT_GAP_SHARE = 0.004;
+// The sheet's border, and the inner edge of a title block.
+const BORDER_RULES = [
+  { minLengthShare: 0.75, maxInsetShare: 0.08 },
+  { minLengthShare: 0.88, maxInsetShare: 0.2 },
+];
 
 const STRAIGHTNESS_TOLERANCE_PT = 0.25;
 
@@ -50,14 +54,42 @@ function createLine(axis, position, [start, end], pageRect) {
       axis === 0
         ? [start, position, end, position]
         : [position, start, position, end],
+    axis,
     lengthShare,
-    isBorder:
-      lengthShare >= MIN_BORDER_SHARE &&
-      inset <= MAX_BORDER_INSET_SHARE * getPageSize(1 - axis),
+    isBorder: BORDER_RULES.some(
+      rule =>
+        lengthShare >= rule.minLengthShare &&
+        inset <= rule.maxInsetShare * getPageSize(1 - axis),
+    ),
   };
 }
 
-/** Returns the border lines, and every long line that ends on other frame lines at both ends. */
+/** Spreads from the border to each line whose two ends meet the frame, or another such line in a corner. */
+async function selectFrameLines(lines, maxGap, slicer) {
+  const frameLines = new Set(lines.filter(({ isBorder }) => isBorder));
+  const freeEnds = new Map(
+    lines.map(line => [line, [line.rect.slice(0, 2), line.rect.slice(2)]]),
+  );
+  // Iterating a Set also visits the lines added meanwhile.
+  for (const frameLine of frameLines) {
+    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+    const joint = expandRect(frameLine.rect, maxGap);
+    for (const line of lines) {
+      if (!freeEnds.get(line).some(end => isPointInRect(end, joint))) continue;
+      const ends = freeEnds.get(line).filter(end => !isPointInRect(end, joint));
+      freeEnds.set(line, ends);
+      const formsCorner = other =>
+        other !== line &&
+        freeEnds.get(other).length === 1 &&
+        getDistance(freeEnds.get(other)[0], ends[0]) <= maxGap &&
+        other.axis !== line.axis;
+      if (ends.length === 0 || lines.some(formsCorner)) frameLines.add(line);
+    }
+  }
+  return [...frameLines];
+}
+
+/** Returns the border lines and the long lines that divide the space between them. */
 export async function findFrameLines({ linework, pageRect, pageSize, slicer }) {
   const maxGap = MAX_JOINT_GAP_SHARE * pageSize;
   const intervalsByAxis = await collectIntervals(
@@ -75,20 +107,8 @@ export async function findFrameLines({ linework, pageRect, pageSize, slicer }) {
     )
     .filter(({ lengthShare }) => lengthShare >= MIN_DIVIDER_SHARE);
 
-  const frameLines = new Set(lines.filter(({ isBorder }) => isBorder));
-  const [startsOnFrame, endsOnFrame] = [new Set(), new Set()];
-  // Iterating a Set also visits the lines added meanwhile.
-  for (const frameLine of frameLines) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
-    const joint = expandRect(frameLine.rect, maxGap);
-    for (const line of lines) {
-      if (isPointInRect(line.rect, joint)) startsOnFrame.add(line);
-      if (isPointInRect(line.rect.slice(2), joint)) endsOnFrame.add(line);
-      if (startsOnFrame.has(line) && endsOnFrame.has(line))
-        frameLines.add(line);
-    }
-  }
-  return [...frameLines].map(({ rect }) => rect);
+  const frameLines = await selectFrameLines(lines, maxGap, slicer);
+  return frameLines.map(({ rect }) => rect);
 }
 
 /** Returns the rectangle around `point` that the nearest frame lines, or the edges of `pageRect`, enclose. */

@@ -53,6 +53,10 @@ function extendView(view, piece, views) {
   if (!coversOtherScale) view.rect = rect;
 }
 
+const canAbsorb = ({ rect, titles }, piece) =>
+  getRectArea(piece) <= MAX_PIECE_AREA_RATIO * getRectArea(rect) &&
+  titles.every(({ cell }) => isPointInRect(getRectCenter(piece), cell));
+
 /** Adds each piece to the view that it nearly touches, until none is left in reach. */
 function growViews(views, pieces, maxGap) {
   const remainingPieces = new Set(pieces);
@@ -60,12 +64,12 @@ function growViews(views, pieces, maxGap) {
   do {
     previousCount = remainingPieces.size;
     for (const piece of remainingPieces) {
-      const view = findBest(views, ({ rect }) => -getGap(rect, piece), -maxGap);
-      if (
-        !view ||
-        getRectArea(piece) > MAX_PIECE_AREA_RATIO * getRectArea(view.rect)
-      )
-        continue;
+      const view = findBest(
+        views.filter(other => canAbsorb(other, piece)),
+        ({ rect }) => -getGap(rect, piece),
+        -maxGap,
+      );
+      if (!view) continue;
       extendView(view, piece, views);
       remainingPieces.delete(piece);
     }

@@ -1,5 +1,5 @@
-import { getRectHeight, getRectWidth } from '../geometry/rect.js';
-import { MM_PER_INCH, MM_PER_POINT } from '../units/constants.js';
+import { getRectHeight, getRectWidth } from '../../geometry/rect.js';
+import { MM_PER_INCH, MM_PER_POINT } from '../../units/constants.js';
 
 const ISO_SIZES_MM = {
   A0: [841, 1189],

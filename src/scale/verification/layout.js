@@ -1,10 +1,10 @@
-import { getRectArea } from '../geometry/rect.js';
-import { isMeasurable, isSameScale } from './scale.js';
+import { getRectArea } from '../../geometry/rect.js';
+import { isMeasurable, isSameScale } from '../scale.js';
 import {
   addRegion,
   createSheetScale,
   ensureRegionSize,
-} from './sheet-scale.js';
+} from '../sheet-scale.js';
 
 function listRegions(views) {
   const needsRegion = (view, index) =>

@@ -1,6 +1,6 @@
-import { adoptClaim } from './adopt-scale.js';
-import { getPrintPercent } from './scale.js';
-import { listScales } from './sheet-scale.js';
+import { adoptClaim } from '../adopt-scale.js';
+import { getPrintPercent } from '../scale.js';
+import { listScales } from '../sheet-scale.js';
 
 const DOUBTFUL_VERDICTS = ['contradicted', 'other-paper'];
 

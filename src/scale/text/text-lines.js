@@ -5,8 +5,8 @@ import {
   getNormal,
   offsetPoint,
   subtractPoints,
-} from '../geometry/point.js';
-import { getBoundingRect } from '../geometry/rect.js';
+} from '../../geometry/point.js';
+import { getBoundingRect } from '../../geometry/rect.js';
 
 const MIN_DIRECTION_COSINE = 0.999;
 const MAX_JOIN_GAP_EM = 0.9;
@@ -21,6 +21,7 @@ const CAP_HEIGHT_EM = 0.72;
 const BOUNDS_PADDING_EM = 0.15;
 
 const NUMERATOR_PATTERN = /^(\d{1,2})[/⁄]?$/;
+const INCH_FRACTION_PATTERN = /^\d+\/\d+["”″][^=]*$/;
 const SLASH_PATTERN = /^[/⁄]$/;
 const DENOMINATOR_PATTERN = /^[/⁄]? ?(2|4|8|16|32|64)(?!\d)/;
 
@@ -93,7 +94,7 @@ function appendRun(line, run) {
       ? MAX_FRACTION_SHIFT_EM
       : MAX_BASELINE_SHIFT_EM;
   const isMixedNumber =
-    /\d$/.test(line.text) && /^\d+\/\d+["”″]/.test(run.text);
+    /\d$/.test(line.text) && INCH_FRACTION_PATTERN.test(run.text);
   if (
     gapEm > (isMixedNumber ? MAX_MIXED_NUMBER_GAP_EM : MAX_JOIN_GAP_EM) ||
     gapEm < -MAX_JOIN_OVERLAP_EM ||

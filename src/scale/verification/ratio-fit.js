@@ -1,9 +1,9 @@
 // Fits scale ratios to samples of the form { lengthMm, paperPt }: a printed value and its span on paper.
-import { MM_PER_INCH, MM_PER_POINT } from '../units/constants.js';
-import { STANDARD_RATIOS } from '../units/scale-note.js';
+import { MM_PER_INCH, MM_PER_POINT } from '../../units/constants.js';
+import { STANDARD_RATIOS } from '../../units/scale-note.js';
 
-/** A ratio is proven once this many distinct values fit it. */
-export const MIN_PROVING_VALUE_COUNT = 3;
+// A ratio is proven once this many distinct values fit it.
+const MIN_PROVING_VALUE_COUNT = 3;
 
 const PLOT_ROUNDING_PT = 0.15;
 // Drafters also round the printed value, at best to the nearest 1/16 inch.
@@ -13,6 +13,10 @@ const VALUE_ROUNDING_MM = MM_PER_INCH / 32;
 const MIN_EVIDENCE_SPAN_PT = 12;
 const MIN_FIT_VALUE_COUNT = 2;
 const MAX_FIT_COUNT = 12;
+const SIMILAR_RATIO_TOLERANCE = 0.005;
+
+export const isSimilarRatio = (a, b) =>
+  Math.abs(a / b - 1) <= SIMILAR_RATIO_TOLERANCE;
 
 const getResidualPt = ({ lengthMm, paperPt }, ratio) =>
   paperPt - lengthMm / (MM_PER_POINT * ratio);

@@ -1,16 +1,20 @@
 // A claim is one row of the scale panel: a scale, where it comes from, and what the printed dimensions say about it.
-import { getRectArea, isPointInRect } from '../geometry/rect.js';
-import { formatRatio } from '../units/scale-note.js';
-import { getSampleRatio, isAgreeing, selectAgreeing } from './ratio-fit.js';
-import { createScale, formatScale, getPrintPercent } from './scale.js';
+import { getRectArea, isPointInRect } from '../../geometry/rect.js';
+import { formatRatio } from '../../units/scale-note.js';
+import { createScale, formatScale, getPrintPercent } from '../scale.js';
+import {
+  getSampleRatio,
+  isAgreeing,
+  isSimilarRatio,
+  selectAgreeing,
+} from './ratio-fit.js';
 
 // A smaller difference is a drafter's override and says nothing about the scale.
 const MIN_CONTRADICTION = 0.02;
-const SIMILAR_RATIO_TOLERANCE = 0.005;
 const MIN_WHOLE_SHEET_SHARE = 0.9;
 
-export const isSimilarRatio = (a, b) =>
-  Math.abs(a / b - 1) <= SIMILAR_RATIO_TOLERANCE;
+export const coversPage = (rect, { cropBox }) =>
+  getRectArea(rect) >= MIN_WHOLE_SHEET_SHARE * getRectArea(cropBox);
 
 /** Returns the `agreeing` dimensions and a `verdict` of 'confirmed', 'contradicted' or 'unverified'. */
 export function verifyRatio(ratio, dimensions) {
@@ -91,7 +95,6 @@ export function createViewportClaims({
   page,
 }) {
   const claims = [];
-  const minSheetArea = MIN_WHOLE_SHEET_SHARE * getRectArea(page.cropBox);
   for (const { scale } of desktopViewports) {
     const hasSameRatio = other =>
       isSimilarRatio(other.scale.ratio, scale.ratio);
@@ -114,9 +117,7 @@ export function createViewportClaims({
       scale: { ...scale, dimensionCount: agreeing.length },
       dimensionCount: agreeing.length,
       verdict,
-      rects: rects.some(rect => getRectArea(rect) >= minSheetArea)
-        ? null
-        : rects,
+      rects: rects.some(rect => coversPage(rect, page)) ? null : rects,
     });
   }
   return claims;

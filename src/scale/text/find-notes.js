@@ -1,14 +1,14 @@
-import { getDistanceToRect, getRectCenter } from '../geometry/rect.js';
+import { getDistanceToRect, getRectCenter } from '../../geometry/rect.js';
 import {
   findScaleNotes,
   isNotToScaleNote,
   isScaleLabel,
-} from '../units/scale-note.js';
-import { projectOntoAxis } from './dimensions/axis.js';
-import { findBest } from './find-best.js';
+} from '../../units/scale-note.js';
+import { projectOntoAxis } from '../dimensions/axis.js';
+import { findBest } from '../find-best.js';
+import { getGap } from '../views/rect-gaps.js';
 import { getPaperFactor } from './paper-size.js';
 import { getTextBox } from './text-lines.js';
-import { getGap } from './views/rect-gaps.js';
 
 const MAX_LABEL_DISTANCE_EM = 4;
 const MAX_SUFFIX_DISTANCE_EM = 1;

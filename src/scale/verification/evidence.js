@@ -1,8 +1,11 @@
-import { findDimensions, selectCertain } from './dimensions/find-dimensions.js';
-import { findNotes, findNotToScaleNotes } from './find-notes.js';
-import { applyBareUnit, chooseBareUnit } from './printed-length.js';
+import {
+  findDimensions,
+  selectCertain,
+} from '../dimensions/find-dimensions.js';
+import { applyBareUnit, chooseBareUnit } from '../printed-length.js';
+import { findNotes, findNotToScaleNotes } from '../text/find-notes.js';
+import { joinTextRuns } from '../text/text-lines.js';
 import { fitRatios } from './ratio-fit.js';
-import { joinTextRuns } from './text-lines.js';
 
 /**
  * Collects what a sheet prints about its scale: `notes`, `notToScaleNotes`, all dimension-like

@@ -1,0 +1,125 @@
+// Chooses the scale of each view from its note and its dimensions.
+import {
+  expandRect,
+  getRectCenter,
+  isPointInRect,
+} from '../../geometry/rect.js';
+import { selectCertain } from '../dimensions/find-dimensions.js';
+import { findBest } from '../find-best.js';
+import { verifyRatio } from './claims.js';
+import { createHypothesisList } from './hypotheses.js';
+import { splitMixedView } from './mixed-views.js';
+import { findPrintFactor } from './print-factor.js';
+import {
+  fitRatio,
+  fitRatios,
+  isDisproved,
+  isProven,
+  isSimilarRatio,
+  selectAgreeing,
+} from './ratio-fit.js';
+
+function chooseHypothesis({ note, dimensions }, hypothesisList) {
+  const certainDimensions = selectCertain(dimensions);
+  const countAgreeing = ({ ratio }) =>
+    selectAgreeing(certainDimensions, ratio).length;
+  const claimed = note
+    ? hypothesisList.getNoteHypothesis(note)
+    : findBest(
+        hypothesisList.hypotheses,
+        countAgreeing,
+        certainDimensions.length / 2,
+      );
+  const fits = fitRatios(certainDimensions);
+  const explainedCount = fits
+    .filter((fit, index) => index === 0 || isProven(fit))
+    .reduce((sum, { samples }) => sum + samples.length, 0);
+  const isFitBetter =
+    explainedCount > certainDimensions.length / 2 &&
+    (!claimed || isDisproved(claimed.ratio, fits[0]));
+  // If other dimensions confirm the note, the best fit is a second drawing and no correction.
+  const isNoteConfirmed =
+    claimed && fits.some(fit => !isDisproved(claimed.ratio, fit));
+  return (
+    (isFitBetter &&
+      hypothesisList.getFitHypothesis(
+        fits[0],
+        isNoteConfirmed ? undefined : note,
+      )) ||
+    claimed
+  );
+}
+
+/** One odd dimension is usually a break line or an override. Two that agree, or one at another scale of the sheet, are not. */
+function showsOtherScale({ hypothesis, dimensions }, hypotheses) {
+  const certainDimensions = selectCertain(dimensions);
+  return (
+    verifyRatio(hypothesis.ratio, dimensions).verdict === 'contradicted' &&
+    (fitRatio(certainDimensions) !== null ||
+      hypotheses.some(
+        other =>
+          other !== hypothesis &&
+          selectAgreeing(certainDimensions, other.ratio).length > 0,
+      ))
+  );
+}
+
+/** Tests whether the view lies in a CAD viewport whose scale the sheet's dimensions prove, while none supports its note. */
+function conflictsWithViewport({ rect, hypothesis }, { viewports, fits }) {
+  const isSupported = ratio =>
+    fits.some(fit => isSimilarRatio(fit.ratio, ratio));
+  return (
+    !isSupported(hypothesis.ratio) &&
+    viewports.some(
+      viewport =>
+        isPointInRect(getRectCenter(rect), viewport.rect) &&
+        isSupported(viewport.scale.ratio),
+    )
+  );
+}
+
+function isDoubtful(view, sheet) {
+  if (showsOtherScale(view, sheet.hypothesisList.hypotheses)) return true;
+  const isConfirmed =
+    selectAgreeing(view.dimensions, view.hypothesis.ratio).length > 0;
+  return (
+    !isConfirmed &&
+    (view.isGuessed || !sheet.isSheetWide || conflictsWithViewport(view, sheet))
+  );
+}
+
+function assignViewScale(view, sheet) {
+  if (view.note?.pageRatio === null) return [{ ...view, hypothesis: null }];
+  const hypothesis = chooseHypothesis(view, sheet.hypothesisList);
+  if (!hypothesis || !view.rect) return [{ ...view, hypothesis }];
+  return splitMixedView({ ...view, hypothesis }, sheet.hypothesisList).map(
+    part =>
+      isDoubtful(part, sheet) ? { ...part, hypothesis: undefined } : part,
+  );
+}
+
+/**
+ * Returns `views`, each with its `hypothesis`: null if it is not to scale, undefined if its scale is
+ * in doubt. A note that governs no drawing gets a view with `isNoteOnly` around its own text, which
+ * keeps its scale among the choices.
+ */
+export function assignViewScales({ views, notes, fits, viewports }) {
+  const { printFactor, isSheetWide } = findPrintFactor({ views, notes, fits });
+  const hypothesisList = createHypothesisList(notes, printFactor);
+  const sheet = { hypothesisList, isSheetWide, fits, viewports };
+  const scaledViews = [...views]
+    .sort((a, b) => b.dimensions.length - a.dimensions.length)
+    .flatMap(view => assignViewScale(view, sheet));
+  const noteViews = notes
+    .filter(
+      note => !scaledViews.some(view => view.note === note && view.hypothesis),
+    )
+    .map(note => ({
+      note,
+      rect: expandRect(note.bounds, note.fontSize),
+      dimensions: views.find(view => view.note === note)?.dimensions ?? [],
+      hypothesis: hypothesisList.getNoteHypothesis(note),
+      isNoteOnly: true,
+    }));
+  return [...scaledViews, ...noteViews];
+}
