@@ -70,3 +70,12 @@ test('rejects a file whose end was never written', async () => {
 
   expect(deserializeLinework(bytes.fill(0, bytes.length / 2))).toBeNull();
 });
+
+test('restores an index of several trees', async () => {
+  // Lines that alternate between two distant positions each form a group of their own.
+  const content = `${'9 9 m 9 10 l 500 9 m 500 10 l '.repeat(7000)} 300 300 m 310 300 l S`;
+
+  const linework = deserializeLinework(await serializeFixture(content));
+
+  expect(linework.searchSegments([299, 299, 301, 301])).toEqual([14_000]);
+});

@@ -17,7 +17,7 @@ const MIN_TOTAL_TURN_RADIANS = toRadians(8);
 const MAX_CHORD_LENGTH_RATIO = 2.5;
 // A plotter keeps its chords closer to the arc than this. Coarser facets were drawn as facets.
 const MAX_SAGITTA_PT = 0.6;
-const MIN_ARC_VERTEX_COUNT = 2;
+const MIN_ARC_CHORD_COUNT = 3;
 const BATCH_SEGMENT_COUNT = 2048;
 
 /**
@@ -61,8 +61,28 @@ function markVertex({ flags }, firstIndex, secondIndex) {
   flags[secondIndex] |= CURVE_FLAG | SMOOTH_START_FLAG;
 }
 
-/** Marks the longest smooth chain from `startIndex` if it is a curve, and returns the index after it. */
-function markChain(segments, startIndex) {
+/** Marks the seam of a closed curve. */
+function markClosingVertex(segments, startIndex, endIndex) {
+  if (getSmoothTurn(segments, endIndex - 1, startIndex) !== null) {
+    markVertex(segments, endIndex - 1, startIndex);
+  }
+}
+
+/** Marks the joints of the tangent Bezier curves from `startIndex`, and returns the index after them. */
+function markBezierChain(segments, startIndex) {
+  const { flags, count } = segments;
+  let endIndex = startIndex + 1;
+  for (; endIndex < count; endIndex++) {
+    if (flags[endIndex] & SMOOTH_START_FLAG) continue;
+    if (getSmoothTurn(segments, endIndex - 1, endIndex) === null) break;
+    markVertex(segments, endIndex - 1, endIndex);
+  }
+  markClosingVertex(segments, startIndex, endIndex);
+  return endIndex;
+}
+
+/** Marks the longest smooth chain of lines from `startIndex` if it is an arc, and returns the index after it. */
+function markLineChain(segments, startIndex) {
   let endIndex = startIndex + 1;
   let totalTurn = 0;
   let hasTurned = false;
@@ -72,13 +92,11 @@ function markChain(segments, startIndex) {
     totalTurn += turn;
     hasTurned ||= Math.abs(totalTurn) >= MIN_TOTAL_TURN_RADIANS;
   }
-  const isArc = hasTurned && endIndex - startIndex > MIN_ARC_VERTEX_COUNT;
-  if (isArc || segments.flags[startIndex] & CURVE_FLAG) {
+  if (hasTurned && endIndex - startIndex >= MIN_ARC_CHORD_COUNT) {
     for (let index = startIndex + 1; index < endIndex; index++) {
       markVertex(segments, index - 1, index);
     }
-    const isClosed = getSmoothTurn(segments, endIndex - 1, startIndex) !== null;
-    if (isClosed) markVertex(segments, endIndex - 1, startIndex);
+    markClosingVertex(segments, startIndex, endIndex);
   }
   return endIndex;
 }
@@ -87,7 +105,12 @@ function markChain(segments, startIndex) {
 export async function markCurves(segments, slicer) {
   for (let index = 0; index < segments.count;) {
     const batchEndIndex = Math.min(index + BATCH_SEGMENT_COUNT, segments.count);
-    while (index < batchEndIndex) index = markChain(segments, index);
+    while (index < batchEndIndex) {
+      index =
+        segments.flags[index] & CURVE_FLAG
+          ? markBezierChain(segments, index)
+          : markLineChain(segments, index);
+    }
     if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
   }
 }

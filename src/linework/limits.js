@@ -5,7 +5,7 @@ const LIMITS = {
   characterCount: 1_000_000,
   clipPathCount: 64,
   contentByteCount: 256 * 1024 * 1024,
-  formCallCount: 250_000,
+  formCallCount: 100_000,
   formDepth: 32,
   graphicsStateDepth: 10_000,
   layerTermCount: 500,

@@ -1,13 +1,13 @@
-import { searchRectTree } from './rect-tree.js';
+import { searchGroups } from './segment-groups.js';
 import { getSegmentPoints } from './segment-list.js';
 
 /**
  * Returns a sheet's visible segments and text. `segmentArrays` holds the SEGMENT_ARRAYS.
- * Item g of `groupTree` covers the segments [groupStartIndices[g], groupStartIndices[g + 1]).
+ * `groupTrees` and `groupStartIndices` are the spatial index: see groupSegments.
  */
 export function createLinework({
   segmentArrays,
-  groupTree,
+  groupTrees,
   groupStartIndices,
   textRuns,
 }) {
@@ -17,7 +17,7 @@ export function createLinework({
   function searchSegments(rect) {
     const [minX, minY, maxX, maxY] = rect;
     const indices = [];
-    for (const group of searchRectTree(groupTree, rect)) {
+    for (const group of searchGroups(groupTrees, rect)) {
       const endIndex = groupStartIndices[group + 1];
       for (let index = groupStartIndices[group]; index < endIndex; index++) {
         const offset = index * 4;
@@ -36,7 +36,7 @@ export function createLinework({
   return {
     ...segmentArrays,
     segmentCount: flags.length,
-    groupTree,
+    groupTrees,
     groupStartIndices,
     textRuns,
     searchSegments,

@@ -20,7 +20,7 @@ export async function readLinework({ pdfFile, page, signal }) {
   const shxRuns = await readShxRuns({ pdfFile, page, slicer });
   return createLinework({
     segmentArrays: visible.segments.getArrays(),
-    groupTree: groups.tree,
+    groupTrees: groups.trees,
     groupStartIndices: visible.startIndices,
     textRuns: visible.textRuns.concat(shxRuns),
   });

@@ -1,12 +1,12 @@
 // Consecutive segments of a drawing usually lie close together. Indexing and clipping them in
-// groups cuts that work several times, and keeps the R-tree's one uninterruptible step short.
-import Flatbush from 'flatbush';
+// groups cuts that work several times.
 import { createMalformedError } from '../pdf/pdf-errors.js';
-import { forEachInSlices } from './slices.js';
+import { createRectTree, searchRectTree } from './rect-tree.js';
 
 const MAX_GROUP_SEGMENT_COUNT = 24;
 const MAX_GAP_PT = 24;
-const TREE_NODE_SIZE = 8;
+// Building an R-tree cannot be interrupted, so a dense sheet gets several.
+const TREE_GROUP_COUNT = 12_000;
 const BATCH_GROUP_COUNT = 256;
 
 /** Appends the group that starts at `startIndex`, and returns the index after its last segment. */
@@ -54,21 +54,27 @@ function appendGroup({ coordinates, count }, startIndex, groups) {
   return index;
 }
 
-async function buildGroupTree(rects, slicer) {
-  if (rects.length === 0) return null;
-  const tree = new Flatbush(rects.length, TREE_NODE_SIZE, Float32Array);
-  await forEachInSlices(rects, slicer, rect =>
-    tree.add(rect[0], rect[1], rect[2], rect[3]),
-  );
-  await slicer.yieldToEventLoop();
-  tree.finish();
-  return tree;
+async function buildGroupTrees(rects, slicer) {
+  const trees = [];
+  for (let start = 0; start < rects.length; start += TREE_GROUP_COUNT) {
+    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+    trees.push(createRectTree(rects.slice(start, start + TREE_GROUP_COUNT)));
+  }
+  return trees;
 }
 
-/**
- * Resolves to { rects, startIndices, tree }. Group g, item g of the R-tree, holds the segments
- * [startIndices[g], startIndices[g + 1]).
- */
+/** Returns the indices of the groups whose rectangle touches `rect`, in no order. */
+export function searchGroups(trees, rect) {
+  const groups = [];
+  trees.forEach((tree, treeIndex) => {
+    searchRectTree(tree, rect).forEach(id =>
+      groups.push(treeIndex * TREE_GROUP_COUNT + id),
+    );
+  });
+  return groups;
+}
+
+/** Resolves to { rects, startIndices, trees }. Group g holds the segments [startIndices[g], startIndices[g + 1]). */
 export async function groupSegments(segments, slicer) {
   const groups = { rects: [], startIndices: [0] };
   for (let index = 0; index < segments.count;) {
@@ -76,5 +82,5 @@ export async function groupSegments(segments, slicer) {
     const isBatchEnd = groups.rects.length % BATCH_GROUP_COUNT === 0;
     if (isBatchEnd && slicer.isSliceExpired()) await slicer.yieldToEventLoop();
   }
-  return { ...groups, tree: await buildGroupTree(groups.rects, slicer) };
+  return { ...groups, trees: await buildGroupTrees(groups.rects, slicer) };
 }

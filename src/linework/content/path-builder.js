@@ -1,4 +1,8 @@
-import { CURVE_FLAG } from '../segment-flags.js';
+import {
+  CURVE_FLAG,
+  SMOOTH_END_FLAG,
+  SMOOTH_START_FLAG,
+} from '../segment-flags.js';
 import { getSegmentPoints } from '../segment-list.js';
 
 const FLATNESS_TOLERANCE_PT = 0.025;
@@ -39,6 +43,7 @@ export class PathBuilder {
   curveTo(control1, control2, end) {
     const { x, y } = this;
     const chordCount = getChordCount([x, y], control1, control2, end);
+    let flags = CURVE_FLAG;
     for (let index = 1; index < chordCount; index++) {
       const t = index / chordCount;
       const s = 1 - t;
@@ -55,10 +60,11 @@ export class PathBuilder {
           weight1 * control1[1] +
           weight2 * control2[1] +
           weight3 * end[1],
-        CURVE_FLAG,
+        flags | SMOOTH_END_FLAG,
       );
+      flags |= SMOOTH_START_FLAG;
     }
-    this.lineTo(end[0], end[1], CURVE_FLAG);
+    this.lineTo(end[0], end[1], flags);
   }
 
   isSubpathOpen() {

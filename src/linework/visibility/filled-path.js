@@ -1,6 +1,7 @@
 import { getCrossProduct, subtractPoints } from '../../geometry/point.js';
 import { getBoundingRect, getRectCorners } from '../../geometry/rect.js';
 import { createRectTree, searchRectTree } from '../rect-tree.js';
+import { getOutlineEdges } from './fill-seams.js';
 
 const isSamePoint = (a, b) => a[0] === b[0] && a[1] === b[1];
 
@@ -26,7 +27,8 @@ function isAxisAlignedRect(edges, bounds) {
 export class FilledPath {
   constructor({ rings, isEvenOdd, countTests }) {
     this.countTests = countTests;
-    this.edges = rings.flatMap(listEdges);
+    const polygons = rings.map(listEdges).filter(edges => edges.length >= 3);
+    this.edges = isEvenOdd ? polygons.flat() : getOutlineEdges(polygons);
     this.isEvenOdd = isEvenOdd;
     this.bounds = getBoundingRect(rings.flat());
     this.isRect =

@@ -1,12 +1,13 @@
 // Reduces a Scene to what the reader of the sheet sees.
 import { getMidpoint, offsetPoint } from '../../geometry/point.js';
 import { getRectCenter } from '../../geometry/rect.js';
-import { findFillSeams } from './fill-seams.js';
-import { forEachInSlices } from '../slices.js';
 import { createRectTree, searchRectTree } from '../rect-tree.js';
+import { searchGroups } from '../segment-groups.js';
+import { getSegmentPoints } from '../segment-list.js';
+import { forEachInSlices } from '../slices.js';
+import { findFillSeams } from './fill-seams.js';
 import { INSIDE, OUTSIDE } from './region.js';
 import { SegmentCutter } from './segment-cutter.js';
-import { getSegmentPoints } from '../segment-list.js';
 
 // Where a text run is tested against masks, in widths from its centre.
 const TEXT_SAMPLE_POSITIONS = [0, -0.45, 0.45];
@@ -32,11 +33,11 @@ function* listClipCuts({ segments, clipSpans }, { startIndices }) {
   }
 }
 
-function* listMaskCuts({ masks }, { tree, startIndices }) {
+function* listMaskCuts({ masks }, { trees, startIndices }) {
   for (const { region, endIndex } of masks) {
     const groups = region
       .listCoveringRects()
-      .flatMap(rect => searchRectTree(tree, rect));
+      .flatMap(rect => searchGroups(trees, rect));
     region.countTests(groups.length);
     const earlierGroups = groups.filter(
       group => startIndices[group] < endIndex,
