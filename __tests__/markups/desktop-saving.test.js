@@ -1,0 +1,299 @@
+import fc from 'fast-check';
+import {
+  getAppearanceKey,
+  hasDesktopAppearance,
+} from '../../src/markups/desktop-appearance.js';
+import {
+  copyMarkup,
+  getHandles,
+  hitTestMarkup,
+  moveHandle,
+  translateMarkup,
+} from '../../src/markups/markup.js';
+import {
+  CALLOUT,
+  COMMON,
+  EXAMPLES,
+  LENGTH,
+  MARKER,
+  openAnnotations,
+  PICTURE,
+  POLYGON,
+  toText,
+} from '../../test-utils/desktop-annotation-fixtures.js';
+import {
+  completeDraft,
+  getPixel,
+  listAnnotations,
+  renderPdf,
+  UPRIGHT_CONTEXT,
+} from '../../test-utils/markup-fixtures.js';
+import { createIndirectObject } from '../../test-utils/pdf-fixtures.js';
+
+test('keeps annotations that are no visible markups', async () => {
+  const layer = createIndirectObject({ Type: 'OCG' });
+  const parent = createIndirectObject(POLYGON);
+  const others = [
+    { ...COMMON, Subtype: 'Link' },
+    { ...COMMON, Subtype: 'Popup', Parent: parent },
+    { ...COMMON, Subtype: 'Text', IRT: parent, State: toText('Accepted') },
+    { ...COMMON, Subtype: 'Square', T: toText('AutoCAD SHX Text') },
+    { ...POLYGON, F: 2 },
+    { ...POLYGON, OC: layer },
+  ];
+  const pdf = await openAnnotations(
+    [parent, ...others],
+    {},
+    {
+      catalogEntries: {
+        OCProperties: { OCGs: [layer], D: { OFF: [layer] } },
+      },
+    },
+  );
+
+  const saved = await pdf.save({
+    markups: [
+      ...pdf.markups,
+      completeDraft(copyMarkup(pdf.markups[0], [9, 9])),
+    ],
+  });
+
+  expect(pdf.markups).toHaveLength(1);
+  expect(listAnnotations(saved).slice(0, -1)).toEqual(listAnnotations(pdf));
+});
+
+test('remembers the D-number of a dimension without rewriting it', async () => {
+  const pdf = await openAnnotations([LENGTH]);
+
+  const saved = await (
+    await pdf.save({ markups: [{ ...pdf.markups[0], dNumber: 4 }] })
+  ).save();
+
+  expect(saved.markups[0].dNumber).toBe(4);
+  expect(listAnnotations(saved)).toEqual(listAnnotations(pdf));
+});
+
+test('moves the geometry with /Rect and keeps the appearance', async () => {
+  const pdf = await openAnnotations([LENGTH]);
+
+  const saved = await pdf.save({
+    markups: [translateMarkup(pdf.markups[0], [5, 7])],
+  });
+
+  expect(listAnnotations(saved)[0]).toMatchObject({
+    L: [15, 17, 87, 17],
+    Rect: [5, 7, 205, 207],
+    AP: listAnnotations(pdf)[0].AP,
+  });
+  expect(hasDesktopAppearance(saved.markups[0])).toBe(true);
+});
+
+test('redraws a reshaped dimension, and keeps its /Measure and the keys that we do not own', async () => {
+  const pdf = await openAnnotations([
+    {
+      ...LENGTH,
+      Subj: toText('Wall A'),
+      PitchRun: 12,
+      RC: toText(`<p>4'-0"</p>`),
+    },
+  ]);
+
+  const [annotation] = listAnnotations(
+    await pdf.save({
+      markups: [moveHandle(pdf.markups[0], 'end', [100, 10])],
+    }),
+  );
+
+  const [original] = listAnnotations(pdf);
+  expect(annotation).toMatchObject({
+    Contents: `5'-0"`,
+    NM: 'LENGTH',
+    Subj: 'Wall A',
+    PitchRun: 12,
+    Measure: original.Measure,
+  });
+  expect(annotation.RC).toBeUndefined();
+  expect(annotation.AP).not.toEqual(original.AP);
+});
+
+test('keeps the id and appearance of an annotation that gets an author', async () => {
+  const pdf = await openAnnotations([CALLOUT]);
+  const markups = [{ ...pdf.markups[0], authorId: 'project-lead' }];
+
+  expect((await pdf.save({ markups })).markups).toEqual(markups);
+});
+
+test('keeps a moved picture transparent, and does not write its image again', async () => {
+  const pdf = await openAnnotations([PICTURE], {
+    content: '0 1 0 rg 0 0 200 100 re f',
+    mediaBox: [0, 0, 200, 100],
+  });
+
+  const saved = await pdf.save({
+    markups: [translateMarkup(pdf.markups[0], [100, 0])],
+  });
+
+  const picture = renderPdf(saved);
+  expect([10, 110, 190].map(x => getPixel(picture, [x, 50]))).toEqual([
+    [0, 255, 0],
+    [0, 0, 0],
+    [0, 255, 0],
+  ]);
+  expect(Buffer.from(saved.updateBytes).includes('stream')).toBe(false);
+});
+
+test('keeps the duplicate of a picture whose original is deleted', async () => {
+  const pdf = await openAnnotations([PICTURE]);
+
+  const saved = await pdf.save({
+    markups: [completeDraft(copyMarkup(pdf.markups[0], [10, 0]))],
+  });
+
+  expect(listAnnotations(saved)).toMatchObject([
+    { Rect: [10, 0, 110, 100], AP: listAnnotations(pdf)[0].AP },
+  ]);
+});
+
+test('adds missing appearance streams for flattening only', async () => {
+  const pdf = await openAnnotations([
+    { ...POLYGON, AP: undefined },
+    { ...COMMON, Subtype: 'Circle', AP: undefined },
+  ]);
+  const countAppearances = saved =>
+    listAnnotations(saved).filter(({ AP }) => AP).length;
+
+  expect(countAppearances(await pdf.save({ isAppearanceRequired: true }))).toBe(
+    2,
+  );
+  expect(countAppearances(await pdf.save())).toBe(0);
+});
+
+test('deletes the popup and the thread of replies with their markup', async () => {
+  const parent = createIndirectObject({ ...POLYGON });
+  const reply = createIndirectObject({
+    ...COMMON,
+    Subtype: 'Text',
+    IRT: parent,
+  });
+  const dependents = [
+    { ...COMMON, Subtype: 'Popup', Parent: reply },
+    { ...COMMON, Subtype: 'Text', IRT: reply },
+    reply,
+  ];
+  const pdf = await openAnnotations([
+    ...dependents,
+    parent,
+    { ...COMMON, Subtype: 'Link' },
+  ]);
+
+  expect(listAnnotations(await pdf.save({ markups: [] }))).toMatchObject([
+    { Subtype: 'Link' },
+  ]);
+});
+
+test('keeps the cloud of a group whose callout is deleted', async () => {
+  const callout = createIndirectObject(CALLOUT);
+  const pdf = await openAnnotations([
+    callout,
+    { ...POLYGON, IT: 'PolygonCloud', IRT: callout, RT: 'Group' },
+  ]);
+
+  const annotations = listAnnotations(
+    await pdf.save({ markups: [pdf.markups[1]] }),
+  );
+
+  expect(annotations.map(({ IT, IRT }) => [IT, IRT])).toEqual([
+    ['PolygonCloud', undefined],
+  ]);
+});
+
+test('changes the appearance key when an annotation moves or is restyled', async () => {
+  const [polygon] = (await openAnnotations([POLYGON])).markups;
+  const versions = [
+    polygon,
+    translateMarkup(polygon, [1, 0]),
+    { ...polygon, style: { ...polygon.style, width: 9 } },
+  ];
+
+  expect(new Set(versions.map(markup => getAppearanceKey([markup]))).size).toBe(
+    3,
+  );
+});
+
+test('keeps a count together when its primary marker is removed', async () => {
+  const primary = createIndirectObject(MARKER);
+  const member = { ...MARKER, IRT: primary, RT: 'Group' };
+  const pdf = await openAnnotations([member, member, primary]);
+  const [count] = pdf.markups;
+  const geometry = {
+    ...count.geometry,
+    points: count.geometry.points.slice(1),
+  };
+
+  const [first, second] = listAnnotations(
+    await pdf.save({ markups: [{ ...count, geometry }] }),
+  );
+
+  expect([first.IRT, second.IRT]).toEqual([undefined, first.ref]);
+});
+
+test('opens, edits and saves annotations whose entries have wrong values', async () => {
+  const keys =
+    'Rect L LL LE Vertices Curves InkList CL RD C IC CA BS BE DS DA Measure Rotate Contents T NM M IT AP Subtype Storypole'.split(
+      ' ',
+    );
+  const privateData = {
+    id: toText('id'),
+    kind: toText('dimension'),
+    legs: [7, { tags: [1] }],
+    readings: [{}],
+    scale: { mmPerPoint: -1 },
+    projection: { axis: [0, 0] },
+  };
+  const values = [
+    undefined,
+    null,
+    0,
+    -1,
+    1e12,
+    'Name',
+    'Circle',
+    toText(''),
+    [],
+    [0],
+    [0, 0, 0, 0],
+    [[]],
+    ['A', 'B'],
+    {},
+    { W: -1, S: 'D', D: [0] },
+    privateData,
+  ];
+  const anyAnnotation = fc
+    .tuple(
+      fc.constantFrom(...EXAMPLES),
+      fc.dictionary(fc.constantFrom(...keys), fc.constantFrom(...values), {
+        maxKeys: 5,
+      }),
+    )
+    .map(([[, annotation], changes]) => ({ ...annotation, ...changes }));
+
+  const property = fc.asyncProperty(
+    fc.array(anyAnnotation, { minLength: 10, maxLength: 10 }),
+    async annotations => {
+      const pdf = await openAnnotations(annotations);
+      const markups = pdf.markups.map(markup => {
+        const [handle] = getHandles(markup);
+        hitTestMarkup(markup, [10, 10], 5, UPRIGHT_CONTEXT);
+        return handle
+          ? moveHandle(markup, handle.id, [-20, -30])
+          : translateMarkup(markup, [1, 1]);
+      });
+      const saved = await pdf.save({ markups });
+      expect(saved.markups.map(({ id }) => id)).toEqual(
+        markups.map(({ id }) => id),
+      );
+    },
+  );
+
+  await fc.assert(property, { seed: 1, numRuns: 60 });
+});
