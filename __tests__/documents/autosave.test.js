@@ -281,10 +281,8 @@ describe('failed save', () => {
     expect(library.store.getState().failedSaveIds).toEqual([]);
   });
 
-  test('ends with the deletion of the document', async () => {
-    const { session, library, services, id, injector } =
-      await closeOnFullDisk();
-    injector.clearFault();
+  test('ends with the deletion of the document, which works on a full disk', async () => {
+    const { session, library, services, id } = await closeOnFullDisk();
 
     await library.deleteDocument(id);
     await session.saveNow();

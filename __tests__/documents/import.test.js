@@ -127,6 +127,20 @@ describe('refusals', () => {
       () => assemblePdf([catalog, '<< /Kids [] /Count 0 >>']),
     ],
     [
+      'certificate encryption',
+      'UNSUPPORTED_ENCRYPTION',
+      () =>
+        assemblePdf(
+          ONE_PAGE_OBJECTS,
+          '/Encrypt << /Filter /Adobe.PubSec /V 4 >>',
+        ),
+    ],
+    [
+      'a file of unterminated objects',
+      'FILE_DAMAGED',
+      () => Buffer.from(`%PDF-1.7\n${'1 0 obj ('.repeat(5000)}%%EOF`),
+    ],
+    [
       'a cancelled password prompt',
       'PASSWORD_REQUIRED',
       () => encryptPdf(validBytes, 'secret'),
@@ -176,7 +190,14 @@ describe('refusals', () => {
 
 describe('encryption', () => {
   test.each([
-    ['RC4', ['128', '--use-aes=n']],
+    ['RC4-40', ['40']],
+    ['RC4-128', ['128', '--use-aes=n']],
+    ['RC4 in a crypt filter', ['128', '--use-aes=n', '--force-V4']],
+    [
+      'AES-128 with plain metadata',
+      ['128', '--use-aes=y', '--cleartext-metadata'],
+    ],
+    ['AES-256 of revision 5', ['256', '--force-R5']],
     ['AES-128', ['128', '--use-aes=y']],
     ['AES-256', ['256']],
   ])(
@@ -185,6 +206,36 @@ describe('encryption', () => {
       const bytes = await buildPdf([CONTENT], { useObjectStreams: true });
 
       await expectSoundWorkingCopy(encryptPdf(bytes, '', keyArguments));
+    },
+  );
+
+  test.each([[['40']], [['128', '--use-aes=y']], [['256']]])(
+    'accepts the owner password for key %j',
+    async keyArguments => {
+      const bytes = encryptPdf(
+        await buildPdf([CONTENT]),
+        'secret',
+        keyArguments,
+      );
+
+      await expectSoundWorkingCopy(bytes, {
+        requestPassword: jest.fn().mockResolvedValueOnce('owner'),
+      });
+    },
+  );
+
+  test.each(['n', 'y'])(
+    'decrypts a long stream with --use-aes=%s',
+    async useAes => {
+      const comment = Array.from(
+        { length: 30_000 },
+        (_, index) => index ** 3,
+      ).join('');
+      const bytes = await buildPdf([`% ${comment}\n${CONTENT}`]);
+
+      await expectSoundWorkingCopy(
+        encryptPdf(bytes, '', ['128', `--use-aes=${useAes}`]),
+      );
     },
   );
 

@@ -133,6 +133,12 @@ describe('objects', () => {
     expect(asNumbers(array)).toEqual(Array(50_000).fill(123));
   });
 
+  test('decodes a very long string', async () => {
+    const text = 'a'.repeat(300_000);
+
+    expect(asText(await readObject(`(${text})`)) === text).toBe(true);
+  });
+
   test('resolves a reference to a missing object as undefined', async () => {
     expect(await readObject('99 0 R')).toBeUndefined();
   });

@@ -8,7 +8,8 @@ import { createMalformedError, ignoreContentError } from '../pdf/pdf-errors.js';
 import { asArray, asDict, getRawEntry } from '../pdf/pdf-objects.js';
 import { summarizeScales } from './scale-summary.js';
 
-async function hasMarkups(pdfFile, page, slicer) {
+async function hasMarkups(pdfFile, pageIndex, slicer) {
+  const page = await pdfFile.getPage(pageIndex);
   for (const element of await listRawElements(pdfFile, page.dict, 'Annots')) {
     const dict = asDict(
       await pdfFile.resolveObject(element).catch(ignoreContentError),
@@ -33,7 +34,12 @@ async function readSheetScale(pdfFile, page) {
 }
 
 /** Proves that every page can be read, and returns the record fields that describe the content. */
-export async function summarizeDocument({ pdfFile, onProgress, signal }) {
+export async function summarizeDocument({
+  basePdfFile,
+  pdfFile,
+  onProgress,
+  signal,
+}) {
   const { pageCount } = pdfFile;
   if (pageCount === 0) {
     throw new CodedError('NO_PAGES', 'pageCount is 0');
@@ -49,7 +55,7 @@ export async function summarizeDocument({ pdfFile, onProgress, signal }) {
       throw createMalformedError(`page ${page.ref} occurs twice in the tree`);
     }
     pageRefs.add(page.ref);
-    hasOriginalMarkups ||= await hasMarkups(pdfFile, page, slicer);
+    hasOriginalMarkups ||= await hasMarkups(basePdfFile, pageIndex, slicer);
     sheetScale ??= await readSheetScale(pdfFile, page);
     if (slicer.isSliceExpired()) {
       onProgress?.(pageIndex / pageCount);

@@ -7,8 +7,10 @@ import {
   findAppearance,
   flattenAnnotations,
   isAnnotationHidden,
+  loadAppearance,
 } from '../pdf/flatten-annotations.js';
 import { listRawElements } from '../pdf/page-content.js';
+import { ignoreContentError } from '../pdf/pdf-errors.js';
 import {
   asArray,
   asDict,
@@ -20,16 +22,23 @@ import {
 const removePrivateData = dict =>
   patchDict(dict, { [PRIVATE_KEY.decodeText()]: undefined });
 
-/** Returns { element, dict } for each annotation of `page`, with its objects loaded. */
+/** Returns { element, dict } for each annotation of `page`, with its appearance loaded. */
 export async function loadAnnotations(pdfFile, page) {
-  await pdfFile.loadObjectGraph(getRawEntry(page.dict, 'Annots'));
-  const elements = await listRawElements(pdfFile, page.dict, 'Annots');
-  return elements
-    .map(element => ({
-      element,
-      dict: asDict(pdfFile.context.lookup(element)),
-    }))
-    .filter(({ dict }) => dict);
+  const slicer = createTimeSlicer();
+  const annotations = [];
+  for (const element of await listRawElements(pdfFile, page.dict, 'Annots')) {
+    const dict = asDict(
+      await pdfFile.resolveObject(element).catch(ignoreContentError),
+    );
+    if (dict) {
+      await loadAppearance(pdfFile, dict);
+      annotations.push({ element, dict });
+    }
+    if (slicer.isSliceExpired()) {
+      await slicer.yieldToEventLoop();
+    }
+  }
+  return annotations;
 }
 
 /**

@@ -1,10 +1,9 @@
 import { CodedError } from '../core/coded-error.js';
 import { throwIfAborted } from '../core/time-slicer.js';
 import { createFileSource } from '../pdf/byte-source.js';
-import { decryptPdfFile } from '../pdf/decrypt-file.js';
 import { checkFileMarkers, checkObjectOffsets } from '../pdf/file-check.js';
 import { openPdfSource } from '../pdf/pdf-file.js';
-import { repairPdfFile } from '../pdf/repair-file.js';
+import { rewritePdfFile } from '../pdf/rewrite-file.js';
 import { summarizeDocument } from './document-summary.js';
 import { createProgressStages } from './progress.js';
 import { toStorageError } from './storage-errors.js';
@@ -42,43 +41,18 @@ async function copyOriginal({ fileSystem, file, path }) {
   return source;
 }
 
-/** Tries the empty password first, then asks until one fits or the user cancels. */
-async function decryptWithPrompt({ requestPassword, ...options }) {
-  let password = '';
-  for (let promptCount = 0; ; promptCount++) {
-    try {
-      return await decryptPdfFile({ ...options, password });
-    } catch (error) {
-      password =
-        error.code === 'PASSWORD_REQUIRED'
-          ? await requestPassword({ isRetry: promptCount > 0 })
-          : null;
-      if (typeof password !== 'string') {
-        throw error;
-      }
+/** Tells whether the original is encrypted or has a broken cross-reference, and so cannot be the base. */
+async function needsRewrite({ source, onProgress, signal }) {
+  try {
+    const pdfFile = await openPdfSource(source);
+    await checkObjectOffsets({ pdfFile, onProgress, signal });
+    return false;
+  } catch (error) {
+    if (error.code === 'PDF_MALFORMED' || error.code === 'PDF_ENCRYPTED') {
+      return true;
     }
+    throw error;
   }
-}
-
-/** Writes a repaired or decrypted copy to `path` if the original cannot serve as the base. Returns whether it did. */
-async function rewriteIfNeeded({ requestPassword, ...options }) {
-  const { source, onProgress, signal } = options;
-  const recoverFrom = (code, rewriteFile) => async error => {
-    if (error.code !== code) {
-      throw error;
-    }
-    await rewriteFile();
-    return true;
-  };
-  return openPdfSource(source)
-    .then(pdfFile => checkObjectOffsets({ pdfFile, onProgress, signal }))
-    .then(() => false)
-    .catch(recoverFrom('PDF_MALFORMED', () => repairPdfFile(options)))
-    .catch(
-      recoverFrom('PDF_ENCRYPTED', () =>
-        decryptWithPrompt({ requestPassword, ...options }),
-      ),
-    );
 }
 
 async function writeDocumentFiles(storage, id, options) {
@@ -96,26 +70,33 @@ async function writeDocumentFiles(storage, id, options) {
   const original = await workingCopies.describeBase(originalPath);
   getStageReporter(0, 0.2)(1);
 
-  const rewrittenPath = paths.getRelativePath(id, 'base-0.pdf');
-  const wasRewritten = await rewriteIfNeeded({
-    source,
-    fileSystem,
-    path: paths.resolvePath(rewrittenPath),
-    requestPassword: ({ isRetry }) =>
-      requestPassword?.({ fileName: file.name, isRetry }),
-    onProgress: getStageReporter(0.2, 0.7),
-    signal,
-  });
-  const base = wasRewritten
-    ? await workingCopies.describeBase(rewrittenPath)
-    : original;
+  let base = original;
+  if (
+    await needsRewrite({
+      source,
+      onProgress: getStageReporter(0.2, 0.4),
+      signal,
+    })
+  ) {
+    const basePath = paths.getRelativePath(id, 'base-0.pdf');
+    await rewritePdfFile({
+      source,
+      fileSystem,
+      path: paths.resolvePath(basePath),
+      requestPassword: ({ isRetry }) =>
+        requestPassword?.({ fileName: file.name, isRetry }),
+      onProgress: getStageReporter(0.4, 0.8),
+      signal,
+    });
+    base = await workingCopies.describeBase(basePath);
+  }
 
   const fields = await writeFirstVersion(storage, {
     id,
     original,
     base,
     updateBytes: EMPTY_UPDATE,
-    onProgress: getStageReporter(0.7, 0.9),
+    onProgress: getStageReporter(0.8, 0.9),
     signal,
   });
   throwIfAborted(signal);
@@ -131,7 +112,7 @@ export async function writeFirstVersion(
   const basePdfFile = await workingCopies.openBase(base);
   const pdfFile = await applyUpdate(basePdfFile, updateBytes);
   return {
-    ...(await summarizeDocument({ pdfFile, onProgress, signal })),
+    ...(await summarizeDocument({ basePdfFile, pdfFile, onProgress, signal })),
     ...(await workingCopies.writeVersion({
       id,
       base,

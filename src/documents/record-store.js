@@ -76,7 +76,8 @@ export function createRecordStore({ services, paths, userId, store }) {
 
   async function deleteRecord(id) {
     await enqueueWrite(async () => {
-      await markIncomplete(id);
+      // A full disk refuses the marker, and that is when users delete documents.
+      await markIncomplete(id).catch(() => removeIncomplete(id));
       recordsById.delete(id);
       publishRecords();
     });

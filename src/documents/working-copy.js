@@ -3,7 +3,7 @@
 // byteCount }. A record holds the fields of its newest version, and `previousVersion`.
 import { CodedError } from '../core/coded-error.js';
 import { createTimeSlicer } from '../core/time-slicer.js';
-import { extendSource } from '../pdf/byte-source.js';
+import { createMemorySource, extendSource } from '../pdf/byte-source.js';
 import { encodeLatin1 } from '../pdf/bytes.js';
 import { verifyFileSize } from '../pdf/file-sink.js';
 import { openPdfFile, openPdfSource } from '../pdf/pdf-file.js';
@@ -11,6 +11,8 @@ import { ignoreError } from './storage-errors.js';
 
 export const ORIGINAL_FILE_NAME = 'original.pdf';
 export const EMPTY_UPDATE = new Uint8Array(0);
+// Part of the stored format: another value changes every workingHash.
+const HASH_PIECE_LENGTH = 2 * 1024 * 1024;
 
 const selectBase = ({ basePath, baseLength, baseHash }) => ({
   basePath,
@@ -57,14 +59,30 @@ export const readUpdateFile = async (fileSystem, updatePath) =>
 export function createWorkingCopyStorage({ services, paths, records }) {
   const { fileSystem, crypto } = services;
 
-  /** Identifies the file's bytes without a second pass over the base. */
-  async function getWorkingHash({ baseHash }, updateBytes) {
-    const updateHash = await crypto.hashBytes(updateBytes);
-    return crypto.hashBytes(encodeLatin1(baseHash + updateHash));
+  /**
+   * Identifies a working copy without a second pass over its base. `readPiece(offset, length)`
+   * reads the update, which photos can make large, so it is hashed in pieces.
+   */
+  async function getWorkingHash(
+    { baseHash, baseLength, byteCount },
+    readPiece,
+  ) {
+    const slicer = createTimeSlicer();
+    let hashes = baseHash;
+    for (
+      let offset = 0;
+      offset < byteCount - baseLength;
+      offset += HASH_PIECE_LENGTH
+    ) {
+      hashes += await crypto.hashBytes(
+        await readPiece(offset, HASH_PIECE_LENGTH),
+      );
+      if (slicer.isSliceExpired()) {
+        await slicer.yieldToEventLoop();
+      }
+    }
+    return crypto.hashBytes(encodeLatin1(hashes));
   }
-
-  const readUpdate = (path, { baseLength, byteCount }) =>
-    fileSystem.readRange(path, baseLength, byteCount - baseLength);
 
   async function describeBase(basePath) {
     const path = paths.resolvePath(basePath);
@@ -77,7 +95,9 @@ export function createWorkingCopyStorage({ services, paths, records }) {
 
   async function verifyWorkingCopy({ path, version, changedRefs }) {
     await verifyFileSize({ fileSystem, path, byteCount: version.byteCount });
-    const hash = await getWorkingHash(version, await readUpdate(path, version));
+    const hash = await getWorkingHash(version, (offset, length) =>
+      fileSystem.readRange(path, version.baseLength + offset, length),
+    );
     assertHash(path, hash, version.workingHash);
     const pdfFile = await openPdfFile({
       fileSystem,
@@ -105,9 +125,12 @@ export function createWorkingCopyStorage({ services, paths, records }) {
       ...selectBase(base),
       generation,
       workingPath: paths.getRelativePath(id, `working-${generation}.pdf`),
-      workingHash: await getWorkingHash(base, updateBytes),
       byteCount: base.baseLength + updateBytes.length,
     };
+    version.workingHash = await getWorkingHash(
+      version,
+      createMemorySource(updateBytes).readBytes,
+    );
     const path = `${paths.temporaryDirectory}/${id}.pdf`;
     const workingPath = paths.resolvePath(version.workingPath);
     try {
@@ -172,8 +195,15 @@ export function createWorkingCopyStorage({ services, paths, records }) {
       return null;
     }
     const path = paths.resolvePath(version.workingPath);
-    const updateBytes = await readUpdate(path, version);
-    const hash = await getWorkingHash(version, updateBytes);
+    const updateBytes = await fileSystem.readRange(
+      path,
+      version.baseLength,
+      version.byteCount - version.baseLength,
+    );
+    const hash = await getWorkingHash(
+      version,
+      createMemorySource(updateBytes).readBytes,
+    );
     return hash === version.workingHash ? updateBytes : null;
   }
 

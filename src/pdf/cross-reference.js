@@ -16,6 +16,7 @@ import { decodeStreamBytes } from './stream-filters.js';
 
 const TAIL_BYTE_COUNT = 2048;
 const TABLE_ROW_LENGTH = 20;
+const MAX_TABLE_BYTE_COUNT = 64 * 1024 * 1024;
 const MAX_SECTION_COUNT = 10_000;
 const MAX_OBJECT_COUNT = 2 ** 23;
 const FREE_ENTRY = Object.freeze({});
@@ -113,8 +114,10 @@ async function readSection(location) {
     throw createMalformedError(`invalid section offset ${location.offset}`);
   }
   const section =
-    (await parseAtOffset(location, parser =>
-      parser.matchKeyword('xref') ? parseTableSection(parser) : null,
+    (await parseAtOffset(
+      { ...location, maxByteCount: MAX_TABLE_BYTE_COUNT },
+      parser =>
+        parser.matchKeyword('xref') ? parseTableSection(parser) : null,
     )) ?? (await readStreamSection(location));
   if (!(section.trailer instanceof PDFDict)) {
     throw createMalformedError('trailer is not a dictionary');

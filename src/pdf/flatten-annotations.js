@@ -25,6 +25,7 @@ import {
   patchDict,
 } from './pdf-objects.js';
 
+const PLACEMENT_KEYS = ['AP', 'AS', 'BM', 'F', 'Rect'];
 const HIDDEN_FLAG = 2;
 const NO_ROTATE_FLAG = 16;
 const NO_VIEW_FLAG = 32;
@@ -37,6 +38,14 @@ const hasFlag = (annotation, flags) =>
 
 export const isAnnotationHidden = annotation =>
   hasFlag(annotation, HIDDEN_FLAG | NO_VIEW_FLAG);
+
+/** Loads the objects that are needed to find and place the appearance of `annotation`. */
+export async function loadAppearance(pdfFile, annotation) {
+  const entries = PLACEMENT_KEYS.map(key => getRawEntry(annotation, key));
+  await pdfFile.loadObjectGraph(pdfFile.context.obj(entries), {
+    skipKeys: ['Resources'],
+  });
+}
 
 /** Returns { ref, stream } for the normal appearance of a loaded annotation, or null. */
 export function findAppearance(annotation) {
@@ -156,7 +165,7 @@ export async function flattenAnnotations({
   const slicer = createTimeSlicer({ signal });
   const lines = ['Q '.repeat(STATE_GUARD_DEPTH)];
   for (const annotation of annotations) {
-    await pdfFile.loadObjectGraph(annotation);
+    await loadAppearance(pdfFile, annotation);
     lines.push(
       formatAnnotationContent({ annotation, page, overlay, addResource }),
     );

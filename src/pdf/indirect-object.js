@@ -17,26 +17,29 @@ export class FileStream extends PDFStream {
   }
 }
 
-/** Parses `N G obj ...` at `offset` and returns { objectNumber, object }. */
+function parseObjectBody(parser, windowOffset) {
+  if (parser.matchKeyword('endobj')) {
+    return undefined;
+  }
+  const object = parser.readObject();
+  if (!(object instanceof PDFDict && parser.matchKeyword('stream'))) {
+    return object;
+  }
+  const keywordEndOffset = windowOffset + parser.offset;
+  const nextText = decodeLatin1(parser.readBytes(END_KEYWORD.length));
+  const lineEnd = /^ *(\r\n|\n|\r)/.exec(nextText)?.[0] ?? '';
+  return new FileStream(object, keywordEndOffset + lineEnd.length);
+}
+
+/** Parses `N G obj ...` at `offset`. The result's `endOffset` is where parsing stopped. */
 export function readIndirectObject({ source, offset, context }) {
   return parseAtOffset({ source, offset, context }, parser => {
     const objectNumber = parser.readUnsignedInteger();
-    parser.readUnsignedInteger();
+    const generationNumber = parser.readUnsignedInteger();
     parser.expectKeyword('obj');
-    if (parser.matchKeyword('endobj')) {
-      return { objectNumber, object: undefined };
-    }
-    const object = parser.readObject();
-    if (!(object instanceof PDFDict && parser.matchKeyword('stream'))) {
-      return { objectNumber, object };
-    }
-    const keywordEndOffset = offset + parser.offset;
-    const nextText = decodeLatin1(parser.readBytes(END_KEYWORD.length));
-    const lineEnd = /^ *(\r\n|\n|\r)/.exec(nextText)?.[0] ?? '';
-    return {
-      objectNumber,
-      object: new FileStream(object, keywordEndOffset + lineEnd.length),
-    };
+    const object = parseObjectBody(parser, offset);
+    const endOffset = offset + parser.offset;
+    return { objectNumber, generationNumber, object, endOffset };
   });
 }
 

@@ -15,7 +15,7 @@ import { assertWithinLimit, createMalformedError } from './pdf-errors.js';
 import { toPdfName } from './pdf-objects.js';
 
 const MAX_NESTING_DEPTH = 100;
-const MAX_OBJECT_BYTE_COUNT = 64 * 1024 * 1024;
+const MAX_OBJECT_BYTE_COUNT = 8 * 1024 * 1024;
 const INITIAL_WINDOW_BYTE_COUNT = 16 * 1024;
 const WINDOW_GROWTH_FACTOR = 8;
 
@@ -240,13 +240,16 @@ export function parseBytes({ bytes, context }, parse) {
 }
 
 /** Returns `parse(parser)` for a window of `source` that starts at `offset` and grows until it suffices. */
-export async function parseAtOffset({ source, offset, context }, parse) {
+export async function parseAtOffset(
+  { source, offset, context, maxByteCount = MAX_OBJECT_BYTE_COUNT },
+  parse,
+) {
   for (
     let byteCount = INITIAL_WINDOW_BYTE_COUNT;
     ;
     byteCount *= WINDOW_GROWTH_FACTOR
   ) {
-    assertWithinLimit('object byteCount', byteCount, MAX_OBJECT_BYTE_COUNT);
+    assertWithinLimit('object byteCount', byteCount, maxByteCount);
     const bytes = await source.readBytes(offset, byteCount);
     const result = parseBytes({ bytes, context }, parse);
     if (result !== undefined) {

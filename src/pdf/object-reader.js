@@ -1,4 +1,12 @@
-import { PDFArray, PDFName, PDFNull, PDFRef, PDFStream } from '@cantoo/pdf-lib';
+import {
+  PDFArray,
+  PDFName,
+  PDFNull,
+  PDFNumber,
+  PDFRawStream,
+  PDFRef,
+  PDFStream,
+} from '@cantoo/pdf-lib';
 import { createTimeSlicer } from '../core/time-slicer.js';
 import {
   FileStream,
@@ -20,6 +28,9 @@ const CACHED_OBJECT_STREAM_COUNT = 32;
 
 /** Returns the references directly inside `object`, except under the PDFNames `skippedNames`. */
 export function listReferences(object, skippedNames = [], refs = []) {
+  if (object instanceof PDFNumber || object instanceof PDFName) {
+    return refs;
+  }
   if (object instanceof PDFRef) {
     refs.push(object);
   } else if (object instanceof PDFArray) {
@@ -39,7 +50,12 @@ export function listReferences(object, skippedNames = [], refs = []) {
 }
 
 /** Reads objects on demand. Resolved objects are kept in `context`, where the accessors of pdf-objects.js find them. */
-export function createObjectReader({ source, context, crossReference }) {
+export function createObjectReader({
+  source,
+  context,
+  crossReference,
+  decryptObject,
+}) {
   const getOrLoadObjectStream = createPromiseCache(CACHED_OBJECT_STREAM_COUNT);
 
   async function readUncompressedObject(objectNumber, { offset }) {
@@ -49,7 +65,7 @@ export function createObjectReader({ source, context, crossReference }) {
         `objectNumber ${objectNumber} is not at offset ${offset}`,
       );
     }
-    return result.object;
+    return decryptObject ? decryptObject(result.object, result) : result.object;
   }
 
   const isCompressed = ({ objectNumber }) =>
@@ -60,7 +76,7 @@ export function createObjectReader({ source, context, crossReference }) {
     // An object stream that depends on a compressed object could wait for itself.
     const stream = isCompressed(ref) ? undefined : await readObject(ref);
     if (
-      !(stream instanceof FileStream) ||
+      !(stream instanceof PDFStream) ||
       listReferences(stream).some(isCompressed)
     ) {
       throw createMalformedError(`${ref} is not a valid object stream`);
@@ -140,7 +156,10 @@ export function createObjectReader({ source, context, crossReference }) {
   }
 
   async function readRawStreamBytes(stream) {
-    if (!(stream instanceof PDFStream)) {
+    if (stream instanceof PDFRawStream) {
+      return stream.contents;
+    }
+    if (!(stream instanceof FileStream)) {
       throw createMalformedError('expected a stream');
     }
     const byteCount = await getStreamLength(stream);

@@ -1,5 +1,4 @@
 import { CodedError } from '../core/coded-error.js';
-import { getRawEntry } from './pdf-objects.js';
 
 export function createMalformedError(message, cause) {
   return new CodedError('PDF_MALFORMED', message, { cause });
@@ -11,12 +10,6 @@ export function assertWithinLimit(name, value, limit) {
       'PDF_LIMIT_EXCEEDED',
       `${name} ${value} exceeds ${limit}`,
     );
-  }
-}
-
-export function assertUnencrypted(trailer) {
-  if (getRawEntry(trailer, 'Encrypt')) {
-    throw new CodedError('PDF_ENCRYPTED', 'trailer has /Encrypt');
   }
 }
 

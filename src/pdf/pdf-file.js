@@ -1,9 +1,11 @@
 import { PDFContext, PDFDict } from '@cantoo/pdf-lib';
+import { CodedError } from '../core/coded-error.js';
 import { createFileSource } from './byte-source.js';
 import { readCrossReference } from './cross-reference.js';
 import { createObjectReader } from './object-reader.js';
 import { openPageTree } from './page-tree.js';
-import { assertUnencrypted, createMalformedError } from './pdf-errors.js';
+import { createMalformedError } from './pdf-errors.js';
+import { getRawEntry } from './pdf-objects.js';
 
 /**
  * Opens the PDF in the byte source `source`, reading only its cross-reference chain, catalog
@@ -14,7 +16,9 @@ export async function openPdfSource(source) {
   const context = PDFContext.create();
   const crossReference = await readCrossReference({ source, context });
   const { trailer } = crossReference;
-  assertUnencrypted(trailer);
+  if (getRawEntry(trailer, 'Encrypt')) {
+    throw new CodedError('PDF_ENCRYPTED', 'trailer has /Encrypt');
+  }
   const reader = createObjectReader({ source, context, crossReference });
   const catalog = await reader.resolveEntry(trailer, 'Root');
   if (!(catalog instanceof PDFDict)) {

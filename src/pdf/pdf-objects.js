@@ -11,10 +11,9 @@ import {
   PDFStream,
   PDFString,
 } from '@cantoo/pdf-lib';
-import { strFromU8 } from 'fflate';
 import { getBoundingRect } from '../geometry/rect.js';
+import { decodeTextString } from './text-strings.js';
 
-const UTF8_MARKER = '\xEF\xBB\xBF';
 const namesByText = new Map();
 
 /** PDFName.of without its regular expression on repeated calls. */
@@ -42,15 +41,14 @@ export const asNumber = object =>
 export const asName = object =>
   object instanceof PDFName ? object.decodeText() : undefined;
 
+export const asBytes = object =>
+  object instanceof PDFString || object instanceof PDFHexString
+    ? object.asBytes()
+    : undefined;
+
 export function asText(object) {
-  if (!(object instanceof PDFString || object instanceof PDFHexString)) {
-    return undefined;
-  }
-  // pdf-lib decodes UTF-16 and PDFDocEncoding, but not the UTF-8 of PDF 2.0.
-  const text = object.decodeText();
-  return text.startsWith(UTF8_MARKER)
-    ? strFromU8(object.asBytes().subarray(UTF8_MARKER.length))
-    : text;
+  const bytes = asBytes(object);
+  return bytes && decodeTextString(bytes);
 }
 
 /** Returns the elements with loaded references followed. */

@@ -1,8 +1,7 @@
-import { PDFNull, PDFRawStream, PDFRef } from '@cantoo/pdf-lib';
+import { PDFRef } from '@cantoo/pdf-lib';
 import { createTimeSlicer } from '../core/time-slicer.js';
 import { concatenateBytes, countBytes, encodeLatin1 } from './bytes.js';
 import { serializeCrossReference } from './cross-reference-writer.js';
-import { FileStream } from './indirect-object.js';
 import { listReferences } from './object-reader.js';
 import { serializeIndirectObject } from './object-serializer.js';
 import { getRawEntry } from './pdf-objects.js';
@@ -10,17 +9,34 @@ import { getRawEntry } from './pdf-objects.js';
 // A base can end without a line end after %%EOF.
 const SEPARATOR = encodeLatin1('\n');
 
-function createEntry(ref, object) {
-  const chunks = serializeIndirectObject({ ref, object });
+function createEntry(
+  ref,
+  object,
+  chunks = serializeIndirectObject({ ref, object }),
+) {
   const byteCount = countBytes(chunks);
   return { ref, object, chunks, byteCount, childRefs: listReferences(object) };
 }
 
-function listUpdateRefs({ crossReference }) {
-  return crossReference.listNewestObjectNumbers().flatMap(objectNumber => {
-    const entry = crossReference.findEntry(objectNumber);
-    return entry ? PDFRef.of(objectNumber, entry.generationNumber) : [];
-  });
+/** Maps the object numbers of an update to { ref, offset, endOffset }. serializeUpdate writes them in ascending order. */
+function locateUpdateObjects({ crossReference }) {
+  const rows = crossReference
+    .listNewestObjectNumbers()
+    .map(objectNumber => ({
+      objectNumber,
+      ...crossReference.findEntry(objectNumber),
+    }))
+    .filter(({ offset }) => offset);
+  return new Map(
+    rows.map(({ objectNumber, generationNumber, offset }, index) => [
+      objectNumber,
+      {
+        ref: PDFRef.of(objectNumber, generationNumber),
+        offset,
+        endOffset: rows[index + 1]?.offset ?? crossReference.startOffset,
+      },
+    ]),
+  );
 }
 
 function serializeUpdate({ basePdfFile, entries, trailerEntries }) {
@@ -63,18 +79,21 @@ export function createUpdateWriter({ basePdfFile, pdfFile = basePdfFile }) {
   const oldEntriesByNumber = new Map();
   let changedEntriesByNumber = new Map();
   let nextObjectNumber = pdfFile.crossReference.objectCount;
-  let oldRootRefs;
+  let oldLocationsByNumber;
 
   const isInBase = ref => ref.objectNumber < baseObjectCount;
 
   async function loadOldEntry(ref) {
-    let object = (await pdfFile.resolveObject(ref)) ?? PDFNull;
-    if (object instanceof FileStream) {
-      const data = await pdfFile.readRawStreamBytes(object);
-      object = PDFRawStream.of(object.dict, data);
-    }
-    oldEntriesByNumber.set(ref.objectNumber, createEntry(ref, object));
-    return oldEntriesByNumber.get(ref.objectNumber);
+    const location = oldLocationsByNumber.get(ref.objectNumber);
+    const chunks = location && [
+      await pdfFile.source.readBytes(
+        location.offset,
+        location.endOffset - location.offset,
+      ),
+    ];
+    const entry = createEntry(ref, await pdfFile.resolveObject(ref), chunks);
+    oldEntriesByNumber.set(ref.objectNumber, entry);
+    return entry;
   }
 
   async function serializeChangedObjects(objects, slicer) {
@@ -101,13 +120,13 @@ export function createUpdateWriter({ basePdfFile, pdfFile = basePdfFile }) {
   async function buildUpdate(objects, { trailerEntries } = {}) {
     const slicer = createTimeSlicer();
     const entriesByNumber = await serializeChangedObjects(objects, slicer);
-    oldRootRefs ??= hasOldUpdate
-      ? listUpdateRefs(pdfFile).filter(isInBase)
-      : [];
-    const rootRefs = objects.map(([ref]) => ref).filter(isInBase);
-    const refsByNumber = new Map(
-      oldRootRefs.concat(rootRefs).map(ref => [ref.objectNumber, ref]),
-    );
+    oldLocationsByNumber ??= hasOldUpdate
+      ? locateUpdateObjects(pdfFile)
+      : new Map();
+    const rootRefs = Array.from(oldLocationsByNumber.values(), ({ ref }) => ref)
+      .concat(objects.map(([ref]) => ref))
+      .filter(isInBase);
+    const refsByNumber = new Map(rootRefs.map(ref => [ref.objectNumber, ref]));
     const entries = [];
     for (const ref of refsByNumber.values()) {
       const entry =
