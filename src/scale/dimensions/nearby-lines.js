@@ -22,7 +22,9 @@ const MIN_LINE_LENGTH_EM = 0.3;
 const MAX_CLEARANCE_EM = 2.5;
 const HALF_TEXT_HEIGHT_EM = 0.4;
 const MAX_ANGLE_SINE = 0.03;
-const MAX_LINE_COUNT = 8;
+const MAX_LINE_COUNT = 20;
+// Most bare numbers and worded values are no dimensions, so fewer lines are tried for them.
+const MAX_LINE_COUNT_IF_UNLIKELY = 8;
 
 function getPlacement({ along, across, cosine, sine }, length, halfHeight) {
   if (Math.abs(across) < halfHeight) {
@@ -85,13 +87,15 @@ export function findNearbyLines(linework, label) {
     .map(index => locateLabel(linework, index, label))
     .filter(line => line?.clearanceEm <= MAX_CLEARANCE_EM)
     .sort((a, b) => a.minCost - b.minCost);
+  const isUnlikely = label.bareNumber || label.hasDescription;
+  const maxLineCount = isUnlikely ? MAX_LINE_COUNT_IF_UNLIKELY : MAX_LINE_COUNT;
   const lines = [];
   for (const candidate of candidates) {
     const lineIndex = lines.findIndex(({ axis }) =>
       isCollinear(getLocalSegment(linework, axis, candidate.index)),
     );
     if (lineIndex < 0) {
-      if (lines.length === MAX_LINE_COUNT) break;
+      if (lines.length === maxLineCount) break;
       lines.push(candidate);
     } else if (candidate.length > lines[lineIndex].length) {
       // The longest of several collinear segments gives the most exact direction.
