@@ -124,6 +124,12 @@ describe('geometry', () => {
     expect(lineWidths[0]).toBe(1.5);
   });
 
+  test('reads a straight curve as one line', async () => {
+    expect(await readFixtureSegments('10 20 m 10 20 30 40 30 40 c S')).toEqual([
+      LINE,
+    ]);
+  });
+
   test('keeps the chords of a curve within 0.05 pt of it', async () => {
     const segments = await readFixtureSegments(
       '100 0 m 100 55.228 55.228 100 0 100 c S',

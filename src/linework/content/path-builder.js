@@ -1,4 +1,9 @@
 import {
+  getCrossProduct,
+  getDotProduct,
+  subtractPoints,
+} from '../../geometry/point.js';
+import {
   CURVE_FLAG,
   SMOOTH_END_FLAG,
   SMOOTH_START_FLAG,
@@ -7,6 +12,8 @@ import { getSegmentPoints } from '../segment-list.js';
 
 const FLATNESS_TOLERANCE_PT = 0.025;
 const MAX_CHORD_COUNT = 256;
+// A control point's distance from the chord, as a fraction of the chord's length.
+const STRAIGHTNESS_TOLERANCE = 0.0001;
 
 /**
  * Builds the current path in default user space, directly at the end of `segments`.
@@ -42,6 +49,10 @@ export class PathBuilder {
   /** Flattens a cubic Bezier curve from the current point. */
   curveTo(control1, control2, end) {
     const { x, y } = this;
+    if (isStraightCurve([x, y], control1, control2, end)) {
+      this.lineTo(end[0], end[1]);
+      return;
+    }
     const chordCount = getChordCount([x, y], control1, control2, end);
     let flags = CURVE_FLAG;
     for (let index = 1; index < chordCount; index++) {
@@ -139,6 +150,15 @@ export class PathBuilder {
     this.segments.count = this.startIndex;
     this.hasEarlierOpenSubpath = false;
   }
+}
+
+/** Illustration programs write lines as curves whose control points lie on the chord. */
+function isStraightCurve(start, control1, control2, end) {
+  const chord = subtractPoints(end, start);
+  const maxArea = STRAIGHTNESS_TOLERANCE * getDotProduct(chord, chord);
+  const isOnChord = control =>
+    Math.abs(getCrossProduct(chord, subtractPoints(control, start))) < maxArea;
+  return isOnChord(control1) && isOnChord(control2);
 }
 
 /** Wang's formula: the count of equal parameter steps that keeps each chord within the tolerance. */
