@@ -133,6 +133,15 @@ describe('objects', () => {
     expect(asNumbers(array)).toEqual(Array(50_000).fill(123));
   });
 
+  test.each(['/Width NaN', '/BaseFont /Arial Narrow', '/Widths [1 - 2]'])(
+    'keeps the other entries of a dictionary with %s',
+    async entryText => {
+      const dict = await readObject(`<< ${entryText} /Value 7 /Last >>`);
+
+      expect(getNumber(dict, 'Value')).toBe(7);
+    },
+  );
+
   test('decodes a very long string', async () => {
     const text = 'a'.repeat(300_000);
 

@@ -74,9 +74,8 @@ export function createFileCache({ fileSystem, directory, maxByteCount }) {
   /** Returns the path of the cached file `name`, or null. */
   async function findFile(name) {
     const path = getPath(name);
-    const isCached = await fileSystem.hasPath(path);
     sizesByName.delete(name);
-    if (!isCached) {
+    if (!(await fileSystem.hasPath(path))) {
       return null;
     }
     const size = await fileSystem.getFileSize(path);

@@ -5,6 +5,7 @@ import {
   PDFBool,
   PDFDict,
   PDFHexString,
+  PDFName,
   PDFNull,
   PDFNumber,
   PDFRef,
@@ -36,10 +37,9 @@ const BYTE_CLASSES = Uint8Array.from({ length: 256 }, (_, byte) => {
   return '()<>[]{}/%'.includes(character) ? DELIMITER : REGULAR;
 });
 
-const KEYWORD_OBJECTS = new Map([
+const BOOLEAN_OBJECTS = new Map([
   ['true', PDFBool.True],
   ['false', PDFBool.False],
-  ['null', PDFNull],
 ]);
 
 const isDigit = byte => byte >= ZERO && byte <= NINE;
@@ -142,7 +142,7 @@ class ObjectParser {
   }
 
   readName() {
-    this.expectKeyword('/');
+    this.offset++;
     return toPdfName(this.readToken());
   }
 
@@ -152,10 +152,11 @@ class ObjectParser {
     if (Number.isFinite(number)) {
       return this.matchReference(number) ?? PDFNumber.of(number);
     }
-    if (!KEYWORD_OBJECTS.has(token)) {
-      throw createMalformedError(`unexpected token "${token.slice(0, 20)}"`);
+    if (token === '' || token === 'endobj') {
+      throw createMalformedError(`expected an object, found "${token}"`);
     }
-    return KEYWORD_OBJECTS.get(token);
+    // Producers write tokens such as NaN. Like viewers, keep the rest of the object.
+    return BOOLEAN_OBJECTS.get(token) ?? PDFNull;
   }
 
   matchReference(objectNumber) {
@@ -216,9 +217,9 @@ class ObjectParser {
     assertWithinLimit('nesting depth', depth, MAX_NESTING_DEPTH);
     const entries = new Map();
     while (this.peekByte() !== GREATER) {
-      const key = this.readName();
-      // Viewers ignore a final key that has no value.
-      if (this.peekByte() !== GREATER) {
+      const key = this.readObject(depth);
+      // Viewers ignore a key that is no name, and a final key without a value.
+      if (key instanceof PDFName && this.peekByte() !== GREATER) {
         entries.set(key, this.readObject(depth));
       }
     }
