@@ -9,11 +9,14 @@ import {
 } from '../src/geometry/point.js';
 import {
   CURVE_FLAG,
+  FILLED_FLAG,
   SMOOTH_END_FLAG,
   SMOOTH_START_FLAG,
 } from '../src/linework/segment-flags.js';
 
 const TOUCH_TOLERANCE_PT = 0.1;
+const FILL_PENALTY_PT = 3;
+const EPSILON_PT = 1e-6;
 const MIN_DEGREES_BY_CHORD_COUNT = [1, 16, 32];
 
 function intersectSegments(a, b) {
@@ -52,40 +55,54 @@ function listNearbySegments({ linework, point, tolerance }) {
   return segments;
 }
 
-/** Returns { kind, distance } of the best intersection or endpoint, or null. */
-function findVertexByBruteForce(query) {
-  const segments = listNearbySegments(query);
+function listIntersections(segments, tolerance) {
   const lines = segments.filter(
     ({ start, end }) => getDistance(start, end) > 0,
   );
-  const pointsByKind = {
-    intersection: lines.flatMap((line, index) =>
-      lines
-        .slice(0, index)
-        .map(other => intersectSegments(line, other))
-        .filter(Boolean),
-    ),
+  const fillPenalty = Math.min(FILL_PENALTY_PT, tolerance / 2);
+  const intersections = [];
+  lines.forEach((line, index) => {
+    for (const other of lines.slice(0, index)) {
+      const point = intersectSegments(line, other);
+      const isFilled = (line.flags | other.flags) & FILLED_FLAG;
+      if (point)
+        intersections.push({ point, penalty: isFilled ? fillPenalty : 0 });
+    }
+  });
+  return intersections;
+}
+
+/** Returns { kind, points } with all equally good intersections or endpoints, or null. */
+function findVerticesByBruteForce(query) {
+  const segments = listNearbySegments(query);
+  const candidatesByKind = {
+    intersection: listIntersections(segments, query.tolerance),
     endpoint: segments.flatMap(({ start, end, flags }) => [
-      ...(flags & SMOOTH_START_FLAG ? [] : [start]),
-      ...(flags & SMOOTH_END_FLAG ? [] : [end]),
+      ...(flags & SMOOTH_START_FLAG ? [] : [{ point: start }]),
+      ...(flags & SMOOTH_END_FLAG ? [] : [{ point: end }]),
     ]),
   };
-  for (const [kind, points] of Object.entries(pointsByKind)) {
-    const distance = points.reduce(
-      (minimum, point) => Math.min(minimum, getDistance(point, query.point)),
-      Infinity,
-    );
-    if (distance <= query.tolerance) return { kind, distance };
+  const getScore = ({ point, penalty = 0 }) =>
+    getDistance(point, query.point) + penalty;
+  for (const [kind, candidates] of Object.entries(candidatesByKind)) {
+    const ranking = candidates
+      .filter(({ point }) => getDistance(point, query.point) <= query.tolerance)
+      .sort((a, b) => getScore(a) - getScore(b));
+    const points = ranking
+      .filter(
+        candidate => getScore(candidate) < getScore(ranking[0]) + EPSILON_PT,
+      )
+      .map(candidate => candidate.point);
+    if (points.length > 0) return { kind, points };
   }
   return null;
 }
 
-/** Returns whether `snap` is as near as the brute-force answer to `query`, and of the same kind. */
 export function matchesBruteForce(query, snap) {
-  const expected = findVertexByBruteForce(query);
+  const expected = findVerticesByBruteForce(query);
   if (!expected) return snap === null || snap.kind === 'perpendicular';
   return (
     snap?.kind === expected.kind &&
-    Math.abs(getDistance(snap.point, query.point) - expected.distance) < 1e-6
+    expected.points.some(point => getDistance(point, snap.point) < EPSILON_PT)
   );
 }

@@ -25,6 +25,10 @@ describe('intersections', () => {
     ['a line that ends on another', '150 100 m 150 400 l S'],
     ['a line that stops a plotter step short', '150 100.06 m 150 400 l S'],
     ['a crossing beside a nearer endpoint', '150 50 m 150 104 l S'],
+    [
+      'the crossing under a filled tick',
+      '150 50 m 150 400 l S 144 95 m 155 106 l 156 105 l 145 94 l f',
+    ],
     ['the nearer of two crossings', '158 50 m 158 400 l 150 50 m 150 400 l S'],
   ])('snaps to %s', async (_, content) => {
     expect(
@@ -231,7 +235,7 @@ test('gives the same answers as a brute-force search', async () => {
       .tuple(point, step, step)
       .map(([[x, y], dx, dy]) => `${x} ${y} m ${x + dx} ${y + dy} l S`),
     fc
-      .tuple(point, step, step, fc.constantFrom('S', 'f'))
+      .tuple(point, step, step, fc.constantFrom('S', 'f', 'f 0.5 g', 'f 1 g'))
       .map(
         ([[x, y], dx, dy, paint]) =>
           `${x} ${y} ${3 * dx} ${3 * dy} re ${paint}`,

@@ -16,7 +16,7 @@ function appendGroup({ coordinates, count }, startIndex, groups) {
   let minY = coordinates[startIndex * 4 + 1];
   let maxX = minX;
   let maxY = minY;
-  let checksum = 0;
+  let coordinateSum = 0;
   let index = startIndex;
   do {
     const offset = index * 4;
@@ -41,10 +41,10 @@ function appendGroup({ coordinates, count }, startIndex, groups) {
     else if (y1 > maxY) maxY = y1;
     if (y2 < minY) minY = y2;
     else if (y2 > maxY) maxY = y2;
-    checksum += x1 + y1 + x2 + y2;
+    coordinateSum += x1 + y1 + x2 + y2;
   } while (++index < maxEndIndex);
 
-  if (!Number.isFinite(checksum)) {
+  if (!Number.isFinite(coordinateSum)) {
     throw createMalformedError(
       `a coordinate near segment ${startIndex} is not finite`,
     );

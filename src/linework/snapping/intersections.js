@@ -13,7 +13,8 @@ const MIN_CROSSING_SINES = [
 ].map(Math.sin);
 
 /** Returns the segment at `index` as a start, a unit direction and a length, with its distance from `point`. */
-export function describeSegment({ coordinates, flags }, index, point) {
+export function describeSegment(linework, index, point) {
+  const { coordinates } = linework;
   const offset = index * 4;
   const x = coordinates[offset];
   const y = coordinates[offset + 1];
@@ -27,8 +28,9 @@ export function describeSegment({ coordinates, flags }, index, point) {
   const gapX = x + unitX * position - point[0];
   const gapY = y + unitY * position - point[1];
   const distance = Math.sqrt(gapX * gapX + gapY * gapY);
-  const chordCount = flags[index] & CURVE_FLAG ? 1 : 0;
-  return { index, x, y, unitX, unitY, length, distance, chordCount };
+  const flags = linework.flags[index];
+  const chordCount = flags & CURVE_FLAG ? 1 : 0;
+  return { index, flags, x, y, unitX, unitY, length, distance, chordCount };
 }
 
 export const isOnSegment = (position, { length }) =>
