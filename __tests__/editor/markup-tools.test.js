@@ -213,6 +213,16 @@ describe('text', () => {
     expect(editor.getState().prompt).toBeNull();
   });
 
+  test('text typed near the edge stays on the page', async () => {
+    const editor = await openTool('text');
+    editor.tapPoints([580, 400]);
+    editor.setPromptText('Hold for field dimensions');
+
+    editor.submitText();
+
+    expect(getOnlyMarkup(editor).geometry.points[0][0]).toBeLessThan(450);
+  });
+
   test('blank text adds no markup', async () => {
     const editor = await openTool('text');
     editor.tapPoints([100, 400]);

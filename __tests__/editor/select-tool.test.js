@@ -21,11 +21,12 @@ async function openSelectedDimension(options) {
   return { editor, id, getPoints: () => editor.getMarkup(id).geometry.points };
 }
 
-function longPressPoint(editor, point) {
+function longPressPoint(editor, point, ...path) {
   jest.useFakeTimers();
   editor.pressPoint(point);
   jest.advanceTimersByTime(1000);
   jest.useRealTimers();
+  path.forEach(editor.slideToPoint);
   editor.releasePoint();
 }
 
@@ -198,6 +199,15 @@ test('a long press opens the menu of the markup', async () => {
     type: 'markup-menu',
     markupId: id,
   });
+});
+
+test('hesitating before a drag still drags', async () => {
+  const { editor } = await openSelectedDimension();
+
+  longPressPoint(editor, [244, 100], [280, 100]);
+
+  expect(editor.listValues()).toEqual([`10'-0"`]);
+  expect(editor.getState().prompt).toBeNull();
 });
 
 test("holding still on a dimension's end with the Dimension tool places a point", async () => {

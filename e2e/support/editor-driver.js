@@ -97,8 +97,11 @@ export async function createEditorDriver(page) {
   }
 
   async function dragPoint(start, ...path) {
-    await pressPoint(start);
-    for (const point of path) await slideToPoint(point);
+    const matrix = await getUserToWindowMatrix();
+    await touch.pressFingers(transformPoint(matrix, start));
+    for (const point of path) {
+      await touch.moveFingers(transformPoint(matrix, point));
+    }
     await touch.releaseFingers();
   }
 

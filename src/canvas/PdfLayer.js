@@ -7,28 +7,9 @@ import {
   getRectWidth,
 } from '../geometry/rect.js';
 import { useServices } from '../ui/services-context.js';
+import { EMPTY_BUFFERS, reduceBuffers } from './pdf-buffers.js';
 import { getFitScale } from './viewport.js';
 import { useLayerStyle } from './worklets/viewport-hooks.js';
-
-const EMPTY_BUFFERS = { shown: null, rendering: null, requested: null };
-
-/** Keeps `shown` until the source that is `rendering` has pixels, and renders one source at a time. */
-function reduceBuffers(buffers, { type, source }) {
-  if (type !== 'request' && source !== buffers.rendering) {
-    return buffers;
-  }
-  const requested = type === 'request' ? source : buffers.requested;
-  if (type === 'request' && buffers.rendering) {
-    return { ...buffers, shown: requested && buffers.shown, requested };
-  }
-  const shown = type === 'load' ? source : buffers.shown;
-  const isFinished = type !== 'request' && source === requested;
-  return {
-    shown: requested && shown,
-    rendering: isFinished || requested === shown ? null : requested,
-    requested,
-  };
-}
 
 /** Returns the whole-pixel size of a view of `displayRect`, and the scale at which a page fits that size. */
 export function getLayerLayout(displayRect, requestedPixelsPerPoint) {
@@ -125,6 +106,6 @@ export function PdfLayer({ source, isSourceLoading, liveViewport, onSettle }) {
 
 const styles = StyleSheet.create({
   buffer: { left: 0, position: 'absolute', top: 0 },
-  // Not 0: Core Animation does not draw the tiles of a fully transparent layer.
+  // Not 0, since a platform may skip drawing a fully transparent view.
   rendering: { opacity: 0.02 },
 });

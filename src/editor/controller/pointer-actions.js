@@ -4,6 +4,8 @@ import { TAP_SLOP_PX } from '../../canvas/worklets/touch-handlers.js';
 import { getDistance } from '../../geometry/point.js';
 
 const LONG_PRESS_DURATION_MS = 550;
+// A finger drifts while it is held, and that must not close the menu.
+const LONG_PRESS_SLOP_PX = 20;
 
 /**
  * Routes one pointer to the active tool. A drag only builds previews until the pointer is
@@ -11,7 +13,7 @@ const LONG_PRESS_DURATION_MS = 550;
  */
 export function createPointerActions(editor) {
   const { getState, setState } = editor;
-  // { startPointer, drag, hasMoved, longPressTimer } while a pointer is down.
+  // { startPointer, drag, hasMoved, isLongPress, longPressTimer } while a pointer is down.
   let press = null;
 
   function handlePointerCancel() {
@@ -35,9 +37,19 @@ export function createPointerActions(editor) {
     const { startPointer } = press;
     const markup = editor.getTool().findMenuTarget?.(editor, startPointer);
     if (markup) {
-      handlePointerCancel();
+      press.isLongPress = true;
+      setState({ preview: null });
       editor.openMarkupMenu(markup, startPointer.screenPoint);
     }
+  }
+
+  // A user who hesitates before dragging gets the drag, not the menu.
+  function beginMovement() {
+    clearTimeout(press.longPressTimer);
+    if (press.isLongPress) {
+      setState({ prompt: null });
+    }
+    Object.assign(press, { hasMoved: true, isLongPress: false });
   }
 
   /** Returns true if the tool takes the drag. Otherwise dragging pans the sheet. */
@@ -59,12 +71,15 @@ export function createPointerActions(editor) {
     if (!press) {
       return;
     }
-    const { screenPoint } = press.startPointer;
-    if (getDistance(screenPoint, pointer.screenPoint) > TAP_SLOP_PX) {
-      press.hasMoved = true;
-      clearTimeout(press.longPressTimer);
+    const slopPx = press.isLongPress ? LONG_PRESS_SLOP_PX : TAP_SLOP_PX;
+    if (
+      getDistance(press.startPointer.screenPoint, pointer.screenPoint) > slopPx
+    ) {
+      beginMovement();
     }
-    updatePreview(pointer);
+    if (!press.isLongPress) {
+      updatePreview(pointer);
+    }
   }
 
   function enableStylusOnlyOnce() {
@@ -75,7 +90,8 @@ export function createPointerActions(editor) {
   }
 
   function handlePointerUp(pointer) {
-    if (!press) {
+    if (!press || press.isLongPress) {
+      handlePointerCancel();
       return;
     }
     const { startPointer, drag, hasMoved } = press;
@@ -96,6 +112,7 @@ export function createPointerActions(editor) {
   /** Ends the press because the canvas has begun to pan with it. */
   function handlePanStart() {
     if (press) {
+      beginMovement();
       editor.getTool().handlePanStart?.(editor, press.startPointer);
       handlePointerCancel();
     }

@@ -8,6 +8,7 @@ import { calibrateScale, isSameScale } from '../../scale/scale.js';
 import {
   addRegion,
   createSheetScale,
+  getScaleStatus,
   removeRegion as omitRegion,
   updateRegion,
 } from '../../scale/sheet-scale.js';
@@ -37,17 +38,24 @@ export function createScaleActions(editor) {
 
   /** Stores `sheetScale` and reports it, with the number of measurements whose value it changed. */
   function storeSheetScale(sheetScale, { message, tone }) {
+    const isFirstScale =
+      getScaleStatus(editor.getSheetScale()) === 'uncalibrated';
     const previousMarkups = editor.getPageMarkups();
     document.setSheetScales({ [getState().pageIndex]: sheetScale });
     const changedCount = previousMarkups.filter(
       ({ id, scale }) => !isSameScale(scale, editor.getMarkup(id).scale),
     ).length;
-    editor.showUndoToast(
-      changedCount === 0
-        ? message
-        : `${message} ${formatCount(changedCount, 'measurement')} changed.`,
-      tone,
-    );
+    if (changedCount > 0) {
+      editor.showUndoToast(
+        `${message} ${formatCount(changedCount, 'measurement')} changed.`,
+        tone,
+      );
+    } else if (isFirstScale) {
+      // Nothing was replaced, and an Undo button would lie over the points that are tapped next.
+      editor.showToast(message, { tone });
+    } else {
+      editor.showUndoToast(message, tone);
+    }
   }
 
   function applyToSheet(sheetScale, notice) {

@@ -2,6 +2,7 @@ import { getDisplayAxes } from '../../geometry/page-transform.js';
 import { scaleVector, subtractPoints } from '../../geometry/point.js';
 import { copyMarkup } from '../../markups/markup.js';
 import { getMarkupName } from './markup-messages.js';
+import { moveOntoPage } from './page-bounds.js';
 
 const DUPLICATE_OFFSET_PX = 24;
 const SELECTION_PANELS = ['inspector', 'keypad'];
@@ -80,7 +81,7 @@ export function createSelectionActions(editor) {
       DUPLICATE_OFFSET_PX / viewport.scale,
     );
     const original = editor.getMarkup(markupId);
-    editor.commitMarkup(copyMarkup(original, offset), {
+    editor.commitMarkup(moveOntoPage(editor, copyMarkup(original, offset)), {
       original,
       onCommit: copy => showHandles(copy.id),
     });

@@ -1,3 +1,5 @@
+import { moveTextBoxOntoPage } from './page-bounds.js';
+
 export function createTextActions(editor) {
   const { document, getState, setState } = editor;
 
@@ -22,17 +24,18 @@ export function createTextActions(editor) {
   function setPromptText(text) {
     const prompt = getTextPrompt();
     if (prompt) {
-      openTextPrompt({ ...prompt.markup, text });
+      openTextPrompt(moveTextBoxOntoPage(editor, { ...prompt.markup, text }));
     }
   }
 
   function storeText(markup, text) {
-    if (!editor.getMarkup(markup.id)) {
+    const storedMarkup = editor.getMarkup(markup.id);
+    if (!storedMarkup) {
       return document.addMarkup({ ...markup, text });
     }
-    return document.updateMarkup(markup.id, draft => {
-      draft.text = text;
-    });
+    return markup === storedMarkup
+      ? markup
+      : document.updateMarkup(markup.id, () => ({ ...markup, text }));
   }
 
   /** Puts the text typed so far into the document and leaves the prompt open. */
