@@ -5,7 +5,6 @@ import {
   writeShapeStyle,
 } from '../annotations/style-entries.js';
 import { hasCloudyBorder } from '../annotations/vertex-entries.js';
-import { INK_COLORS } from '../colors.js';
 import { createShapeItems } from '../display-list.js';
 import {
   getBoxPoints,
@@ -15,16 +14,12 @@ import {
   setBoxCorners,
 } from '../handles.js';
 import { createPolygonCommands } from '../path-commands.js';
+import { POLYGON_KIND } from './polygon.js';
 
 export const REGION_KIND = {
   label: 'Region',
-  defaultStyle: {
-    color: INK_COLORS.red,
-    width: 2,
-    opacity: 1,
-    fillOpacity: 0.12,
-  },
-  styleFields: ['color', 'width', 'opacity', 'fillOpacity'],
+  defaultStyle: POLYGON_KIND.defaultStyle,
+  styleFields: POLYGON_KIND.styleFields,
   completeDraft: draft =>
     setBoxCorners({ text: '', ...draft }, draft.geometry.points),
   buildDisplayList: markup =>
