@@ -4,8 +4,8 @@ import { startPreviewServer } from './preview/server.js';
 import { generateSampleSet } from './sample-set/sample-set.js';
 
 /** Starts the emulators, the mailbox and the browser preview. `useFreePorts` lets a second stack run beside the first. */
-export async function startStack({ useFreePorts = false, log } = {}) {
-  const backend = await startDevBackend({ useFreePorts, log });
+export async function startStack({ useFreePorts = false, dataDirectory, log }) {
+  const backend = await startDevBackend({ useFreePorts, dataDirectory, log });
   try {
     const preview = await startPreviewServer({
       port: useFreePorts ? 0 : PREVIEW_PORT,

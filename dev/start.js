@@ -45,7 +45,10 @@ const stopRequest = new Promise(resolve =>
 console.log(
   'Starting the emulators and building the preview. The first run takes about a minute.',
 );
-const stack = await startStack({ log: console.log }).catch(error => {
+const stack = await startStack({
+  dataDirectory: 'build/dev-data',
+  log: console.log,
+}).catch(error => {
   console.error(error.message);
   process.exit(1);
 });

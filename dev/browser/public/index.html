@@ -15,6 +15,10 @@
         font-weight: 100 900;
         src: url('/fonts/inter-latin-wght-normal.woff2');
       }
+      /* A pinch zooms the sheet, never the page. */
+      * {
+        touch-action: pan-x pan-y;
+      }
       html,
       body,
       #root {
