@@ -150,6 +150,16 @@ describe('spans', () => {
     expect(listSpans(analysis)).toEqual([createSpan('24"', 300, 444)]);
   });
 
+  test('does not confirm a long value on a span shorter than the tolerance', async () => {
+    const analysis = await analyzeDrawing([
+      [drawLine(-10, 0, 40, 0), drawLine(0, -30, 0, 4), TERMINATORS.tick],
+      [drawLine(0.5, -30, 0.5, 4), placeContent([0.5, 0], TERMINATORS.tick)],
+      buildTextContent('48"', [8, 2], { fontSize: 5 }),
+    ]);
+
+    expect(analysis.printedDimensions).toEqual([]);
+  });
+
   test('keeps the value of a label whose span is unclear', async () => {
     const analysis = await analyzeDrawing([
       '0 -90 144 90 re S',

@@ -214,10 +214,11 @@ export function transferScale({ scale, analysis, page }) {
     unit: scale.unit,
     userUnit: page.userUnit,
   });
+  // A similar scale that the sheet's own dimensions confirm is the more exact one.
+  const keepsOwnScale =
+    layout?.scale.dimensionCount > 0 || isSameScale(layout?.scale, pageScale);
   return {
     outcome: 'applied',
-    sheetScale: isSameScale(layout?.scale, pageScale)
-      ? layout
-      : createSheetScale(pageScale),
+    sheetScale: keepsOwnScale ? layout : createSheetScale(pageScale),
   };
 }

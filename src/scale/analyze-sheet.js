@@ -79,6 +79,9 @@ async function findScaledViews(evidence, sheet, desktopViewports) {
   };
 }
 
+const findNoteClaim = (views, noteId) =>
+  views.find(({ note, claim }) => claim && note?.id === noteId).claim;
+
 /**
  * Reads what a sheet says about its scale. Returns its `notes`, the `claims` for the scale panel,
  * the `layout` (a SheetScale with every view at its own scale, or null), the one-tap `proposal` or
@@ -114,8 +117,7 @@ export async function analyzeSheet({
       bounds,
       ratio,
       unit,
-      claimId: views.find(({ note, claim }) => claim && note?.id === id).claim
-        .id,
+      claimId: findNoteClaim(views, id).id,
     })),
     claims: [...claims, ...viewportClaims],
     layout,

@@ -10,6 +10,7 @@ const MAX_TEXT_GAP_EM = 1.5;
 const MAX_GAP_CLEARANCE_EM = 0.4;
 const MAX_LINE_BREAK_EM = 1;
 const INITIAL_REACH_EM = 4;
+const MIN_SPAN_PT = 0.75;
 const MIN_DRAWN_SHARE = 0.7;
 const STRIP_MARGIN_PT = 2 * COLLINEAR_TOLERANCE_PT;
 
@@ -44,6 +45,7 @@ function traceLine(linework, { axis, length, along }, textInterval, fontSize) {
 const getArrowLength = ({ kind, size }) => (kind === 'arrow' ? size : 0);
 
 function isSpan({ start, end }, drawnIntervals) {
+  if (end.along - start.along < MIN_SPAN_PT) return false;
   // Arrowheads outside the witness lines need no line between them.
   if (start.pointing > 0 && end.pointing < 0) return true;
   if (start.pointing * end.pointing > 0) return false;

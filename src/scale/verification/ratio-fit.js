@@ -26,12 +26,12 @@ export const getSampleRatio = ({ lengthMm, paperPt }) =>
 
 /** Returns the [min, max] ratios that `sample` agrees with. */
 function getRatioRange({ lengthMm, paperPt, roundingMm = VALUE_ROUNDING_MM }) {
-  const ratio = getSampleRatio({ lengthMm, paperPt });
-  const tolerance = Math.max(
-    AGREEMENT_TOLERANCE_PT / paperPt,
-    roundingMm / lengthMm,
-  );
-  return [ratio * (1 - tolerance), ratio * (1 + tolerance)];
+  const getRatio = (extraMm, extraPt) =>
+    (lengthMm + extraMm) / (MM_PER_POINT * Math.max(paperPt + extraPt, 0));
+  return [
+    Math.min(getRatio(0, AGREEMENT_TOLERANCE_PT), getRatio(-roundingMm, 0)),
+    Math.max(getRatio(0, -AGREEMENT_TOLERANCE_PT), getRatio(roundingMm, 0)),
+  ];
 }
 
 export function isAgreeing(sample, ratio) {
