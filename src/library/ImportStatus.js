@@ -15,8 +15,6 @@ const FAILURE_CAUSES = {
   NOT_A_PDF: "It isn't a PDF.",
   FILE_TRUNCATED: 'The file is cut short. Download or copy it again.',
   FILE_TOO_LARGE: 'It is larger than the 1 GiB limit.',
-  ENCRYPTED_FILE_TOO_LARGE:
-    'It is protected and larger than the 200 MB limit for protected files. Save a copy without protection.',
   UNSUPPORTED_ENCRYPTION:
     "It is protected in a way that Storypole can't open. Save a copy without protection.",
   NO_PAGES: 'It has no sheets.',

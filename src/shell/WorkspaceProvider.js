@@ -7,7 +7,7 @@ import { WorkspaceContext } from '../ui/workspace-context.js';
 import { LaunchScreen } from './LaunchScreen.js';
 import { loadWorkspace } from './workspace.js';
 
-function startWorkspace({ library, settings, sync }) {
+function startWorkspace({ library, importQueue, settings, sync }) {
   const appStateSubscription = AppState.addEventListener('change', appState => {
     if (appState !== 'active') library.saveOpenDocuments();
   });
@@ -15,6 +15,7 @@ function startWorkspace({ library, settings, sync }) {
   sync.start();
   return () => {
     sync.stop();
+    importQueue.store.getState().jobs.forEach(importQueue.removeJob);
     unsubscribeFromSettings();
     appStateSubscription.remove();
   };
