@@ -41,7 +41,7 @@ function readDirectory(backend, userId) {
 }
 
 describe('an issued account', () => {
-  test('appears in the directory with initials and its own ink colour', async () => {
+  test('appears in the directory with initials', async () => {
     const { backend, user } = await signInNewUser('Field Lead');
     const { id, email } = await createTestAccount({
       displayName: 'Shop Foreman',
@@ -56,7 +56,14 @@ describe('an issued account', () => {
       role: 'member',
       isDisabled: false,
     });
-    expect(entry.inkColor).not.toBe(user.inkColor);
+  });
+
+  test('gets its own ink colour when others are issued at the same time', async () => {
+    const accounts = await Promise.all(
+      Array.from({ length: 3 }, () => createTestAccount()),
+    );
+
+    expect(new Set(accounts.map(({ inkColor }) => inkColor)).size).toBe(3);
   });
 
   test('has no chosen name at its first sign-in', async () => {

@@ -137,7 +137,7 @@ const ACCESS_TABLE = [
   },
   { name: 'a sign-in request', path: 'signInRequests/first', allowed: {} },
   { name: 'a sign-in limit', path: 'signInLimits/first', allowed: {} },
-  { name: 'the ink registry', path: 'registries/inkColors', allowed: {} },
+  { name: 'an ink reservation', path: 'inkColors/first', allowed: {} },
   {
     name: 'an unknown collection',
     path: 'users/owner/entitlements/paid',

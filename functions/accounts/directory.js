@@ -1,3 +1,4 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { auth, firestore } from '../admin.js';
 import { parseRequestData } from '../refusal.js';
@@ -8,7 +9,7 @@ import { chooseInkColor } from './ink-color.js';
 import { deriveDisplayName, getInitials } from './names.js';
 
 const users = firestore.collection('users');
-const inkRegistryRef = firestore.doc('registries/inkColors');
+const inkColors = firestore.collection('inkColors');
 
 const displayNameSchema = z.object({
   displayName: createLineSchema(MAX_DISPLAY_NAME_LENGTH).min(1),
@@ -39,33 +40,42 @@ export async function readDirectoryEntry(userId) {
   return (await users.doc(userId).get()).data();
 }
 
-function createEntry(account) {
-  const entryRef = users.doc(account.uid);
-  return firestore.runTransaction(async transaction => {
-    const [existingEntry, inkRegistry] = await transaction.getAll(
-      entryRef,
-      inkRegistryRef,
-    );
-    if (existingEntry.exists) {
-      return existingEntry.data();
+/** Returns false if the document exists. Unlike a transaction, this holds no lock for other callers to wait on. */
+async function createIfAbsent(documentRef, data) {
+  try {
+    await documentRef.create(data);
+    return true;
+  } catch (error) {
+    if (error.code === GrpcStatus.ALREADY_EXISTS) {
+      return false;
     }
-    const assignedColors = inkRegistry.get('assignedColors') ?? [];
-    const email = getAccountEmail(account);
-    const entry = {
-      id: account.uid,
-      email,
-      ...getNameFields(account.displayName || deriveDisplayName(email)),
-      hasChosenName: Boolean(account.displayName),
-      inkColor: chooseInkColor(assignedColors),
-      role: 'member',
-      isDisabled: false,
-    };
-    transaction.create(entryRef, entry);
-    transaction.set(inkRegistryRef, {
-      assignedColors: [...assignedColors, entry.inkColor],
-    });
-    return entry;
-  });
+    throw error;
+  }
+}
+
+async function reserveInkColor(userId) {
+  const assignedColors = (await inkColors.get()).docs.map(({ id }) => id);
+  const inkColor = chooseInkColor(assignedColors);
+  const areAllColorsAssigned = assignedColors.includes(inkColor);
+  const isReserved = await createIfAbsent(inkColors.doc(inkColor), { userId });
+  return isReserved || areAllColorsAssigned
+    ? inkColor
+    : reserveInkColor(userId);
+}
+
+async function createEntry(account) {
+  const email = getAccountEmail(account);
+  const entry = {
+    id: account.uid,
+    email,
+    ...getNameFields(account.displayName || deriveDisplayName(email)),
+    hasChosenName: Boolean(account.displayName),
+    inkColor: await reserveInkColor(account.uid),
+    role: 'member',
+    isDisabled: false,
+  };
+  const isCreated = await createIfAbsent(users.doc(entry.id), entry);
+  return isCreated ? entry : readDirectoryEntry(entry.id);
 }
 
 /** `entry` and `account` can each be undefined. */
