@@ -1,9 +1,4 @@
-import {
-  disableNetwork,
-  enableNetwork,
-  getDocs,
-  collection,
-} from 'firebase/firestore';
+import { disableNetwork, getDocs, collection } from 'firebase/firestore';
 import { setUpTestDevices, waitForValue } from './support/test-devices.js';
 
 const { signInDevice, signInNewUser } = setUpTestDevices();
@@ -74,7 +69,7 @@ test('a subscription skips the empty result of an offline cache', async () => {
   const offlineResult = await getDocs(
     collection(firestore, `users/${userId}/handoffs`),
   );
-  await enableNetwork(firestore);
+  await phone.backend.resumeConnection();
 
   expect(offlineResult.empty).toBe(true);
   expect(await firstDelivery).toHaveLength(1);

@@ -1,5 +1,6 @@
 import { createAuthApi } from './auth-api.js';
 import { createCheckSetApi } from './check-set-api.js';
+import { createConnectionApi } from './connection-api.js';
 import { createFirestorePartStorage } from './firestore-part-storage.js';
 import { createHandoffApi } from './handoff-api.js';
 import { createMediaStore } from './media-store.js';
@@ -20,6 +21,7 @@ export function createBackendServices({
       ...createUserApi(firebase),
       ...createCheckSetApi(firebase),
       ...createHandoffApi(firebase),
+      ...createConnectionApi(firebase),
     },
     mediaStore: createMediaStore({ storage, fileSystem, base64 }),
     pushService: createPushService(firebase),
