@@ -14,7 +14,11 @@ export function DimensionValue({ dimension, summary }) {
   return (
     <>
       <View style={styles.valueRow}>
-        <Text variant="title" color={leadingReading ? 'text' : 'textMuted'}>
+        <Text
+          variant="title"
+          isTabular
+          color={leadingReading ? 'text' : 'textMuted'}
+        >
           {formatLeadingValue(summary, units)}
         </Text>
         {isField && (

@@ -16,9 +16,13 @@ export function LengthDisplay({ ref, entry, label, placeholder, onSubmit }) {
           {placeholder}
         </Text>
       ) : (
-        <Text variant="title">{completeEntry(entry)}</Text>
+        <Text variant="title" isTabular>
+          {completeEntry(entry)}
+        </Text>
       )}
-      <Text color="textMuted">{formatEcho(entry)}</Text>
+      <Text color="textMuted" isTabular>
+        {formatEcho(entry)}
+      </Text>
       <TextInput
         ref={ref}
         aria-label={label}
@@ -31,7 +35,7 @@ export function LengthDisplay({ ref, entry, label, placeholder, onSubmit }) {
         contextMenuHidden
         disableKeyboardShortcuts
         showSoftInputOnFocus={false}
-        submitBehavior="submit"
+        blurOnSubmit={false}
         style={[StyleSheet.absoluteFill, styles.input]}
         onChangeText={entry.setText}
         onSubmitEditing={onSubmit}

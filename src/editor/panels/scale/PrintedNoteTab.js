@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { isSameScale } from '../../../scale/scale.js';
 import { listScales } from '../../../scale/sheet-scale.js';
 import { Badge } from '../../../ui/Badge.js';
-import { Button } from '../../../ui/Button.js';
 import { Card } from '../../../ui/Card.js';
 import { EmptyState } from '../../../ui/EmptyState.js';
 import { Notice } from '../../../ui/Notice.js';
@@ -80,20 +79,6 @@ export function PrintedNoteTab() {
   );
 }
 
-export function ProposalButton() {
-  const editor = useEditor();
-  const proposal = useEditorState(state => state.analysis?.proposal);
-  if (!proposal) {
-    return null;
-  }
-  return (
-    <Button
-      label={proposal.scaleCount > 1 ? 'Use these scales' : 'Use this scale'}
-      onPress={editor.acceptProposal}
-    />
-  );
-}
-
 function ClaimCard({ claim }) {
   const editor = useEditor();
   const isInUse = listScales(useSheetScale()).some(scale =>
@@ -104,7 +89,7 @@ function ClaimCard({ claim }) {
     <Touchable style={styles.claim} onPress={() => editor.adoptClaim(claim)}>
       <Card style={styles.card}>
         <View style={styles.titleRow}>
-          <Text variant="heading" style={styles.title}>
+          <Text variant="heading" isTabular style={styles.title}>
             {claim.label}
           </Text>
           {isInUse && <Badge label="In use" tone="accent" />}

@@ -11,7 +11,7 @@ import { Panel } from '../Panel.js';
 import { ApplyScalePanel } from './ApplyScalePanel.js';
 import { CalibrateTab } from './CalibrateTab.js';
 import { CalibrationKeypadPanel } from './CalibrationKeypadPanel.js';
-import { PrintedNoteTab, ProposalButton } from './PrintedNoteTab.js';
+import { PrintedNoteTab } from './PrintedNoteTab.js';
 import { RegionList, RegionsTab } from './RegionsTab.js';
 import { useScaleRegions } from './use-scale-regions.js';
 
@@ -32,6 +32,7 @@ export function ScalePanel() {
     state => state.calibrationPoints !== null,
   );
   const readOnlyReason = useEditorState(state => state.readOnlyReason);
+  const proposal = useEditorState(state => state.analysis?.proposal);
   const { selectedRegion } = useScaleRegions();
   const [scaleToApply, setScaleToApply] = useState(null);
 
@@ -55,10 +56,15 @@ export function ScalePanel() {
     );
   }
 
-  // A short bottom sheet pins the main action; the docked panel shows it under the evidence.
-  const mainAction = tab.value === 'scale-note' && !selectedRegion && (
-    <ProposalButton />
-  );
+  // A bottom sheet has room to pin only the main action.
+  const mainAction = tab.value === 'scale-note' &&
+    !selectedRegion &&
+    proposal && (
+      <Button
+        label={proposal.scaleCount > 1 ? 'Use these scales' : 'Use this scale'}
+        onPress={editor.acceptProposal}
+      />
+    );
   const otherActions = (
     <OtherActions
       selectedRegion={selectedRegion}
@@ -68,7 +74,16 @@ export function ScalePanel() {
   return (
     <Panel
       title={`${selectedRegion?.name ?? 'Sheet'} scale`}
-      footer={isWide ? otherActions : mainAction}
+      footer={
+        isWide ? (
+          <>
+            {mainAction}
+            {otherActions}
+          </>
+        ) : (
+          mainAction
+        )
+      }
       onBack={selectedRegion && (() => editor.selectRegion(null))}
     >
       <SegmentedControl
@@ -78,7 +93,7 @@ export function ScalePanel() {
         onChange={toolId => toolId !== tab.value && editor.selectTool(toolId)}
       />
       <tab.Content />
-      {isWide ? mainAction : otherActions}
+      {!isWide && otherActions}
     </Panel>
   );
 }

@@ -85,7 +85,7 @@ export function describeProposal({ sheetScale, scaleCount }) {
     describePrintCorrection(listScales(sheetScale)),
     scaleCount > 1 &&
       `This sheet has ${SCALE_COUNT_WORDS[scaleCount] ?? scaleCount} scales. Each outlined view is measured at its own.`,
-    hasNotToScaleView && 'A view marked NTS takes typed readings only.',
+    hasNotToScaleView && 'An NTS view takes typed readings only.',
   ];
   return sentences.filter(Boolean).join(' ');
 }
