@@ -1,77 +1,11 @@
 import { createStore } from 'zustand/vanilla';
-import { getAppearanceKey } from '../markups/desktop-appearance.js';
 import { createAutosave } from './autosave.js';
 import { openDocumentContent } from './document-content.js';
-import { loadLinework } from './load-linework.js';
 import { createPagePreloader } from './page-preloader.js';
 import { summarizeScales } from './scale-summary.js';
-import {
-  createDocumentStore,
-  selectPageMarkups,
-} from './store/document-store.js';
+import { createSheetAccess } from './sheet-access.js';
+import { createDocumentStore } from './store/document-store.js';
 import { readUpdateFile } from './working-copy.js';
-
-function createSheetAccess({
-  storage,
-  documentId,
-  document,
-  content,
-  preloader,
-}) {
-  const { services, caches, renderer } = storage;
-  const { pdfFile, markupFile } = content;
-
-  async function loadSheet(pageIndex) {
-    const page = await content.loadPage(pageIndex);
-    const markups = selectPageMarkups(document.store.getState(), pageIndex);
-    const appearanceHash = await services.crypto.hashBytes(
-      new TextEncoder().encode(getAppearanceKey(markups)),
-    );
-    return {
-      name: `${documentId}-${pageIndex}-${appearanceHash}`,
-      pdfFile,
-      page,
-      listAnnotations: () => markupFile.listDesktopAnnotations(markups),
-    };
-  }
-
-  async function loadPageLinework(pageIndex, signal) {
-    return loadLinework({
-      pdfFile,
-      page: await pdfFile.getPage(pageIndex),
-      signal,
-      fileSystem: services.fileSystem,
-      cache: caches.linework,
-      name: `${documentId}-${pageIndex}.bin`,
-    });
-  }
-
-  return {
-    loadLinework: (pageIndex, { signal } = {}) =>
-      preloader.prioritizeTask(loadPageLinework(pageIndex, signal)),
-    getSheetFile: pageIndex =>
-      preloader.prioritizeTask(
-        loadSheet(pageIndex).then(renderer.getSheetFile),
-      ),
-    createRegionFile: async (pageIndex, rect) =>
-      renderer.createRegionFile(await loadSheet(pageIndex), rect),
-    renderRegionImage: async (pageIndex, rect, pixelsPerPoint) =>
-      renderer.renderRegionImage(
-        await loadSheet(pageIndex),
-        rect,
-        pixelsPerPoint,
-      ),
-    async getThumbnailPath(pageIndex, { signal } = {}) {
-      const sheet = await loadSheet(pageIndex);
-      const { name } = sheet;
-      return renderer.getThumbnailPath({
-        name,
-        loadSheet: () => sheet,
-        signal,
-      });
-    },
-  };
-}
 
 /** Returns `saveDocument()`, which commits the store's state as the next generation and resolves to its revision. */
 function createSaver({ storage, documentId, document, content, version }) {
@@ -87,8 +21,8 @@ function createSaver({ storage, documentId, document, content, version }) {
       base: version,
       updateBytes,
       changedRefs: objects
-        .filter(entry => !savedObjects.has(entry[1]))
-        .map(entry => entry[0]),
+        .filter(([, object]) => !savedObjects.has(object))
+        .map(([ref]) => ref),
       previousVersion: savedVersion,
       fields: {
         ...(isSummaryKnown && scaleSummary),
@@ -96,7 +30,7 @@ function createSaver({ storage, documentId, document, content, version }) {
         modifiedAt: Date.now(),
       },
     });
-    savedObjects = new Set(objects.map(entry => entry[1]));
+    savedObjects = new Set(objects.map(([, object]) => object));
     return revision;
   };
 }

@@ -49,7 +49,10 @@ export function listReferences(object, skippedNames = [], refs = []) {
   return refs;
 }
 
-/** Reads objects on demand. Resolved objects are kept in `context`, where the accessors of pdf-objects.js find them. */
+/**
+ * Reads objects on demand. Resolved objects are kept in `context`, where the accessors of
+ * pdf-objects.js find them. `decryptObject` is given only for an encrypted file.
+ */
 export function createObjectReader({
   source,
   context,

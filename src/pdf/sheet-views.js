@@ -34,6 +34,7 @@ export async function buildRegionUpdate(sheetPdfFile, rect) {
 /**
  * Returns the update after which `rect`, upright as displayed, exactly fills a page whose
  * size in points is its size in pixels: the image renderer draws one pixel per point.
+ * Pattern fills ignore the content's matrix, so their tiles keep their unscaled size.
  */
 export async function buildImageUpdate(sheetPdfFile, rect, pixelsPerPoint) {
   const page = await sheetPdfFile.getPage(0);
