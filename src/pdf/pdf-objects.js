@@ -93,11 +93,6 @@ export function getBoolean(container, key) {
   return entry instanceof PDFBool ? entry.asBoolean() : undefined;
 }
 
-export function getStream(container, key) {
-  const entry = getEntry(container, key);
-  return entry instanceof PDFStream ? entry : undefined;
-}
-
 /** Returns [minX, minY, maxX, maxY] for either order of corners. */
 export function getRect(container, key) {
   const numbers = getNumbers(container, key);
