@@ -20,12 +20,14 @@ export const WORK_ORDERS = [
 ];
 
 /** Resolves to new accounts in route order: Project Lead, Field Lead, Shop Foreman. */
-export const createRouteAccounts = () =>
-  Promise.all([
-    createTestAccount({ displayName: 'Project Lead', inkColor: '#6B3FC4' }),
-    createTestAccount({ displayName: 'Field Lead', inkColor: '#0B66CC' }),
-    createTestAccount({ displayName: 'Shop Foreman', inkColor: '#11704F' }),
-  ]);
+export async function createRouteAccounts(inkColors = []) {
+  const accounts = [];
+  for (const displayName of ['Project Lead', 'Field Lead', 'Shop Foreman']) {
+    const inkColor = inkColors[accounts.length];
+    accounts.push(await createTestAccount({ displayName, inkColor }));
+  }
+  return accounts;
+}
 
 /** Returns a draft of `kind` on the first page. */
 export function createDraft(

@@ -1,6 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useEffect, useState } from 'react';
-import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { INBOX_GROUPS, listGroupCheckSets } from '../sync/selectors.js';
 import { Button } from '../ui/Button.js';

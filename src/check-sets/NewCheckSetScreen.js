@@ -8,12 +8,12 @@ import { Button } from '../ui/Button.js';
 import { ConfirmDialog } from '../ui/ConfirmDialog.js';
 import { EmptyState } from '../ui/EmptyState.js';
 import { FieldError } from '../ui/FieldError.js';
+import { ScreenFrame } from '../ui/ScreenFrame.js';
 import { colors, spacing } from '../ui/theme.js';
 import { useLayout } from '../ui/use-layout.js';
 import { useWorkspace } from '../ui/workspace-context.js';
 import { getFirstRecipientId, validateForm } from './form/check-set-form.js';
 import { CheckSetForm, getDocumentValues } from './form/CheckSetForm.js';
-import { ScreenFrame } from '../ui/ScreenFrame.js';
 import { useUserLookup } from './sync-hooks.js';
 import { TransferProgress } from './TransferProgress.js';
 

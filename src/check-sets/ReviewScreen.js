@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
 import { DocumentEditor } from '../editor/DocumentEditor.js';
+import { ScreenFrame } from '../ui/ScreenFrame.js';
 import { useWorkspace } from '../ui/workspace-context.js';
 import { getReadOnlyReason } from './check-set-text.js';
 import { DownloadStatus } from './review/DownloadStatus.js';
 import { ReviewHeaderAction } from './review/ReviewHeaderAction.js';
 import { useHandoffReporting } from './review/use-handoff-reporting.js';
 import { useReviewDocument } from './review/use-review-document.js';
-import { ScreenFrame } from '../ui/ScreenFrame.js';
 import { useCheckSet, useQueuedAction, useUserLookup } from './sync-hooks.js';
 
 export function ReviewScreen({ navigation, route }) {

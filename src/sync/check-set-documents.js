@@ -4,7 +4,7 @@ import { hasSameVersions, mergeContent } from './merge-content.js';
 // A library record of a check set has four more fields:
 //   checkSetId
 //   checkSetRevision   the revisionNumber that it was installed from or last published as
-//   comparedRevision   the revisionNumber that it was last merged and compared with
+//   comparedRevision   the revisionNumber for which publishedHash was last determined
 //   publishedHash      its workingHash when it last held nothing but published content
 
 export const findCheckSetRecord = (records, checkSetId) =>

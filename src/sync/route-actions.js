@@ -46,9 +46,22 @@ export function createRouteActions({
     inbox.addCheckSets([await backend.createCheckSet(userId, request)]);
   }
 
+  /** The server checks this too, but only after the upload, which a completed set refuses for a less useful reason. */
+  async function assertCurrentRevision({ id, revisionNumber }) {
+    await inbox.refreshCheckSet(id);
+    const currentNumber = store.getState().checkSets[id].revisionNumber;
+    if (currentNumber !== revisionNumber) {
+      throw new CodedError(
+        'STALE_REVISION',
+        `revisionNumber ${revisionNumber} is not the current ${currentNumber}`,
+      );
+    }
+  }
+
   async function uploadMarks(checkSet) {
     if (checkSet.revision) {
       await handoff.refreshHandoffs();
+      await assertCurrentRevision(checkSet);
     }
     const drafts = listOtherDrafts(store.getState(), checkSet.id);
     if (
@@ -88,6 +101,7 @@ export function createRouteActions({
     if (library.getRecord(upload.documentId)) {
       await library.updateRecord(upload.documentId, {
         checkSetRevision: routeEvent.revisionNumber,
+        comparedRevision: routeEvent.revisionNumber,
         publishedHash: upload.workingHash,
       });
     }

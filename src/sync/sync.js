@@ -88,6 +88,7 @@ export function createSync({ services, user, library }) {
 
   function setOnline(isOnline) {
     if (isOnline && !store.getState().isOnline) {
+      backend.resumeConnection();
       inbox.startListening();
     }
     store.setState({ isOnline });
