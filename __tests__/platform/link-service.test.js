@@ -33,6 +33,17 @@ test('describes a file from the iOS share sheet', async () => {
   });
 });
 
+test('delivers a shared file whose size cannot be read', async () => {
+  const linkService = await launchWithUrl('file:///var/app/Missing.pdf');
+  const listener = jest.fn();
+
+  linkService.subscribeToFiles(listener);
+
+  expect(listener).toHaveBeenCalledWith(
+    expect.objectContaining({ name: 'Missing.pdf', size: null }),
+  );
+});
+
 test('describes a file from the Android share sheet', async () => {
   const fragment = encodeURIComponent('{"name":"Unit #4.pdf","size":900}');
   const linkService = await launchWithUrl(`content://downloads/7#${fragment}`);

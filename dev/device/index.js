@@ -2,6 +2,7 @@
 import { AppRegistry } from 'react-native';
 import { App } from '../../src/App.js';
 import { createKeychainPersistence } from '../../src/backend/keychain-persistence.js';
+import { registerBackgroundTimers } from '../../src/platform/background-timers.js';
 import { createPlatformServices } from '../../src/platform/platform-services.js';
 import { DEFAULT_ADDRESSES } from '../backend/addresses.js';
 import { createDevBackendServices } from '../backend/client/dev-backend-services.js';
@@ -27,4 +28,5 @@ function Root() {
   return <App services={services} />;
 }
 
+registerBackgroundTimers();
 AppRegistry.registerComponent('Storypole', () => Root);

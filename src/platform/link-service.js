@@ -35,7 +35,10 @@ export function createLinkService() {
 
   async function dispatchUrl(url) {
     if (isFileUri(url)) {
-      const size = await fileSystem.getFileSize(convertUriToPath(url));
+      // An unreadable file is still delivered, so that its import reports the failure.
+      const size = await fileSystem
+        .getFileSize(convertUriToPath(url))
+        .catch(() => null);
       fileChannel.publishValue(createIncomingFile({ uri: url, size }));
     } else if (url.startsWith('content://')) {
       fileChannel.publishValue(createIncomingFile(parseContentUrl(url)));
