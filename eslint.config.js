@@ -39,13 +39,12 @@ const productionZone = {
   from: ['./dev', './e2e', './scripts', './test-utils'],
 };
 
-// The globals that Hermes and React Native provide beyond ECMAScript.
+// The globals that Hermes and React Native provide beyond ECMAScript. URL and URLSearchParams
+// are omitted, because React Native implements only a part of them.
 const DEVICE_GLOBALS = [
   'AbortController',
   'TextDecoder',
   'TextEncoder',
-  'URL',
-  'URLSearchParams',
   'atob',
   'btoa',
   'cancelAnimationFrame',
@@ -57,6 +56,27 @@ const DEVICE_GLOBALS = [
   'requestAnimationFrame',
   'setInterval',
   'setTimeout',
+];
+
+// Node and the browser preview have these, so no test would catch their use.
+const HERMES_MESSAGE = 'Hermes does not implement it.';
+const MISSING_HERMES_GLOBALS = ['Atomics', 'Float16Array', 'SharedArrayBuffer'];
+const MISSING_HERMES_PROPERTIES = [
+  ...[
+    'fromAsync',
+    'fromBase64',
+    'toBase64',
+    'toSorted',
+    'transferToFixedLength',
+  ].map(property => ({ property })),
+  ...[
+    'DisplayNames',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+  ].map(property => ({ object: 'Intl', property })),
 ];
 
 export default [
@@ -95,6 +115,25 @@ export default [
       globals: Object.fromEntries(
         DEVICE_GLOBALS.map(name => [name, 'readonly']),
       ),
+    },
+  },
+  {
+    files: ['src/**', 'functions/shared/**', 'index.js'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...MISSING_HERMES_GLOBALS.map(name => ({
+          name,
+          message: HERMES_MESSAGE,
+        })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_HERMES_PROPERTIES.map(restriction => ({
+          ...restriction,
+          message: HERMES_MESSAGE,
+        })),
+      ],
     },
   },
   {
