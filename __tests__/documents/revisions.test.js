@@ -10,8 +10,15 @@ import {
   readAfterRestart,
   startLibrary,
 } from '../../test-utils/library-fixtures.js';
-import { createTemporaryDirectory } from '../../test-utils/pdf-fixtures.js';
-import { dumpPdf } from '../../test-utils/pdf-tools.js';
+import {
+  createForm,
+  createTemporaryDirectory,
+} from '../../test-utils/pdf-fixtures.js';
+import {
+  dumpPdf,
+  getInkBounds,
+  renderPage,
+} from '../../test-utils/pdf-tools.js';
 
 installFakeTimers();
 
@@ -32,8 +39,8 @@ async function takeSnapshot({ library, id }) {
 }
 
 /** Returns two devices with the same compacted base, which holds D1. */
-async function shareDocument() {
-  const sender = await openTestDocument();
+async function shareDocument(pages) {
+  const sender = await openTestDocument(pages);
   sender.document.addMarkup(createDimensionDraft());
   await sender.session.close();
   await sender.library.compactDocument(sender.id);
@@ -119,6 +126,28 @@ test("another device's photo keeps its pixels", async () => {
   expect(
     PNG.sync.read(Buffer.from(await session.loadImage(image.id))).data,
   ).toEqual(data);
+});
+
+test("shows another device's duplicate of a desktop annotation that was deleted here", async () => {
+  const Rect = [20, 700, 60, 720];
+  const AP = { N: createForm('20 700 40 20 re f', { BBox: Rect }) };
+  const { sender, receiver } = await shareDocument([
+    { annotations: [{ Subtype: 'Caret', Rect, AP }] },
+  ]);
+  await Promise.all(
+    [sender, receiver].map(({ session }) => session.loadAllPages()),
+  );
+  const [{ id: markupId }] = sender.session.document.getContent().markups;
+  receiver.session.document.duplicateMarkup(markupId, [100, 0]);
+  receiver.session.document.deleteMarkup(markupId);
+  sender.session.document.deleteMarkup(markupId);
+  await sender.session.close();
+  const session = await sender.library.openDocument(sender.id);
+
+  await adoptRevision({ session }, receiver);
+
+  expect(getInkBounds(renderPage(await session.getSheetFile(0)))[0]).toBe(120);
+  expect(session.store.getState().saveStatus).toBe('saved');
 });
 
 test('compaction keeps the original for the clean export', async () => {

@@ -2,6 +2,7 @@ import { createTaskQueue } from '../core/task-queue.js';
 import { createTimeSlicer } from '../core/time-slicer.js';
 import { createMarkupFile } from '../markups/annotations/markup-file.js';
 import { preparePhoto } from '../markups/photos/prepare-photo.js';
+import { loadAppearance } from '../pdf/flatten-annotations.js';
 import { createUpdateWriter } from '../pdf/update-writer.js';
 import { buildSyncStateEntries, readSyncState } from './sync-state-entry.js';
 import { applyUpdate } from './working-copy.js';
@@ -80,7 +81,24 @@ export async function openDocumentContent({
   const buildUpdate = (options = {}) =>
     enqueueTask(() => serializeState(options));
 
-  /** Returns the content of another update to the same base, and makes its photos available here. */
+  /** Makes the photos and desktop appearances of another revision's new `markups` drawable and savable here. */
+  async function adoptResources({ revisionFile, revisionMarkups, markups }) {
+    const localMarkups = document.store.getState().markups;
+    const newMarkups = markups.filter(({ id }) => !localMarkups[id]);
+    for (const { image } of newMarkups.filter(({ kind }) => kind === 'photo')) {
+      const imageBytes = await revisionMarkups.loadImage(image.id);
+      markupFile.addPhoto(await preparePhoto(imageBytes, { crypto }));
+    }
+    markupFile.addAppearanceSources(revisionMarkups.appearanceSources);
+    // A dictionary follows its references in the file that it was read from.
+    for (const annotation of revisionMarkups.listDesktopAnnotations(
+      newMarkups,
+    )) {
+      await loadAppearance(revisionFile, annotation);
+    }
+  }
+
+  /** Returns the content of another update to the same base. */
   async function readRevisionContent(revisionUpdateBytes) {
     const revisionFile = await applyUpdate(basePdfFile, revisionUpdateBytes);
     const revisionMarkups = createMarkupFile({ pdfFile: revisionFile });
@@ -98,13 +116,7 @@ export async function openDocumentContent({
         await slicer.yieldToEventLoop();
       }
     }
-    const localMarkups = document.store.getState().markups;
-    for (const { id, kind, image } of markups) {
-      if (kind === 'photo' && !localMarkups[id]) {
-        const imageBytes = await revisionMarkups.loadImage(image.id);
-        markupFile.addPhoto(await preparePhoto(imageBytes, { crypto }));
-      }
-    }
+    await adoptResources({ revisionFile, revisionMarkups, markups });
     return {
       markups,
       sheetScales,
