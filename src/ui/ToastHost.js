@@ -28,6 +28,8 @@ export function ToastHost() {
 function Toast({ message: { message, type, action } }) {
   const insets = useSafeAreaInsets();
   const bottomInsetPx = useStore(toastStore, state => state.bottomInsetPx);
+  const marginBottom =
+    Math.max(insets.bottom, bottomInsetPx) + BOTTOM_OFFSET_PX;
 
   function runAction() {
     hideMessage();
@@ -35,16 +37,7 @@ function Toast({ message: { message, type, action } }) {
   }
 
   return (
-    <View
-      role="alert"
-      style={[
-        styles.toast,
-        {
-          marginBottom:
-            Math.max(insets.bottom, bottomInsetPx) + BOTTOM_OFFSET_PX,
-        },
-      ]}
-    >
+    <View role="alert" style={[styles.toast, { marginBottom }]}>
       <View style={styles.message}>
         <Icon size={20} {...TONE_ICONS[type]} />
         <Text color="onHeader" style={styles.text}>

@@ -1,6 +1,6 @@
 import { spacing } from './theme.js';
 
-export const MENU_WIDTH_PX = 248;
+export const MENU_WIDTH_PX = 272;
 
 /**
  * Returns the absolute-position style of a menu centred on `anchor` (`{ x, y, width, height }` in

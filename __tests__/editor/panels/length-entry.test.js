@@ -108,6 +108,7 @@ describe('hardware keyboard text', () => {
     ['', 'Type a length.'],
     ['0', 'Type a length greater than zero.'],
     ['-4', 'Type a length greater than zero.'],
+    ["8'-75", 'After feet, type fewer than 12 inches.'],
     ['1035/8', 'Put a space before the fraction.'],
     ['10 6', `Mark feet with ' and inches with ".`],
   ])('names the fault of "%s"', (text, errorMessage) => {

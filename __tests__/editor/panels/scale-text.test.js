@@ -77,7 +77,12 @@ test('says that each view of a sheet with two scales gets its own', () => {
 });
 
 test('reports only the transfer outcomes that occurred', () => {
-  expect(describeTransfer({ applied: 2, 'own-scale': 0, skipped: 1 })).toBe(
-    'Scale applied to 2 sheets. 1 sheet could not take this scale and did not change.',
+  expect(
+    describeTransfer({
+      outcomeCounts: { applied: 2, 'own-scale': 0, skipped: 1 },
+      changedMeasurementCount: 3,
+    }),
+  ).toBe(
+    'Scale applied to 2 sheets. 1 sheet could not take this scale and did not change. 3 measurements changed.',
   );
 });

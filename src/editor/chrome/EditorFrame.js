@@ -18,7 +18,7 @@ import { ViewControls } from './ViewControls.js';
  * it, and the controller is told how much they cover so that it can keep the selection in view.
  */
 export function EditorFrame({ headerAction, onClose, children }) {
-  const { isWide } = useLayout();
+  const { isPanelDocked } = useLayout();
   const { left, right } = useSafeAreaInsets();
   const isEnteringText = useEditorState(state => state.prompt?.type === 'text');
   const { onCanvasLayout, onBarLayout, onUncoveredLayout } = useViewInsets();
@@ -33,7 +33,7 @@ export function EditorFrame({ headerAction, onClose, children }) {
         <View onLayout={onBarLayout}>
           {isEnteringText ? <TextEntryBar /> : <HintBar />}
         </View>
-        <View style={[styles.overlay, isWide && styles.row]}>
+        <View style={[styles.overlay, isPanelDocked && styles.row]}>
           <View style={styles.overlay} onLayout={onUncoveredLayout}>
             <ViewControls />
           </View>

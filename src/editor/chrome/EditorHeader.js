@@ -138,6 +138,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   trailingSide: { justifyContent: 'flex-end' },
-  sideWithAction: { minWidth: 300 },
+  sideWithAction: { minWidth: 312 },
   compactAction: { paddingBottom: spacing.sm, paddingHorizontal: spacing.md },
 });

@@ -70,6 +70,7 @@ function OrientationControl({ style }) {
 
 function SnapSwitch() {
   const editor = useEditor();
+  const { isCompact } = useLayout();
   const isSnapEnabled = useEditorState(state => state.isSnapEnabled);
   const lineworkStatus = useEditorState(state => state.lineworkStatus);
   if (lineworkStatus !== 'ready') {
@@ -78,7 +79,7 @@ function SnapSwitch() {
         ? 'Reading linework…'
         : 'No linework to snap to.';
     return (
-      <View style={styles.snapStatus}>
+      <View style={[styles.snapStatus, isCompact && styles.compactSnapStatus]}>
         <StatusLine icon={Magnet} color="textMuted" text={text} />
       </View>
     );
@@ -149,5 +150,6 @@ const styles = StyleSheet.create({
   orientation: { marginHorizontal: spacing.sm },
   doneButton: { marginHorizontal: spacing.sm },
   snapStatus: { padding: spacing.sm },
+  compactSnapStatus: { maxWidth: 124, paddingVertical: 0 },
   button: { gap: 6, paddingHorizontal: spacing.sm },
 });

@@ -25,7 +25,9 @@ export function ToolBarButton({
     <Touchable
       aria-label={label}
       aria-selected={isActive}
-      accessibilityHint={isAvailable ? undefined : 'Not available yet'}
+      accessibilityHint={
+        isAvailable ? undefined : 'Explains why this tool is unavailable'
+      }
       style={[
         styles.button,
         isDense && styles.dense,

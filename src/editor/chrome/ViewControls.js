@@ -16,14 +16,18 @@ import { Touchable } from '../../ui/Touchable.js';
 import { useLayout } from '../../ui/use-layout.js';
 import { useEditor, useEditorState } from '../editor-context.js';
 
-/** The page stepper, the stylus toggle, zoom and Fit. A phone's bottom sheet leaves no room for them. */
+/**
+ * The page stepper, the stylus toggle, zoom and Fit. Above a bottom sheet they are hidden on a
+ * phone, which has no room for them, and while they could cover a selected markup.
+ */
 export function ViewControls() {
   const editor = useEditor();
-  const { isWide, isCompact } = useLayout();
+  const { isPanelDocked, isCompact } = useLayout();
   const insets = useSafeAreaInsets();
   const isAboveBottomSheet =
-    useEditorState(state => state.panel !== null) && !isWide;
-  if (isAboveBottomSheet && isCompact) {
+    useEditorState(state => state.panel !== null) && !isPanelDocked;
+  const hasSelection = useEditorState(state => state.selectedMarkupId !== null);
+  if (isAboveBottomSheet && (isCompact || hasSelection)) {
     return null;
   }
   return (

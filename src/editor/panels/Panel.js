@@ -48,8 +48,8 @@ export function Panel({
 
 /** Puts its children side by side in a tablet's full-width bottom sheet, and stacks them elsewhere. */
 export function PanelColumns({ children }) {
-  const { isWide, isCompact } = useLayout();
-  const isRow = !isWide && !isCompact;
+  const { isPanelDocked, isCompact } = useLayout();
+  const isRow = !isPanelDocked && !isCompact;
   return (
     <View style={isRow ? styles.row : styles.stack}>
       {Children.map(

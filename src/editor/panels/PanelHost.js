@@ -27,7 +27,7 @@ const PANELS = {
  */
 export function PanelHost() {
   const editor = useEditor();
-  const { isWide } = useLayout();
+  const { isPanelDocked } = useLayout();
   const insets = useSafeAreaInsets();
   const [isExpanded, setIsExpanded] = useState(false);
   const OpenPanel = useEditorState(state => PANELS[state.panel]);
@@ -46,12 +46,12 @@ export function PanelHost() {
     <View
       style={[
         styles.host,
-        isWide ? styles.dock : sheetStyle,
+        isPanelDocked ? styles.dock : sheetStyle,
         { paddingBottom: insets.bottom },
       ]}
     >
       <OpenPanel />
-      {!isWide && (
+      {!isPanelDocked && (
         <DragHandle
           isExpanded={isExpanded}
           onExpandedChange={setIsExpanded}

@@ -1,4 +1,4 @@
-import { memo, useCallback, useMemo } from 'react';
+import { memo, useCallback, useMemo, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { CountBadge } from '../../ui/CountBadge.js';
 import { formatCount } from '../../ui/format-count.js';
@@ -36,25 +36,37 @@ function countMarkupsByPage(markups, pageCount) {
 /** The thumbnail navigator. Only tiles near the viewport are mounted, so only those are rendered to images. */
 export function SheetsPanel() {
   const editor = useEditor();
-  const { width, isWide } = useLayout();
+  const { width, isPanelDocked } = useLayout();
   const currentPageIndex = useEditorState(state => state.pageIndex);
   const markups = useDocumentState(state => state.markups);
   const markupCounts = useMemo(
     () => countMarkupsByPage(markups, editor.session.pageCount),
     [markups, editor],
   );
-  const columnCount = isWide
+  const columnCount = isPanelDocked
     ? MIN_COLUMN_COUNT
     : Math.max(MIN_COLUMN_COUNT, Math.floor(width / MIN_TILE_WIDTH_PX));
+  const listRef = useRef(null);
+
+  // `initialScrollIndex` would leave the rows above it blank in a list that is too short to scroll.
+  function scrollToCurrentSheet() {
+    const rowIndex = Math.floor(currentPageIndex / columnCount);
+    listRef.current.scrollToIndex({
+      index: rowIndex,
+      viewPosition: 0.5,
+      animated: false,
+    });
+  }
 
   return (
     <Panel title="Sheets" hasOwnList>
       <FlatList
         key={columnCount}
+        ref={listRef}
         data={markupCounts}
         numColumns={columnCount}
         getItemLayout={getRowLayout}
-        initialScrollIndex={Math.floor(currentPageIndex / columnCount)}
+        onContentSizeChange={scrollToCurrentSheet}
         initialNumToRender={4}
         windowSize={3}
         keyExtractor={(_, pageIndex) => String(pageIndex)}

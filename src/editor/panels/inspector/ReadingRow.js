@@ -8,10 +8,9 @@ import { formatReading } from '../../../markups/dimension-summary.js';
 import { ListRow } from '../../../ui/ListRow.js';
 import { Menu, useMenu } from '../../../ui/Menu.js';
 import { Text } from '../../../ui/Text.js';
-import { showToast } from '../../../ui/toast.js';
 import { useEditor } from '../../editor-context.js';
 import { useUnits } from '../editor-hooks.js';
-import { removeReading, renameReading, setReading } from './reading-rules.js';
+import { removeReading, renameReading } from './reading-rules.js';
 import { ReadingLabelDialog } from './ReadingLabelDialog.js';
 
 const SOURCE_NAMES = {
@@ -22,7 +21,7 @@ const SOURCE_NAMES = {
 
 /** A row of the readings table. A stored reading opens a menu; the measured one is derived and has none. */
 export function ReadingRow({ dimension, reading, isFlagged, onRetype }) {
-  const { document } = useEditor();
+  const { document, showUndoToast } = useEditor();
   const menu = useMenu();
   const [isRenaming, setIsRenaming] = useState(false);
   const isTyped = reading.source === 'typed';
@@ -31,11 +30,18 @@ export function ReadingRow({ dimension, reading, isFlagged, onRetype }) {
     (isTyped && reading.isGoverning ? ' · governs' : '');
   const valueText = formatReading(reading, useUnits());
 
+  function deleteReading() {
+    document.updateMarkup(dimension.id, draft =>
+      removeReading(draft, reading.id),
+    );
+    showUndoToast('Reading deleted.');
+  }
+
   const deleteItem = {
     label: 'Delete reading',
     icon: Trash,
     isDestructive: true,
-    onPress: () => deleteReading(document, dimension, reading.id),
+    onPress: deleteReading,
   };
   const typedItems = [
     { label: 'Retype value', icon: Pencil, onPress: onRetype },
@@ -99,26 +105,4 @@ function createGoverningItem(document, dimension, readingId) {
         draft.governingReadingId = isChosen ? null : readingId;
       }),
   };
-}
-
-// The toast restores this reading, not the last history entry, since other edits can follow.
-function deleteReading(document, dimension, readingId) {
-  const reading = dimension.readings.find(({ id }) => id === readingId);
-
-  function restoreReading() {
-    if (!document.store.getState().markups[dimension.id]) {
-      return;
-    }
-    document.updateMarkup(dimension.id, draft => {
-      setReading(draft, reading);
-      if (dimension.governingReadingId === readingId) {
-        draft.governingReadingId = readingId;
-      }
-    });
-  }
-
-  document.updateMarkup(dimension.id, draft => removeReading(draft, readingId));
-  showToast('Reading deleted', {
-    action: { label: 'Undo', onPress: restoreReading },
-  });
 }

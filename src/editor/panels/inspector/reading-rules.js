@@ -37,7 +37,7 @@ export function getNextLabel(dimension, currentLabel) {
 }
 
 /** Adds `reading`, or replaces the one that has its id. */
-export function setReading(draft, reading) {
+function setReading(draft, reading) {
   const index = draft.readings.findIndex(({ id }) => id === reading.id);
   if (index === -1) {
     draft.readings.push(reading);

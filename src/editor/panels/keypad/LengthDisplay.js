@@ -58,5 +58,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
   },
   invalid: { borderColor: colors.danger },
-  input: { color: 'transparent', outlineStyle: 'solid', outlineWidth: 0 },
+  // Android reads 'transparent' (colour 0) as unset and would draw the text in black.
+  input: { color: '#FFFFFF00', outlineStyle: 'solid', outlineWidth: 0 },
 });

@@ -26,11 +26,13 @@ const COMPACT_LAYOUT = {
 
 /** The length field and its keys. `entry` comes from `useLengthEntry`; `onSubmit` is the Enter key. */
 export function LengthKeypad({ entry, label, placeholder = label, onSubmit }) {
-  const { isWide, isCompact } = useLayout();
+  const { isPanelDocked, isCompact } = useLayout();
   const { precision } = useUnits();
   const inputRef = useRef(null);
   const sheetLayout = isCompact ? COMPACT_LAYOUT : TABLET_SHEET_LAYOUT;
-  const { style, digits, fractions } = isWide ? DOCKED_LAYOUT : sheetLayout;
+  const { style, digits, fractions } = isPanelDocked
+    ? DOCKED_LAYOUT
+    : sheetLayout;
 
   function pressKey(key) {
     entry.setText(key.editText(entry.text));

@@ -33,6 +33,7 @@ const ERROR_MESSAGES = {
   LENGTH_AMBIGUOUS_FRACTION: 'Put a space before the fraction.',
   LENGTH_AMBIGUOUS_SEPARATOR: 'Leave out the thousands separator.',
   LENGTH_AMBIGUOUS_UNITS: `Mark feet with ' and inches with ".`,
+  LENGTH_INCHES_OVERFLOW: 'After feet, type fewer than 12 inches.',
   LENGTH_TOO_LARGE: 'That length is too large.',
   LENGTH_UNREADABLE: `Type a length such as 103 5/8, 8'-7" or 2632 mm.`,
 };

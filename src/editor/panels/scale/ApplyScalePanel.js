@@ -79,15 +79,16 @@ function ApplyButton({ scale, pageIndices }) {
   const task = useCancellableTask();
 
   async function applyScale({ signal, onProgress }) {
-    const outcomeCounts = await applyScaleToSheets({
+    const result = await applyScaleToSheets({
       session: editor.session,
+      sourceAnalysis: await editor.waitForAnalysis(),
       scale,
       pageIndices,
       units,
       signal,
       onProgress,
     });
-    showToast(describeTransfer(outcomeCounts));
+    showToast(describeTransfer(result));
     editor.closePanel();
   }
 

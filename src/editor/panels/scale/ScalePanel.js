@@ -24,7 +24,7 @@ const TABS = [
 
 export function ScalePanel() {
   const editor = useEditor();
-  const { isWide } = useLayout();
+  const { isPanelDocked } = useLayout();
   const tab = useEditorState(
     state => TABS.find(({ value }) => value === state.toolId) ?? TABS[0],
   );
@@ -32,6 +32,7 @@ export function ScalePanel() {
     state => state.calibrationPoints !== null,
   );
   const readOnlyReason = useEditorState(state => state.readOnlyReason);
+  const pageIndex = useEditorState(state => state.pageIndex);
   const proposal = useEditorState(state => state.analysis?.proposal);
   const { selectedRegion } = useScaleRegions();
   const [scaleToApply, setScaleToApply] = useState(null);
@@ -50,6 +51,7 @@ export function ScalePanel() {
   if (scaleToApply) {
     return (
       <ApplyScalePanel
+        key={pageIndex}
         scale={scaleToApply}
         onBack={() => setScaleToApply(null)}
       />
@@ -75,7 +77,7 @@ export function ScalePanel() {
     <Panel
       title={`${selectedRegion?.name ?? 'Sheet'} scale`}
       footer={
-        isWide ? (
+        isPanelDocked ? (
           <>
             {mainAction}
             {otherActions}
@@ -93,7 +95,7 @@ export function ScalePanel() {
         onChange={toolId => toolId !== tab.value && editor.selectTool(toolId)}
       />
       <tab.Content />
-      {!isWide && otherActions}
+      {!isPanelDocked && otherActions}
     </Panel>
   );
 }

@@ -2,8 +2,12 @@ import { throwIfAborted } from '../../../core/time-slicer.js';
 import { isPdfContentError } from '../../../pdf/pdf-errors.js';
 import { transferScale } from '../../../scale/adopt-scale.js';
 import { analyzeSheet } from '../../../scale/analyze-sheet.js';
+import { isSameScale } from '../../../scale/scale.js';
 
-async function transferToSheet({ session, scale, pageIndex, units, signal }) {
+async function transferToSheet(
+  pageIndex,
+  { session, scale, sourceAnalysis, units, signal },
+) {
   try {
     const page = await session.loadPage(pageIndex);
     const linework = await session.loadLinework(pageIndex, { signal });
@@ -15,7 +19,8 @@ async function transferToSheet({ session, scale, pageIndex, units, signal }) {
       desktopViewports,
       signal,
     });
-    return transferScale({ scale, analysis, page });
+    const sheetScale = session.document.store.getState().sheetScales[pageIndex];
+    return transferScale({ scale, sourceAnalysis, page, analysis, sheetScale });
   } catch (error) {
     // The scale of an unreadable sheet cannot be checked, so that sheet stays as it is.
     if (isPdfContentError(error)) {
@@ -25,28 +30,26 @@ async function transferToSheet({ session, scale, pageIndex, units, signal }) {
   }
 }
 
+/** Stores `sheetScales` and returns the number of measurements whose value that changed. */
+function storeSheetScales(document, sheetScales) {
+  const previousMarkups = document.store.getState().markups;
+  document.setSheetScales(sheetScales);
+  return Object.values(document.store.getState().markups).filter(
+    ({ id, scale }) => !isSameScale(scale, previousMarkups[id].scale),
+  ).length;
+}
+
 /**
- * Gives `scale` to the sheets at `pageIndices`, after checking it against each sheet's own notes
- * and dimensions. It is one undo step, and an abort changes nothing. Returns a count per outcome.
+ * Gives `scale`, from the sheet of `sourceAnalysis`, to the sheets at `pageIndices`, after checking
+ * it against each sheet's own notes and dimensions. It is one undo step, and an abort changes
+ * nothing. Returns a sheet count per outcome and the number of measurements that changed.
  */
-export async function applyScaleToSheets({
-  session,
-  scale,
-  pageIndices,
-  units,
-  signal,
-  onProgress,
-}) {
+export async function applyScaleToSheets(options) {
+  const { session, pageIndices, signal, onProgress } = options;
   const sheetScales = {};
   const outcomeCounts = { applied: 0, 'own-scale': 0, skipped: 0 };
   for (const [index, pageIndex] of pageIndices.entries()) {
-    const { outcome, sheetScale } = await transferToSheet({
-      session,
-      scale,
-      pageIndex,
-      units,
-      signal,
-    });
+    const { outcome, sheetScale } = await transferToSheet(pageIndex, options);
     throwIfAborted(signal);
     outcomeCounts[outcome] += 1;
     if (sheetScale) {
@@ -54,6 +57,9 @@ export async function applyScaleToSheets({
     }
     onProgress((index + 1) / pageIndices.length);
   }
-  session.document.setSheetScales(sheetScales);
-  return outcomeCounts;
+  const changedMeasurementCount = storeSheetScales(
+    session.document,
+    sheetScales,
+  );
+  return { outcomeCounts, changedMeasurementCount };
 }

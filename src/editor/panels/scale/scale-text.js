@@ -90,14 +90,17 @@ export function describeProposal({ sheetScale, scaleCount }) {
   return sentences.filter(Boolean).join(' ');
 }
 
-/** Reports the outcome counts of `applyScaleToSheets`. */
-export function describeTransfer({ applied, 'own-scale': ownScale, skipped }) {
+/** Reports the result of `applyScaleToSheets`. */
+export function describeTransfer({ outcomeCounts, changedMeasurementCount }) {
+  const { applied, 'own-scale': ownScale, skipped } = outcomeCounts;
   const sentences = [
     applied && `Scale applied to ${formatCount(applied, 'sheet')}.`,
     ownScale &&
       `${formatCount(ownScale, 'sheet')} had another scale printed, so that one is used.`,
     skipped &&
       `${formatCount(skipped, 'sheet')} could not take this scale and did not change.`,
+    changedMeasurementCount &&
+      `${formatCount(changedMeasurementCount, 'measurement')} changed.`,
   ];
   return sentences.filter(Boolean).join(' ');
 }

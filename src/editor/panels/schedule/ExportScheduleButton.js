@@ -17,10 +17,8 @@ export function ExportScheduleButton() {
 
   async function shareSchedule() {
     await session.loadAllPages();
-    const csv = buildScheduleCsv(
-      Object.values(document.store.getState().markups),
-      units,
-    );
+    const { markups, sheetScales } = document.store.getState();
+    const csv = buildScheduleCsv(Object.values(markups), units, sheetScales);
     const path = await library.writeExportFile(session.documentId, {
       suffix: ' - dimensions.csv',
       bytes: new TextEncoder().encode(csv),

@@ -6,12 +6,9 @@ export function ColorDot({ color, size, hasRing }) {
   return (
     <View
       style={[
-        styles.ring,
-        {
-          borderColor: hasRing ? color : 'transparent',
-          height: size,
-          width: size,
-        },
+        styles.frame,
+        hasRing && styles.ring,
+        { borderColor: color, height: size, width: size },
       ]}
     >
       <View style={[styles.dot, { backgroundColor: color }]} />
@@ -20,6 +17,7 @@ export function ColorDot({ color, size, hasRing }) {
 }
 
 const styles = StyleSheet.create({
-  ring: { borderRadius: radii.pill, borderWidth: 2, padding: 2 },
+  frame: { borderRadius: radii.pill, padding: 4 },
+  ring: { borderWidth: 2, padding: 2 },
   dot: { borderRadius: radii.pill, flex: 1 },
 });
