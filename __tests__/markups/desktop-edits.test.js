@@ -134,7 +134,10 @@ test('keeps the value of a horizontal dimension when its page is rotated', async
 
 test.each([
   [`10'-5 3/4" FIELD`, `10'-5 3/4"`],
+  [`10'-5 3/4" FIELD VIF`, `10'-5 3/4"`],
+  [`HOLD 10'-4"`, `10'-4"`],
   ['See RFI 12', `10'-5"`],
+  [`ADD 1/2" SCRIBE`, `10'-5"`],
 ])(
   'reads a field caption that was changed to %s as %s',
   async (caption, expected) => {
@@ -149,6 +152,32 @@ test.each([
     expect(getValueText(markups[0], FEET_AND_INCHES)).toBe(expected);
   },
 );
+
+test.each([
+  ['a measured dimension', {}],
+  ['a dimension without a scale', { scale: null }],
+])('shows the length typed over the caption of %s', async (name, fields) => {
+  const { markups } = await editOnDesktop(
+    createTestDimension(fields),
+    ({ annotation }) =>
+      setEntries(annotation, { Contents: PDFString.of(`10'-4"`) }),
+  );
+
+  expect(getValueText(markups[0], FEET_AND_INCHES)).toBe(`10'-4"`);
+});
+
+test('takes no reading from a caption that follows a stretched /L', async () => {
+  const { markups } = await editOnDesktop(
+    createTestDimension(),
+    ({ annotation }) =>
+      setEntries(annotation, {
+        L: [0, 0, 72.02, 0],
+        Contents: PDFString.of(`4'-0"`),
+      }),
+  );
+
+  expect(markups[0].readings).toEqual([]);
+});
 
 describe('a copied dimension', () => {
   const insertCopy = ({ annotation, page }) =>

@@ -154,6 +154,42 @@ test('keeps the duplicate of a picture whose original is deleted', async () => {
   ]);
 });
 
+test('keeps the duplicate of a saved duplicate whose original is deleted', async () => {
+  const pdf = await openAnnotations([PICTURE]);
+  const reopened = await pdf.save({
+    markups: [completeDraft(copyMarkup(pdf.markups[0], [10, 0]), 'first')],
+  });
+  const [first] = reopened.markups;
+
+  const saved = await reopened.save({
+    markups: [first, completeDraft(copyMarkup(first, [10, 0]), 'second')],
+  });
+
+  expect(listAnnotations(saved)).toMatchObject([
+    { Rect: [10, 0, 110, 100] },
+    { Rect: [20, 0, 120, 100], AP: listAnnotations(pdf)[0].AP },
+  ]);
+});
+
+test.each([
+  ['duplicated', picture => completeDraft(copyMarkup(picture, [10, 0]))],
+  ['moved', picture => translateMarkup(picture, [10, 0])],
+])(
+  'keeps a picture that was deleted here and %s in another revision',
+  async (name, editPicture) => {
+    const base = await openAnnotations([PICTURE]);
+    const local = await base.save({ markups: [] });
+    const remote = await base.save({ markups: [editPicture(base.markups[0])] });
+
+    local.markupFile.addAppearanceSources(remote.markupFile.appearanceSources);
+    const merged = await local.save({ markups: remote.markups });
+
+    expect(listAnnotations(merged)).toMatchObject([
+      { Rect: [10, 0, 110, 100], AP: listAnnotations(base)[0].AP },
+    ]);
+  },
+);
+
 test('adds missing appearance streams for flattening only', async () => {
   const pdf = await openAnnotations([
     { ...POLYGON, AP: undefined },

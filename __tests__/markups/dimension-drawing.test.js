@@ -22,6 +22,11 @@ test.each([
   ],
   ['no number without a scale', { scale: null }, ['D1', 'No reading']],
   [
+    'that a reading belongs to a photo',
+    { scale: null, isOverPhoto: true, readings: [createReading('typed', 36)] },
+    ['D1', `3'-0" FIELD`, 'on photo'],
+  ],
+  [
     'one value where print and geometry agree',
     { readings: [createReading('captured', 126)] },
     ['D1', `10'-6"`],

@@ -22,6 +22,7 @@ import {
   parsePoints,
   QUARTER_INCH_SCALE,
   roundNumbers,
+  saveMarkups,
   UPRIGHT_CONTEXT,
   UPRIGHT_PAGE,
 } from '../../test-utils/markup-fixtures.js';
@@ -195,3 +196,50 @@ test.each([
     expect(hasScaleConflict(createTestDimension(), sheetScale)).toBe(expected);
   },
 );
+
+describe('dragging an end of a captured dimension', () => {
+  const printed = createReading('captured', 126);
+  const typed = createReading('typed', 126);
+
+  test.each([
+    [
+      'flags the measured value',
+      { readings: [printed] },
+      ['D1', `4'-0"`, `printed 10'-6" (−6'-6")`],
+    ],
+    [
+      'compares a field reading with the new span',
+      { readings: [printed, typed] },
+      ['D1', `10'-6" FIELD`, `dwg 4'-0" (+6'-6")`],
+    ],
+    [
+      'removes the printed value where nothing is measured',
+      { scale: null, readings: [printed] },
+      ['D1', 'No reading'],
+    ],
+  ])('%s', (name, fields, expectedTexts) => {
+    const reshaped = moveHandle(createTestDimension(fields), 'end', [172, 100]);
+
+    expect(listTexts(reshaped)).toEqual(expectedTexts);
+  });
+
+  test('keeps the printed value if the drag corrects the span', () => {
+    const dimension = createTestDimension({
+      points: parsePoints('100,100 280,100'),
+      readings: [printed, typed],
+    });
+
+    expect(moveHandle(dimension, 'end', [289, 100]).readings).toEqual([
+      printed,
+      typed,
+    ]);
+  });
+});
+
+test('an area over a photo is still over it after reopening', async () => {
+  const area = createTestMarkup('area', parsePoints('0,0 90,0 0,90'), {
+    isOverPhoto: true,
+  });
+
+  expect((await saveMarkups([area])).markups[0].isOverPhoto).toBe(true);
+});

@@ -4,6 +4,8 @@ import {
   buildScheduleCsv,
   buildScheduleRows,
 } from '../../src/markups/schedule.js';
+import { createScale } from '../../src/scale/scale.js';
+import { createSheetScale } from '../../src/scale/sheet-scale.js';
 import {
   createReading,
   createTestDimension,
@@ -24,8 +26,10 @@ const FIELD_DIMENSION = createTestDimension({
   ],
 });
 
-const parseCsvRows = markups =>
-  Papa.parse(buildScheduleCsv(markups, FEET_AND_INCHES), { header: true }).data;
+const parseCsvRows = (markups, sheetScales) =>
+  Papa.parse(buildScheduleCsv(markups, FEET_AND_INCHES, sheetScales), {
+    header: true,
+  }).data;
 
 test('sorts dimensions by the value of their D-number', () => {
   const markups = [10, 2, 1].map(dNumber => createTestDimension({ dNumber }));
@@ -89,6 +93,16 @@ test('exports a dimension with its readings', () => {
       Author: 'Field Lead',
     },
   ]);
+});
+
+test("flags an exported dimension whose scale differs from its sheet's", () => {
+  const scale = createScale({ source: 'note', ratio: 24, unit: 'in' });
+
+  const [row] = parseCsvRows([createTestDimension()], {
+    0: createSheetScale(scale),
+  });
+
+  expect(row.Flag).toBe(`Scale differs: measured at 1/4" = 1'-0"`);
 });
 
 test.each(['=1+1', '+1', '-1', '@SUM(A1)', ' =1', '=1\n+1'])(

@@ -178,7 +178,11 @@ function buildTags(
 
 function createLabels(markup, units) {
   const summary = summarizeDimension(markup);
-  const comparisonText = formatComparison(summary, units);
+  // If its photo is deleted or moved away, the reading must not pass for one of the linework below.
+  const comparisonText =
+    markup.isOverPhoto && summary.isField && !summary.drawingReading
+      ? 'on photo'
+      : formatComparison(summary, units);
   const color =
     summary.deviation?.level === 'flagged' ? INK_COLORS.amber : INK_COLORS.gray;
   return {

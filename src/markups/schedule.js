@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { formatScale } from '../scale/scale.js';
 import {
   formatDifference,
   formatExactLength,
@@ -13,7 +14,7 @@ import {
   getEndNames,
   summarizeDimension,
 } from './dimension-summary.js';
-import { describeMarkup } from './markup.js';
+import { describeMarkup, hasScaleConflict } from './markup.js';
 import { getUnitsKey, memoizeByMarkup } from './markup-cache.js';
 
 // Excel reads a CSV file as UTF-8 only if it starts with a byte order mark.
@@ -23,6 +24,11 @@ const SOURCE_NAMES = {
   typed: 'Field',
   measured: 'Measured on sheet',
   captured: 'Printed',
+};
+
+const DEVIATION_FLAG_NAMES = {
+  quiet: 'Within plot accuracy',
+  flagged: 'Flagged',
 };
 
 const listDimensions = markups =>
@@ -100,7 +106,16 @@ const describeTypedReadings = (readings, units) =>
 const createLengthColumn = (key, formatValue) => (markup, summary, units) =>
   summary[key] === null ? '' : formatValue(summary[key], units);
 
-// Each function takes (markup, summary, units) and returns the cell.
+function describeFlags(markup, { deviation }, units, sheetScale) {
+  const flags = [
+    DEVIATION_FLAG_NAMES[deviation?.level],
+    hasScaleConflict(markup, sheetScale) &&
+      `Scale differs: measured at ${formatScale(markup.scale)}`,
+  ];
+  return flags.filter(Boolean).join('; ');
+}
+
+// Each function takes (markup, summary, units, sheetScale) and returns the cell.
 const CSV_COLUMNS = {
   'D-number': formatDNumber,
   Sheet: markup => markup.pageIndex + 1,
@@ -115,17 +130,16 @@ const CSV_COLUMNS = {
   Largest: createLengthColumn('largestMm', formatExactLength),
   Spread: createLengthColumn('spreadMm', formatDifference),
   Deviation: describeDeviation,
-  Flag: (markup, { deviation }) =>
-    deviation &&
-    (deviation.level === 'quiet' ? 'Within plot accuracy' : 'Flagged'),
+  Flag: describeFlags,
   Author: markup => markup.authorName,
 };
 
-export function buildScheduleCsv(markups, units) {
+/** `sheetScales` holds each sheet's SheetScale by pageIndex. */
+export function buildScheduleCsv(markups, units, sheetScales = {}) {
   const rows = listDimensions(markups).map(markup => {
     const summary = summarizeDimension(markup);
     return Object.values(CSV_COLUMNS).map(getCell =>
-      getCell(markup, summary, units),
+      getCell(markup, summary, units, sheetScales[markup.pageIndex]),
     );
   });
   return (

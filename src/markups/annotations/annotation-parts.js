@@ -69,15 +69,16 @@ function createMovedParts(markup, appearanceSource) {
   }));
 }
 
-/** Returns the stored markup whose appearance streams depict `markup`: itself, or the original of a duplicate. */
-const findAppearanceSource = (markup, sources) =>
-  [sources.get(markup.id), sources.get(markup.appearance?.sourceId)].find(
-    source => matchesAppearance(markup, source?.markup.appearance),
-  );
+/** Returns the stored markup whose appearance streams depict `markup`: itself, or one that shares its `sourceId`. */
+const findAppearanceSource = (markup, { sources, appearanceSources }) =>
+  [
+    sources.get(markup.id),
+    appearanceSources.get(markup.appearance?.sourceId),
+  ].find(source => matchesAppearance(markup, source?.markup.appearance));
 
 /** Returns the annotation dictionaries that draw the desktop appearance of `markup` at its current position. */
-export function listAppearanceDicts(markup, sources) {
-  const appearanceSource = findAppearanceSource(markup, sources);
+export function listAppearanceDicts(markup, sourceMaps) {
+  const appearanceSource = findAppearanceSource(markup, sourceMaps);
   if (!appearanceSource) return [];
   return markup.geometry === appearanceSource.markup.geometry
     ? appearanceSource.group.map(({ dict }) => dict)
@@ -137,19 +138,15 @@ function addDefaultAppearance(part, markup) {
   };
 }
 
-export function createParts(
-  markup,
-  { sources, page, units, isAppearanceRequired },
-) {
-  const appearanceSource = findAppearanceSource(markup, sources);
+export function createParts(markup, options) {
+  const { sources, page, units, isAppearanceRequired } = options;
+  const appearanceSource = findAppearanceSource(markup, options);
   if (appearanceSource) {
     const parts = createMovedParts(markup, appearanceSource);
     return isAppearanceRequired && markup.hasAppearanceStream === false
       ? parts.map(part => addDefaultAppearance(part, markup))
       : parts;
   }
-  // A duplicate from another revision can outlive the annotation whose appearance it shared.
-  if (markup.kind === 'desktop') return [];
   return createDrawnParts(markup, sources.get(markup.id)?.group ?? [], {
     page,
     units,

@@ -3,6 +3,7 @@
 import { CodedError } from '../../core/coded-error.js';
 import { getPolygonArea } from '../../geometry/polygon.js';
 import { getArray, getDict, getNumber } from '../../pdf/pdf-objects.js';
+import { findDimensionTexts } from '../../units/dimension-text.js';
 import { parseLength } from '../../units/parse-length.js';
 import { readContents } from './entry-values.js';
 import { findUnit, readNumberFormats } from './measure.js';
@@ -16,12 +17,19 @@ const readCaption = dict => readContents(dict).trim().split('\n').at(-1);
 const isBeyondRounding = (captionValue, value, step) =>
   Math.abs(captionValue - value) > Math.max(step, RELATIVE_TOLERANCE * value);
 
-/** Returns the length in millimetres, or null if `caption` is no length. */
+function parseTaggedLength(caption) {
+  const [value, ...otherValues] = findDimensionTexts(caption.trim());
+  const isOneLength =
+    value?.lengthMm && !value.hasDescription && otherValues.length === 0;
+  return isOneLength ? value.lengthMm : null;
+}
+
+/** Returns the length in millimetres, or null if `caption` holds anything but a length and tags such as HOLD. */
 export function parseCaption(caption, defaultUnit) {
   try {
     return parseLength(caption, { defaultUnit });
   } catch (error) {
-    if (error instanceof CodedError) return null;
+    if (error instanceof CodedError) return parseTaggedLength(caption);
     throw error;
   }
 }

@@ -6,7 +6,7 @@ import {
   offsetPoint,
   subtractPoints,
 } from '../../geometry/point.js';
-import { getNumber } from '../../pdf/pdf-objects.js';
+import { getDict, getNumber } from '../../pdf/pdf-objects.js';
 import { LEG_EXTENSION_EM } from '../dimension-drawing.js';
 import { getDimensionLine, getOffsetOfPoint } from '../dimension-geometry.js';
 import { formatCaption, summarizeDimension } from '../dimension-summary.js';
@@ -126,27 +126,34 @@ export function writeDimension(markup, { units }) {
       readings,
       governingReadingId,
       isOverPhoto,
-      fieldCaption: summary.isField
-        ? { text: formatCaption(summary, units), unit: units.unit }
-        : null,
+      caption: { text: formatCaption(summary, units), unit: units.unit },
     },
   };
 }
 
-/** A field caption is free text on the desktop. If it was changed to another length, that length is what gets printed, so it governs. */
-function readReadings({ dict, privateData }) {
-  const { fieldCaption, governingReadingId = null } = privateData;
+/** Returns the length that a desktop user typed over our caption, or null. A caption that restates `measuredMm` was not typed. */
+function readTypedCaption({ dict, privateData: { caption } }, measuredMm) {
+  const text = readContents(dict).trim();
+  const isTyped =
+    caption &&
+    text !== caption.text &&
+    (!getDict(dict, 'Measure') || contradictsLength(dict, measuredMm));
+  return isTyped
+    ? parseCaption(text.replace(/\bFIELD\b/i, ''), caption.unit)
+    : null;
+}
+
+/** A length typed over the caption is what the desktop program prints, so it governs. */
+function readReadings(annotation, measuredMm) {
+  const { dict, privateData } = annotation;
+  const { governingReadingId = null } = privateData;
   const readings = (privateData.readings ?? [])
     .filter(({ id, lengthMm }) => id !== undefined && lengthMm !== undefined)
     .map(reading => ({ label: '', ...reading }));
-  const caption = readContents(dict);
-  const lengthMm =
-    fieldCaption && caption.trim() !== fieldCaption.text
-      ? parseCaption(caption.replace(/FIELD\s*$/i, ''), fieldCaption.unit)
-      : null;
+  const lengthMm = readTypedCaption(annotation, measuredMm);
   if (!lengthMm) return { readings, governingReadingId };
   const reading = {
-    id: `desktop-${lengthMm}`,
+    id: `desktop-${privateData.id}-${lengthMm}`,
     label: 'Edited on desktop',
     lengthMm,
     source: 'typed',
@@ -163,11 +170,10 @@ export function readDimension(annotation, page) {
   const points = subtype === 'Line' ? readPoints(dict, 'L') : [];
   if (points.length !== 2) return null;
   const scale = readScale(annotation, page);
+  const measuredMm = getDistance(...points) * scale?.mmPerPoint;
   const isLive =
     privateData.kind === 'dimension' ||
-    (scale &&
-      !hasAdjustedValue(dict) &&
-      !contradictsLength(dict, getDistance(...points) * scale.mmPerPoint));
+    (scale && !hasAdjustedValue(dict) && !contradictsLength(dict, measuredMm));
   if (!isLive) return null;
   const { startCapStyle, ...style } = readCappedLineStyle(dict);
   return {
@@ -180,6 +186,6 @@ export function readDimension(annotation, page) {
       tags: [],
       ...privateData.legs?.[index],
     })),
-    ...readReadings(annotation),
+    ...readReadings(annotation, measuredMm),
   };
 }

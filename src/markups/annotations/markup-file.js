@@ -17,6 +17,17 @@ export function createMarkupFile({ pdfFile, allocateRef }) {
   const writeIfEdited = createMarkupWriter({ sharedObjects, allocateRef });
   const storedPagesByIndex = new Map();
   const usedIds = new Set();
+  // By `appearance.sourceId`. A duplicate serves as the source once its original is deleted.
+  const appearanceSources = new Map();
+
+  /** `sources` can come from another revision of the same base, which holds their appearance streams. */
+  function addAppearanceSources(sources) {
+    sources.forEach(source => {
+      const sourceId = source.markup.appearance?.sourceId;
+      if (sourceId && !appearanceSources.has(sourceId))
+        appearanceSources.set(sourceId, source);
+    });
+  }
 
   /** A dimension that a desktop program made or copied has a null `dNumber` until one is saved for it. */
   async function readPage(page) {
@@ -32,6 +43,7 @@ export function createMarkupFile({ pdfFile, allocateRef }) {
       );
     }
     const { sources, viewports } = storedPagesByIndex.get(page.pageIndex);
+    addAppearanceSources(sources);
     const markups = [];
     sources.forEach(({ markup, group }) => {
       markups.push(markup);
@@ -97,6 +109,7 @@ export function createMarkupFile({ pdfFile, allocateRef }) {
       for (const markup of pageMarkups) {
         const written = await writeIfEdited(markup, storedPage, {
           ...options,
+          appearanceSources,
           slicer,
         });
         if (written) writtenById.set(markup.id, written);
@@ -125,10 +138,10 @@ export function createMarkupFile({ pdfFile, allocateRef }) {
     return markups
       .filter(hasDesktopAppearance)
       .flatMap(markup =>
-        listAppearanceDicts(
-          markup,
-          storedPagesByIndex.get(markup.pageIndex).sources,
-        ),
+        listAppearanceDicts(markup, {
+          sources: storedPagesByIndex.get(markup.pageIndex).sources,
+          appearanceSources,
+        }),
       );
   }
 
@@ -138,6 +151,8 @@ export function createMarkupFile({ pdfFile, allocateRef }) {
     readNextDNumber,
     writeObjects,
     listDesktopAnnotations,
+    appearanceSources,
+    addAppearanceSources,
     addPhoto,
     loadImage,
   };

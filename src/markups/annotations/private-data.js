@@ -143,10 +143,12 @@ const SCHEMA = createDictType({
       lengthMm: NUMBER,
       source: TEXT,
       createdAt: NUMBER,
+      updatedAt: NUMBER,
     }),
   ),
   governingReadingId: TEXT,
-  fieldCaption: createDictType({ text: TEXT, unit: TEXT }),
+  caption: createDictType({ text: TEXT, unit: TEXT }),
+  // Dimension and area
   isOverPhoto: BOOLEAN,
   // Text and callout
   anchor: TEXT,

@@ -69,7 +69,7 @@ const writeAnnotation = (markup, { units }) => ({
       units,
     ),
   },
-  privateData: { scale: markup.scale },
+  privateData: { scale: markup.scale, isOverPhoto: markup.isOverPhoto },
 });
 
 function readAnnotation(annotation, page) {
@@ -81,6 +81,7 @@ function readAnnotation(annotation, page) {
     geometry: polygon.geometry,
     style: { ...polygon.style, fontSize: readFontSize(dict) },
     scale: readScale(annotation, page),
+    isOverPhoto: privateData.isOverPhoto ?? false,
   };
   const isLive =
     privateData.kind === 'area' ||
@@ -100,7 +101,7 @@ export const AREA_KIND = {
     fontSize: 14,
   },
   styleFields: ['color', 'width', 'opacity', 'fillOpacity', 'fontSize'],
-  completeDraft: draft => ({ scale: null, ...draft }),
+  completeDraft: draft => ({ scale: null, isOverPhoto: false, ...draft }),
   buildDisplayList: (markup, context) => [
     ...POLYGON_KIND.buildDisplayList(markup),
     ...(markup.geometry.points.length < 3

@@ -13,6 +13,8 @@ import {
 } from '../dimension-summary.js';
 import { patchGeometry, replacePoint } from '../handles.js';
 
+const SAME_SPAN_TOLERANCE_MM = 1;
+
 function getHandles({ geometry }) {
   const [start, end] = geometry.points;
   const { lineEnds } = getDimensionLine(geometry);
@@ -26,14 +28,41 @@ function getHandles({ geometry }) {
 const moveLineThrough = (markup, point) =>
   patchGeometry(markup, { offset: getOffsetOfPoint(markup.geometry, point) });
 
-function moveHandle(markup, handleId, point) {
-  if (handleId === 'offset') return moveLineThrough(markup, point);
+function moveEnd(markup, handleId, point) {
   if (handleId === 'end') return replacePoint(markup, 1, point);
   const moved = replacePoint(markup, 0, point);
   // The offset is measured from the start, and a horizontal or vertical line must stay where it is.
   return markup.geometry.orientation === 'aligned'
     ? moved
     : moveLineThrough(moved, getDimensionLine(markup.geometry).lineEnds[0]);
+}
+
+const getPrintedErrorMm = ({ measuredMm, printedMm }) =>
+  Math.abs(measuredMm - printedMm);
+
+/**
+ * A printed value names one span. While the measured value leads, leaving that span shows as a
+ * deviation. Otherwise nothing would show it, so the value stays only if the span now fits it better.
+ */
+function keepsPrintedValue(original, reshaped) {
+  const summary = summarizeDimension(reshaped);
+  return (
+    summary.measuredMm !== null &&
+    (!summary.isField ||
+      getPrintedErrorMm(summary) <=
+        getPrintedErrorMm(summarizeDimension(original)) +
+          SAME_SPAN_TOLERANCE_MM)
+  );
+}
+
+function moveHandle(markup, handleId, point) {
+  if (handleId === 'offset') return moveLineThrough(markup, point);
+  const reshaped = moveEnd(markup, handleId, point);
+  if (keepsPrintedValue(markup, reshaped)) return reshaped;
+  const readings = markup.readings.filter(
+    ({ source }) => source !== 'captured',
+  );
+  return { ...reshaped, readings };
 }
 
 export const DIMENSION_KIND = {
