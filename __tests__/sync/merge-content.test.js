@@ -297,3 +297,52 @@ describe('any interleaving on three devices', () => {
     });
   });
 });
+
+describe('a typed reading, when the other device later edits its dimension', () => {
+  const setLengths = (device, id, ...lengthsMm) =>
+    device.updateMarkup(id, draft => {
+      draft.readings = lengthsMm.map(lengthMm => ({
+        id: 'reading',
+        source: 'typed',
+        lengthMm,
+      }));
+    });
+
+  test.each([
+    [
+      'keeps its retyped length',
+      (device, id) => setLengths(device, id, 914),
+      [914],
+    ],
+    ['stays deleted', (device, id) => setLengths(device, id), []],
+    [
+      'is kept if it was erased and typed again',
+      (device, id) => {
+        setLengths(device, id);
+        setLengths(device, id, 914);
+      },
+      [914],
+    ],
+    [
+      'is kept if its deletion was undone',
+      (device, id) => {
+        setLengths(device, id);
+        device.undo();
+      },
+      [762],
+    ],
+  ])('%s', (name, editReading, expectedLengthsMm) => {
+    const [tablet, phone] = createDevices();
+    const { id } = tablet.addMarkup(DIMENSION);
+    setLengths(tablet, id, 762);
+    phone.mergeFrom(tablet);
+
+    editReading(tablet, id);
+    phone.setText(id, 'edited');
+    tablet.mergeFrom(phone);
+
+    expect(
+      tablet.listMarkups()[0].readings.map(({ lengthMm }) => lengthMm),
+    ).toEqual(expectedLengthsMm);
+  });
+});

@@ -1,3 +1,4 @@
+import isDeepEqual from 'fast-deep-equal';
 import { produce } from 'immer';
 
 function mergeTimes(localTimes, remoteTimes) {
@@ -8,15 +9,38 @@ function mergeTimes(localTimes, remoteTimes) {
   return times;
 }
 
-/** A tape reading cannot be taken again from the drawing, so the earlier version's typed readings are kept too. */
+const isDeleted = ({ id, updatedAt = 0 }, deletedAtById) =>
+  updatedAt <= deletedAtById[id];
+
+/** A tape reading cannot be taken again from the drawing, so each typed reading follows its own last edit. */
+function mergeReadings(laterReadings, earlierReadings, deletedAtById) {
+  const readingsById = new Map(
+    laterReadings.map(reading => [reading.id, reading]),
+  );
+  for (const reading of earlierReadings) {
+    const other = readingsById.get(reading.id);
+    if (
+      reading.source === 'typed' &&
+      (!other || reading.updatedAt > (other.updatedAt ?? 0))
+    ) {
+      readingsById.set(reading.id, reading);
+    }
+  }
+  return [...readingsById.values()].filter(
+    reading => !isDeleted(reading, deletedAtById),
+  );
+}
+
 function mergeDimension(later, earlier, deletedAtById) {
-  const laterReadingIds = new Set(later.readings.map(({ id }) => id));
-  const missingReadings = earlier.readings.filter(
-    ({ id, source }) =>
-      source === 'typed' && !laterReadingIds.has(id) && !(id in deletedAtById),
+  const readings = mergeReadings(
+    later.readings,
+    earlier.readings,
+    deletedAtById,
   );
   return produce(later, draft => {
-    missingReadings.forEach(reading => draft.readings.push(reading));
+    if (!isDeepEqual(readings, later.readings)) {
+      draft.readings = readings;
+    }
     // Renumbering only raises a D-number, and an edit on the other device does not take it back.
     if (earlier.dNumber > later.dNumber) {
       draft.dNumber = earlier.dNumber;
@@ -43,8 +67,7 @@ function mergeMarkups(localMarkups, remoteMarkups, deletedAtById) {
     );
   }
   return [...markupsById.values()].filter(
-    ({ id, updatedAt }) =>
-      !(id in deletedAtById) || updatedAt > deletedAtById[id],
+    markup => !isDeleted(markup, deletedAtById),
   );
 }
 
@@ -131,7 +154,9 @@ function listVersions({ markups, nextDNumber, syncState }) {
         id,
         updatedAt,
         dNumber,
-        readings?.length,
+        readings
+          ?.map(reading => `${reading.id}@${reading.updatedAt ?? 0}`)
+          .sort(),
       ])
       .sort(),
     Object.entries(syncState.deletedAtById).sort(),

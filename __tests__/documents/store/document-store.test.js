@@ -441,3 +441,20 @@ describe('in a check set', () => {
     });
   });
 });
+
+test('renumbers a loaded dimension whose D-number another sheet has', () => {
+  const document = createDocumentStore({ user: { id: 'field-lead' } });
+
+  for (const pageIndex of [0, 1]) {
+    document.loadContent({
+      markups: [
+        { id: `page-${pageIndex}`, kind: 'dimension', pageIndex, dNumber: 1 },
+      ],
+    });
+  }
+
+  expect(document.getContent().markups).toMatchObject([
+    { dNumber: 1 },
+    { dNumber: 2, previousDNumber: 1 },
+  ]);
+});

@@ -222,6 +222,7 @@ export function createDocumentStore({ user, createId, getTime = Date.now }) {
     const loaded = assignMissingDNumbers(
       markups.filter(({ id }) => !idsInZOrder.has(id)),
       Math.max(state.nextDNumber, nextDNumber ?? 1),
+      Object.values(state.markups),
     );
     loaded.markups.forEach(({ id }) => idsInZOrder.add(id));
     store.setState({

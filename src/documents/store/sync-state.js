@@ -14,11 +14,29 @@ export function getLaterTime(time, previousTime) {
   return Math.max(time, (previousTime ?? 0) + 1);
 }
 
-function listRemovedTypedReadings(previousMarkup, { readings }) {
-  return (previousMarkup?.readings ?? []).filter(
-    ({ id, source }) =>
-      source === 'typed' && !readings.some(reading => reading.id === id),
+const indexTypedReadings = markup =>
+  new Map(
+    (markup?.readings ?? [])
+      .filter(({ source }) => source === 'typed')
+      .map(reading => [reading.id, reading]),
   );
+
+/** Typed readings merge one by one, so each has its own times. Mutates the drafts `markup` and `deletedAtById`. */
+function stampReadings({ markup, previousMarkup, deletedAtById, changedAt }) {
+  const previousReadingsById = indexTypedReadings(previousMarkup);
+  const readingsById = indexTypedReadings(markup);
+  readingsById.forEach((reading, id) => {
+    const previous = previousReadingsById.get(id);
+    const isUnchanged =
+      previous?.lengthMm === reading.lengthMm &&
+      previous?.label === reading.label;
+    // Undo restores the reading with an older time, which must not replace the current one.
+    reading.updatedAt =
+      previous && isUnchanged ? (previous.updatedAt ?? 0) : changedAt;
+  });
+  previousReadingsById.forEach((reading, id) => {
+    if (!readingsById.has(id)) deletedAtById[id] = changedAt;
+  });
 }
 
 /**
@@ -47,12 +65,12 @@ export function stampChanges({ content, previousContent, patches, time }) {
       );
       if (key in content.markups) {
         draft.markups[key].updatedAt = changedAt;
-        for (const { id } of listRemovedTypedReadings(
-          previousContent.markups[key],
-          content.markups[key],
-        )) {
-          draft.syncState.deletedAtById[id] = changedAt;
-        }
+        stampReadings({
+          markup: draft.markups[key],
+          previousMarkup: previousContent.markups[key],
+          deletedAtById: draft.syncState.deletedAtById,
+          changedAt,
+        });
       } else {
         draft.syncState.deletedAtById[key] = changedAt;
       }
