@@ -3,9 +3,15 @@ import {
   adoptCalibration,
   adoptNote,
   checkCalibration,
+  keepUserRegions,
   transferScale,
 } from '../../src/scale/adopt-scale.js';
-import { calibrateScale, createScale } from '../../src/scale/scale.js';
+import {
+  calibrateScale,
+  createScale,
+  NOT_TO_SCALE,
+} from '../../src/scale/scale.js';
+import { addRegion, createSheetScale } from '../../src/scale/sheet-scale.js';
 import { buildTextContent } from '../../test-utils/pdf-fixtures.js';
 import {
   analyzeContent,
@@ -334,7 +340,102 @@ test('no arrangement of views is measured at a wrong scale after one tap', async
   await fc.assert(property, { seed: 16, numRuns: 100 });
 });
 
+test.each([
+  ['the same note', NOTE_24],
+  ['another note', NOTE_12],
+])(
+  'a view with %s, which its only dimension contradicts, asks',
+  async (name, note) => {
+    const analysis = await analyzeViews(VIEW_24, {
+      note,
+      ratio: 8,
+      inches: [30],
+    });
+
+    expect(getRatios(adoptFirstNote(analysis))).toEqual([24, 'ambiguous']);
+  },
+);
+
+describe('a view without note or dimensions in a desktop viewport at another scale', () => {
+  const createViewport = (rect, ratio) => ({
+    rect,
+    scale: createScale({ source: 'calibrated', ratio, unit: 'in' }),
+  });
+  const detailViewport = createViewport([680, 180, 1020, 370], 4);
+
+  test.each([
+    [
+      "takes that scale beside the main view's viewport",
+      [80, 150, 420, 400],
+      24,
+      [24, 4],
+    ],
+    ['takes that scale inside a page scale', [0, 0, 1224, 792], 24, [24, 4]],
+    [
+      "ignores a viewport that overlaps the main view's",
+      [80, 150, 800, 400],
+      24,
+      [24, 24],
+    ],
+    [
+      "ignores viewports of which none has the sheet's scale",
+      [80, 150, 420, 400],
+      96,
+      [24, 24],
+    ],
+  ])('%s', async (name, mainRect, mainRatio, expectedRatios) => {
+    const { proposal } = await analyzeContent(drawViews(VIEW_24, {}), {
+      desktopViewports: [createViewport(mainRect, mainRatio), detailViewport],
+    });
+
+    expect(getRatios(proposal.sheetScale)).toEqual(expectedRatios);
+  });
+});
+
+describe('adopting a note', () => {
+  test('keeps a region that the user drew', async () => {
+    const analysis = await analyzeViews(VIEW_24, {});
+    const sheetScale = addRegion(undefined, {
+      rect: [680, 180, 1020, 370],
+      scale: NOT_TO_SCALE,
+    });
+    const adoptedSheetScale = adoptFirstNote(analysis);
+
+    expect(
+      getRatios(keepUserRegions({ analysis, sheetScale, adoptedSheetScale })),
+    ).toEqual([24, null]);
+  });
+
+  test('again adds no regions', async () => {
+    const analysis = await analyzeViews(VIEW_24, VIEW_12);
+    const sheetScale = adoptFirstNote(analysis);
+
+    expect(
+      keepUserRegions({ analysis, sheetScale, adoptedSheetScale: sheetScale })
+        .regions,
+    ).toHaveLength(2);
+  });
+});
+
 describe('a calibration', () => {
+  test('that corrects a mistyped one also corrects the views that followed it', async () => {
+    const analysis = await analyzeViews({ note: NOTE_24 }, { note: NOTE_12 });
+    const sheetScale = adoptCalibration({
+      analysis,
+      scale: calibrateAt(LEFT, 4),
+    });
+
+    expect(
+      getRatios(
+        adoptCalibration({
+          analysis,
+          sheetScale,
+          scale: calibrateAt(LEFT, 48),
+        }),
+      ),
+    ).toEqual([48, 24]);
+  });
+
   test('covers a sheet whose linework could not be read', () => {
     expect(
       getRatios(
@@ -461,6 +562,38 @@ describe('applying a scale to another sheet', () => {
       transferScale({ scale: correctedScale, page, analysis }).sheetScale.scale
         .ratio,
     ).toBe(52);
+  });
+
+  test.each([
+    ['the same note', NOTE_24, [48, 48]],
+    ['another note', NOTE_12, ['uncalibrated', 'uncalibrated']],
+  ])(
+    'from a sheet calibrated to half size does not adopt %s at full size',
+    async (name, note, expectedRatios) => {
+      const { sheetScale } = transferScale({
+        scale: calibrateAt(LEFT, 48),
+        sourceAnalysis: await analyzeViews({ note: NOTE_24 }, {}),
+        page,
+        analysis: await analyzeViews({ note }, {}),
+      });
+
+      expect(getRatios(sheetScale)).toEqual(expectedRatios);
+    },
+  );
+
+  test.each([
+    ['another calibration', () => createSheetScale(calibrateAt(LEFT, 12))],
+    ['no scale', () => createSheetScale(NOT_TO_SCALE)],
+    ['a region', () => addRegion(undefined, { rect: [0, 0, 90, 90], scale })],
+  ])('skips a sheet for which the user chose %s', (name, getSheetScale) => {
+    expect(
+      transferScale({
+        scale,
+        page,
+        analysis: null,
+        sheetScale: getSheetScale(),
+      }).outcome,
+    ).toBe('skipped');
   });
 
   test('uses the UserUnit of the target page', () => {

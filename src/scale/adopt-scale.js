@@ -27,6 +27,9 @@ import {
 
 // Short spans agree with almost any nearby scale, so most of the dimensions must agree.
 const MIN_AGREEING_SHARE = 0.8;
+// Covers the rounding of coordinates in the saved file.
+const SAME_RECT_TOLERANCE_PT = 0.05;
+const SKIPPED_TRANSFER = { outcome: 'skipped', sheetScale: null };
 
 const hasRegions = sheetScale => sheetScale?.regions.length > 0;
 
@@ -54,6 +57,25 @@ export function adoptNote(analysis, note) {
     analysis,
     analysis.claims.find(({ id }) => id === note.claimId),
   );
+}
+
+const isSameRect = (a, b) =>
+  a.every(
+    (value, index) => Math.abs(value - b[index]) < SAME_RECT_TOLERANCE_PT,
+  );
+
+/**
+ * Returns `adoptedSheetScale` with the regions of `sheetScale` that the user drew or resized. They
+ * mark views that the analysis cannot see, so adopting a note must not remove them.
+ */
+export function keepUserRegions({ analysis, sheetScale, adoptedSheetScale }) {
+  const analyzedRects = [
+    ...(analysis?.layout?.regions ?? []).map(({ rect }) => rect),
+    ...(analysis?.claims ?? []).flatMap(({ rects }) => rects ?? []),
+  ];
+  return (sheetScale?.regions ?? [])
+    .filter(({ rect }) => !analyzedRects.some(other => isSameRect(rect, other)))
+    .reduce(addRegion, adoptedSheetScale);
 }
 
 const getCalibrationCenter = ({ calibrationPoints }) =>
@@ -85,16 +107,33 @@ function calibrateUndividedSheet(analysis, scale) {
     : createSheetScale(scale);
 }
 
-/** If the calibration shows that the sheet was resized, the notes that nothing confirmed are wrong by the same factor. */
-function resizeUnverifiedNotes(sheetScale, previousScale, scale) {
-  const isUnverifiedNote = other =>
-    other.source === 'note' && !other.dimensionCount;
-  if (
-    !isUnverifiedNote(previousScale) ||
-    isSimilarRatio(previousScale.ratio, scale.ratio)
-  ) {
-    return sheetScale;
+const isUnverifiedNote = ({ source, dimensionCount }) =>
+  source === 'note' && !dimensionCount;
+
+/** Tests for the scale that `resizeUnverifiedNotes` makes of a note. */
+const isResizedNote = ({ source, dimensionCount, calibrationPoints }) =>
+  source === 'calibrated' && !dimensionCount && !calibrationPoints;
+
+/** Returns the regions whose scale is wrong by the same factor as `previousScale`, which `scale` replaces. */
+function listDependentRegions({ regions }, previousScale, scale) {
+  const selectRegions = predicate =>
+    regions.filter(region => predicate(region.scale));
+  if (previousScale.calibrationPoints) {
+    const isOnlyCalibration =
+      selectRegions(other => other.calibrationPoints).length === 1;
+    return isOnlyCalibration ? selectRegions(isResizedNote) : [];
   }
+  const isResized =
+    isUnverifiedNote(previousScale) &&
+    !isSimilarRatio(previousScale.ratio, scale.ratio);
+  return isResized ? selectRegions(isUnverifiedNote) : [];
+}
+
+/**
+ * If the calibration shows that the sheet was resized, the notes that nothing confirmed are wrong
+ * by the same factor. They follow again if that calibration is repeated with another length.
+ */
+function resizeUnverifiedNotes(sheetScale, previousScale, scale) {
   const factor = scale.ratio / previousScale.ratio;
   const resizeScale = ({ ratio, mmPerPoint, unit }) =>
     createScale({
@@ -103,21 +142,18 @@ function resizeUnverifiedNotes(sheetScale, previousScale, scale) {
       mmPerPoint: mmPerPoint * factor,
       unit,
     });
-  return sheetScale.regions
-    .filter(region => isUnverifiedNote(region.scale))
-    .reduce(
-      (result, region) =>
-        updateRegion(result, region.id, { scale: resizeScale(region.scale) }),
-      sheetScale,
-    );
+  return listDependentRegions(sheetScale, previousScale, scale).reduce(
+    (result, region) =>
+      updateRegion(result, region.id, { scale: resizeScale(region.scale) }),
+    sheetScale,
+  );
 }
 
 /**
- * Applies a calibrated `scale` to the region `regionId`, else to the view that holds its points,
- * else to the whole sheet. Between the views of a sheet with several scales it gets a new region.
+ * Applies a calibrated `scale` to the view that holds its points, else to the whole sheet.
+ * Between the views of a sheet with several scales it gets a new region.
  */
-export function adoptCalibration({ analysis, sheetScale, scale, regionId }) {
-  if (regionId) return updateRegion(sheetScale, regionId, { scale });
+export function adoptCalibration({ analysis, sheetScale, scale }) {
   const current = [sheetScale, analysis?.layout].find(hasRegions);
   if (!current) return calibrateUndividedSheet(analysis, scale);
 
@@ -164,21 +200,29 @@ export function checkCalibration(analysis, scale) {
   };
 }
 
-/** A sheet with the same note as `scale`, and no dimension to check it against, was printed at the same size. */
-const hasSameNote = (layout, { noteRatio }) =>
+/** Returns the printed ratio of the note that `scale` adopts or overrules on its own sheet, or undefined. */
+function findSourceNoteRatio(scale, sourceAnalysis) {
+  if (!scale.calibrationPoints) return scale.noteRatio;
+  return resolveScale(sourceAnalysis?.layout, [getCalibrationCenter(scale)])
+    .scale?.noteRatio;
+}
+
+/** A sheet with the note `noteRatio`, and no dimension to check it against, was printed at the same size as the source. */
+const hasSameNote = (layout, noteRatio) =>
   Boolean(noteRatio) &&
   layout?.scale?.noteRatio === noteRatio &&
   !layout.scale.dimensionCount;
 
 function conflictsWithSheet(
   scale,
+  noteRatio,
   { layout, proposal, views, hasNotToScaleNote },
 ) {
   const ownSheetScale = layout ?? proposal?.sheetScale;
   if (hasRegions(ownSheetScale) || (hasNotToScaleNote && !layout)) return true;
   const statesOtherScale =
     ownSheetScale &&
-    !hasSameNote(layout, scale) &&
+    !hasSameNote(layout, noteRatio) &&
     !isSimilarRatio(ownSheetScale.scale.ratio, scale.ratio);
   return (
     statesOtherScale ||
@@ -191,23 +235,44 @@ function conflictsWithSheet(
   );
 }
 
+/** Regions, a calibration and "not to scale" were set by someone who looked at that sheet. */
+function conflictsWithUserChoice(scale, sheetScale) {
+  if (hasRegions(sheetScale)) return true;
+  const currentScale = sheetScale?.scale;
+  if (!currentScale) return false;
+  return currentScale.calibrationPoints
+    ? !isSimilarRatio(currentScale.ratio, scale.ratio)
+    : !isMeasurable(currentScale);
+}
+
+/** If the source sheet was resized, so was the set, and a note that no dimension confirms is wrong too. */
+function transferOwnScale(scale, noteRatio, proposal) {
+  const isSourceResized = noteRatio && !isSimilarRatio(noteRatio, scale.ratio);
+  return proposal && (proposal.dimensionCount > 0 || !isSourceResized)
+    ? { outcome: 'own-scale', sheetScale: proposal.sheetScale }
+    : SKIPPED_TRANSFER;
+}
+
 /**
- * Applies another sheet's `scale` to `page`. The outcome is 'applied'; or 'own-scale' if the sheet
- * shows a different scale or several, which are then used; or 'skipped' if it conflicts with
- * `scale` and has no proposal.
+ * Applies `scale`, from the sheet of `sourceAnalysis`, to `page`, whose current scale is `sheetScale`.
+ * The outcome is 'applied'; or 'own-scale' if the sheet shows a different scale or several, which
+ * are then used; or 'skipped' if it conflicts with `scale` and is left as it is.
  */
-export function transferScale({ scale, analysis, page }) {
-  if (!isMeasurable(scale)) {
-    return { outcome: 'applied', sheetScale: createSheetScale(scale) };
-  }
+export function transferScale({
+  scale,
+  sourceAnalysis,
+  page,
+  analysis,
+  sheetScale,
+}) {
+  if (conflictsWithUserChoice(scale, sheetScale)) return SKIPPED_TRANSFER;
   const { layout, proposal } = analysis ?? {};
-  if (analysis && conflictsWithSheet(scale, analysis)) {
-    return proposal
-      ? { outcome: 'own-scale', sheetScale: proposal.sheetScale }
-      : { outcome: 'skipped', sheetScale: null };
+  const noteRatio = findSourceNoteRatio(scale, sourceAnalysis);
+  if (analysis && conflictsWithSheet(scale, noteRatio, analysis)) {
+    return transferOwnScale(scale, noteRatio, proposal);
   }
   const pageScale = createScale({
-    ...(hasSameNote(layout, scale)
+    ...(hasSameNote(layout, scale.noteRatio)
       ? { source: 'note', noteRatio: scale.noteRatio }
       : { source: 'calibrated' }),
     ratio: scale.ratio,

@@ -17,6 +17,7 @@ import {
   isProven,
 } from './verification/ratio-fit.js';
 import { assignViewScales } from './verification/view-scales.js';
+import { addViewportInsets } from './verification/viewport-insets.js';
 import { findViews } from './views/find-views.js';
 
 // Neighbouring drafting scales, such as 1:20 and 1:25, differ by at least this factor.
@@ -103,11 +104,16 @@ export async function analyzeSheet({
     sheet,
     desktopViewports,
   );
-  const layout = buildLayout(views, evidence.notToScaleNotes);
   const viewportClaims = createViewportClaims({
     desktopViewports,
     otherClaims: claims,
     dimensions: evidence.dimensions,
+    page,
+  });
+  const layout = addViewportInsets({
+    layout: buildLayout(views, evidence.notToScaleNotes),
+    viewportClaims,
+    desktopViewports,
     page,
   });
   return {

@@ -50,17 +50,14 @@ function chooseHypothesis({ note, dimensions }, hypothesisList) {
   );
 }
 
-/** One odd dimension is usually a break line or an override. Two that agree, or one at another scale of the sheet, are not. */
-function showsOtherScale({ hypothesis, dimensions }, hypotheses) {
-  const certainDimensions = selectCertain(dimensions);
+/**
+ * Tests whether the view's dimensions contradict its scale. The only view of a sheet may keep a note
+ * that one odd dimension, such as a break line, contradicts: adopting that note shows the warning.
+ */
+function showsOtherScale({ hypothesis, dimensions }, { hasOneView }) {
   return (
     verifyRatio(hypothesis.ratio, dimensions).verdict === 'contradicted' &&
-    (fitRatio(certainDimensions) !== null ||
-      hypotheses.some(
-        other =>
-          other !== hypothesis &&
-          selectAgreeing(certainDimensions, other.ratio).length > 0,
-      ))
+    (!hasOneView || fitRatio(selectCertain(dimensions)) !== null)
   );
 }
 
@@ -79,7 +76,7 @@ function conflictsWithViewport({ rect, hypothesis }, { viewports, fits }) {
 }
 
 function isDoubtful(view, sheet) {
-  if (showsOtherScale(view, sheet.hypothesisList.hypotheses)) return true;
+  if (showsOtherScale(view, sheet)) return true;
   const isConfirmed =
     selectAgreeing(view.dimensions, view.hypothesis.ratio).length > 0;
   return (
@@ -106,7 +103,13 @@ function assignViewScale(view, sheet) {
 export function assignViewScales({ views, notes, fits, viewports }) {
   const { printFactor, isSheetWide } = findPrintFactor({ views, notes, fits });
   const hypothesisList = createHypothesisList(notes, printFactor);
-  const sheet = { hypothesisList, isSheetWide, fits, viewports };
+  const sheet = {
+    hypothesisList,
+    isSheetWide,
+    fits,
+    viewports,
+    hasOneView: views.length === 1 && hypothesisList.hypotheses.length === 1,
+  };
   const scaledViews = [...views]
     .sort((a, b) => b.dimensions.length - a.dimensions.length)
     .flatMap(view => assignViewScale(view, sheet));
