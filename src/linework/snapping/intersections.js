@@ -23,8 +23,9 @@ export function describeSegment(linework, index, point) {
   const length = Math.sqrt(deltaX * deltaX + deltaY * deltaY);
   const unitX = length && deltaX / length;
   const unitY = length && deltaY / length;
-  const projection = (point[0] - x) * unitX + (point[1] - y) * unitY;
-  const position = Math.min(Math.max(projection, 0), length);
+  let position = (point[0] - x) * unitX + (point[1] - y) * unitY;
+  if (position < 0) position = 0;
+  else if (position > length) position = length;
   const gapX = x + unitX * position - point[0];
   const gapY = y + unitY * position - point[1];
   const distance = Math.sqrt(gapX * gapX + gapY * gapY);

@@ -12,7 +12,7 @@ import {
 } from './intersections.js';
 
 const INITIAL_RADIUS_PT = 2;
-const RADIUS_GROWTH_FACTOR = 2;
+const RADIUS_GROWTH_FACTOR = 1.5;
 // An intersection's score is its distance, plus this if it lies on the outline of a fill. A filled
 // tick or dot crosses the dimension line on both sides of the true point, and would always be nearer.
 const FILL_PENALTY_PT = 3;
