@@ -94,3 +94,28 @@ test.each([
 ])('formats ratio %d in %s as %s', (ratio, unit, expected) => {
   expect(formatRatio(ratio, unit)).toBe(expected);
 });
+
+test.each([
+  [`2 3/4" = 1'-0"`, 16],
+  [`1 1/4" = 1'-0"`, 48],
+  [`A1 1/2" = 1'-0"`, 24],
+  [`A-1 1/2" = 1'-0"`, 24],
+  [`A5.1 1/2" = 1'-0"`, 24],
+  [`3 1 1/2" = 1'-0"`, 8],
+  [`SECTION-1 1 1/2" = 1'-0"`, 8],
+  [`SCALE-1 1/2" = 1'-0"`, 8],
+  [`SCALE: 2 1/2" = 1'-0"`, 4.8],
+  [`1" = 2 1/2"`, 2.5],
+  ['SCALE 1:1 000', 1000],
+  ['SCALE 1:2.500', 2500],
+  ['SCALE 1:7.992', 7.992],
+  [`SCALE: 1/4" = 1"-0"`, 48],
+  [`SCALE: 1/4' = 1'-0"`, 48],
+])(
+  'reads the note %s as its drafter meant it, at ratio %d',
+  (text, expectedRatio) => {
+    expect(findScaleNotes(text).map(({ ratio }) => ratio)).toEqual([
+      expectedRatio,
+    ]);
+  },
+);

@@ -99,6 +99,10 @@ export function parseQuantity(text, bareUnit = 'in') {
   };
 }
 
+/** Returns the inches that follow the feet of a normalized length, or 0 if it has no feet. */
+export const parseInchesAfterFeet = text =>
+  parseNumber(FEET_PATTERN.exec(text)?.[2] ?? '0', 'in');
+
 /** Returns the result of `parse`, or null if it meets an ambiguous number: printed text has nobody to ask. */
 export function parseOrNull(parse) {
   try {

@@ -1,5 +1,10 @@
 import { CodedError } from '../core/coded-error.js';
-import { normalizeMarks, parseQuantity } from './length-syntax.js';
+import { INCHES_PER_FOOT } from './constants.js';
+import {
+  normalizeMarks,
+  parseInchesAfterFeet,
+  parseQuantity,
+} from './length-syntax.js';
 
 const MAX_LENGTH_MM = 10_000_000;
 const MAX_CHARACTER_COUNT = 64;
@@ -42,6 +47,13 @@ export function parseLength(text, { defaultUnit }) {
     input.length <= MAX_CHARACTER_COUNT && parseQuantity(input, bareUnit);
   if (!quantity) {
     throw new CodedError('LENGTH_UNREADABLE', `text "${input}" is no length`);
+  }
+  // 8'-75" is a stray digit or a missed fraction key, never 14'-3".
+  if (parseInchesAfterFeet(input) >= INCHES_PER_FOOT) {
+    throw new CodedError(
+      'LENGTH_INCHES_OVERFLOW',
+      `text "${input}" has ${INCHES_PER_FOOT} or more inches after its feet`,
+    );
   }
   if (quantity.lengthMm > MAX_LENGTH_MM) {
     throw new CodedError(

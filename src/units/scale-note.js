@@ -24,8 +24,12 @@ const MAX_LINE_LENGTH = 160;
 const LABEL = '(?:scale|escala|scala|[eé]chelle|ma(?:ß|ss)stab|schaal)';
 const LENGTH = `(?:${IMPERIAL_LENGTH}|${METRIC_LENGTH})`;
 const ALTERNATE_UNITS = '(?: *[[(][\\w. ]+[\\])])?';
-const RATIO_TERM = '\\d+(?:,\\d{3}|[.,]\\d+)?';
+// Ratios over 1000 end in 00 or 50, which tells 1:2.500 from a fitted 1:7.992.
+const THOUSANDS_GROUP = '(?:,\\d{3}|[. ]\\d[05]0)(?!\\d)';
+const THOUSANDS_PATTERN = new RegExp(`^\\d+,\\d{3}$|^\\d${THOUSANDS_GROUP}`);
+const RATIO_TERM = `(?:\\d${THOUSANDS_GROUP}|\\d+(?:[.,]\\d+)?)`;
 const LABEL_PATTERN = new RegExp(LABEL, 'i');
+const LABEL_END_PATTERN = new RegExp(`${LABEL}[ :.=-]*$`, 'i');
 const BARE_LABEL_PATTERN = new RegExp(
   `^(?:(?:drawing|dwg\\.?|sheet) +)?${LABEL}s?(?: *(?:@|at) *\\w+)? *[:.=]?$`,
   'i',
@@ -35,8 +39,10 @@ const NOT_TO_SCALE_PATTERN =
 // Slopes, mixes and the times in plot stamps are also written as ratios.
 const OTHER_RATIO_PATTERN =
   /\b(slopes?|sloped|pitch|falls?|gradient|ramp|mix|ratio|max|min|taper)\b|\d *[ap]\.?m\b|\d[/.-]\d+[/.-]\d\d/i;
-// In `LEVEL 1 1/4" = 1'-0"` the first number belongs to the title. Only 1 1/2" is a drafting scale.
-const VIEW_NUMBER_PATTERN = /(\b(?!scale)[a-z]+ (?!1 1\/2)\d+) (?=\d\/)/gi;
+const NUMBER_BEFORE_FRACTION_PATTERN = /([\w.-]*\d) (?=(\d\/\d+)[^=\d]*=)/g;
+// Drafters' slips in 1/4" = 1'-0" that would each make the scale 12 times too small.
+const FOOT_MARK_ON_FRACTION_PATTERN = /(\d\/\d+)'(?= *=)/g;
+const INCH_MARK_ON_FOOT_PATTERN = /(= *1)"( *- *0)["']/g;
 const PAPER_SIZE_PATTERN =
   /\b(A[0-4]|(?:ARCH|ANSI) ?[A-E]1?|\d+(?:\.\d)?"? ?X ?\d\d)\b/i;
 
@@ -50,7 +56,7 @@ function parseEquation(match) {
 
 function parseProportion(match) {
   const [paper, real] = [match[1], match[2]].map(term =>
-    Number(term.replace(/,(?=\d{3})/, '').replace(',', '.')),
+    Number(term.replace(/[ .,]/, THOUSANDS_PATTERN.test(term) ? '' : '.')),
   );
   const hasLeadingZero = /^0\d/.test(match[1]) || /^0\d/.test(match[2]);
   return (paper === 1 || real === 1) && !hasLeadingZero
@@ -109,6 +115,26 @@ export const isScaleLabel = text => BARE_LABEL_PATTERN.test(text.trim());
 
 export const isNotToScaleNote = text => NOT_TO_SCALE_PATTERN.test(text);
 
+/** In `LEVEL 1 1/4" = 1'-0"` and `A1 1/2" = 1'-0"` the first number names the view. Only 1 1/2" is a drafting scale. */
+function separateViewNumber(match, word, fraction, index, line) {
+  const isWholeInches =
+    (word === '1' && fraction === '1/2') ||
+    LABEL_END_PATTERN.test(
+      line.slice(0, index + word.length).replace(/\d+$/, ''),
+    );
+  return isWholeInches ? match : `${word};`;
+}
+
+/** Replaces characters one for one, so indices into `text` stay valid. */
+const normalizeNote = text =>
+  normalizeMarks(text)
+    .replace(NUMBER_BEFORE_FRACTION_PATTERN, separateViewNumber)
+    .replace(FOOT_MARK_ON_FRACTION_PATTERN, '$1"')
+    .replace(
+      INCH_MARK_ON_FOOT_PATTERN,
+      (match, feet, inches) => `${feet}'${inches}"`,
+    );
+
 function parseMatch(form, match, hasLabel) {
   const prefix = match.input.slice(0, match.index);
   const parsed = parseOrNull(() => form.parse(match));
@@ -131,7 +157,7 @@ function parseMatch(form, match, hasLabel) {
  */
 export function findScaleNotes(text, { hasLabel = false } = {}) {
   if (text.length > MAX_LINE_LENGTH) return [];
-  const line = normalizeMarks(text).replace(VIEW_NUMBER_PATTERN, '$1;');
+  const line = normalizeNote(text);
   const notes = NOTE_FORMS.flatMap(form =>
     [...line.matchAll(form.pattern)].map(match =>
       parseMatch(form, match, hasLabel),
