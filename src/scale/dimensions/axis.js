@@ -27,16 +27,19 @@ export function projectOntoAxis({ origin, direction }, point) {
 
 /** Returns segment `index` of `linework` in the local coordinates of `axis`. */
 export function getLocalSegment({ coordinates }, { origin, direction }, index) {
-  const x1 = coordinates[index * 4] - origin[0];
-  const y1 = coordinates[index * 4 + 1] - origin[1];
-  const x2 = coordinates[index * 4 + 2] - origin[0];
-  const y2 = coordinates[index * 4 + 3] - origin[1];
+  const offset = index * 4;
+  const cosine = direction[0];
+  const sine = direction[1];
+  const x1 = coordinates[offset] - origin[0];
+  const y1 = coordinates[offset + 1] - origin[1];
+  const x2 = coordinates[offset + 2] - origin[0];
+  const y2 = coordinates[offset + 3] - origin[1];
   return {
     index,
-    along1: x1 * direction[0] + y1 * direction[1],
-    across1: y1 * direction[0] - x1 * direction[1],
-    along2: x2 * direction[0] + y2 * direction[1],
-    across2: y2 * direction[0] - x2 * direction[1],
+    along1: x1 * cosine + y1 * sine,
+    across1: y1 * cosine - x1 * sine,
+    along2: x2 * cosine + y2 * sine,
+    across2: y2 * cosine - x2 * sine,
   };
 }
 

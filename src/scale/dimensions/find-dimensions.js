@@ -3,9 +3,7 @@ import { expandRect } from '../../geometry/rect.js';
 import { createRectTree, searchRectTree } from '../../linework/rect-tree.js';
 import { COLLINEAR_TOLERANCE_PT } from './axis.js';
 import { findLabels } from './labels.js';
-import { findSpanMatches } from './span-matches.js';
-
-const MIN_COST_MARGIN = 0.05;
+import { findSpanMatches, MIN_COST_MARGIN } from './span-matches.js';
 
 export const selectCertain = dimensions =>
   dimensions.filter(({ isCertain }) => isCertain);

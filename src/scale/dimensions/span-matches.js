@@ -5,6 +5,9 @@ import { getAxisPoint } from './axis.js';
 import { findNearbyLines, PLACEMENT_COSTS } from './nearby-lines.js';
 import { findSpans } from './spans.js';
 
+/** Two matches whose costs differ by less are tied. */
+export const MIN_COST_MARGIN = 0.05;
+
 const POSITION_COSTS = { centered: 0, beside: 3, edge: 4.5, offCenter: 5 };
 const MIXED_STYLE_COST = 1;
 const MISSING_WITNESS_COST = 0.5;
@@ -125,8 +128,10 @@ function findLineMatches(linework, label, line) {
 export function findSpanMatches(linework, label) {
   const matches = [];
   for (const line of findNearbyLines(linework, label)) {
+    // The lines come in order of minCost, so none of the rest can beat or tie such a match.
     const isSettled = matches.some(
-      ({ isCertain, cost }) => isCertain && cost < line.minCost,
+      ({ isCertain, cost }) =>
+        cost + (isCertain ? 0 : MIN_COST_MARGIN) < line.minCost,
     );
     if (isSettled) break;
     matches.push(
