@@ -50,6 +50,26 @@ test('leads a row with the governing reading and its deviation', () => {
   });
 });
 
+test.each([
+  [289.01, `10'-6"`, null],
+  [289.07, `10'-6 1/16"`, `printed 10'-6"`],
+])(
+  'shows a captured span that ends at %d as %s beside %s',
+  (endX, valueText, deviationText) => {
+    const dimension = createTestDimension({
+      points: [
+        [100, 100],
+        [endX, 100],
+      ],
+      readings: [createReading('captured', 126)],
+    });
+
+    expect(buildScheduleRows([dimension], FEET_AND_INCHES)).toMatchObject([
+      { valueText, deviationText, isFlagged: false },
+    ]);
+  },
+);
+
 test('follows a change of units', () => {
   buildScheduleRows([FIELD_DIMENSION], FEET_AND_INCHES);
 

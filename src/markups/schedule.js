@@ -36,6 +36,18 @@ const listDimensions = markups =>
     .filter(({ kind }) => kind === 'dimension')
     .sort((a, b) => a.dNumber - b.dNumber);
 
+/** Plot rounding below the deviation limit can still change the displayed value, so the row then gives the printed one. */
+function describePrintedValue({ isField, measuredMm, printedMm }, units) {
+  const isDisplayedDifferently =
+    !isField &&
+    measuredMm !== null &&
+    printedMm !== null &&
+    formatLength(measuredMm, units) !== formatLength(printedMm, units);
+  return isDisplayedDifferently
+    ? `printed ${formatExactLength(printedMm, units)}`
+    : null;
+}
+
 const buildScheduleRow = memoizeByMarkup((markup, units) => {
   const summary = summarizeDimension(markup);
   const { deviation } = summary;
@@ -47,7 +59,9 @@ const buildScheduleRow = memoizeByMarkup((markup, units) => {
     valueText: formatLeadingValue(summary, units),
     isField: summary.isField,
     tags: [...new Set(markup.legs.flatMap(({ tags }) => tags))],
-    deviationText: deviation && formatSignedDeviation(summary, units),
+    deviationText: deviation
+      ? formatSignedDeviation(summary, units)
+      : describePrintedValue(summary, units),
     deviationLevel: deviation?.level ?? null,
     isFlagged: deviation?.level === 'flagged',
   };
