@@ -16,3 +16,15 @@ test.each([
       .point,
   ).toEqual(expectedPoint);
 });
+
+test('of two printed ends beside the snap, the one nearer to the finger wins', () => {
+  const analysis = {
+    printedDimensions: [{ start: [100, 100], end: [102, 100] }],
+  };
+  const snap = { kind: 'intersection', point: TICK_EDGE };
+
+  expect(
+    preferPrintedEnd({ analysis, snap, point: [101.2, 100], tolerance: 6 })
+      .point,
+  ).toEqual([102, 100]);
+});

@@ -13,11 +13,11 @@ export function preferPrintedEnd({ analysis, snap, point, tolerance }) {
   if (!analysis || !snap) return snap;
   const ends = analysis.printedDimensions
     .flatMap(({ start, end }) => [start, end])
-    .filter(end => getDistance(end, point) <= tolerance);
+    .filter(end => getDistance(end, snap.point) <= MAX_GAP_SHARE * tolerance);
   const printedEnd = findBest(
     ends,
-    end => -getDistance(end, snap.point),
-    -MAX_GAP_SHARE * tolerance,
+    end => -getDistance(end, point),
+    -tolerance,
   );
   return printedEnd ? { kind: 'intersection', point: printedEnd } : snap;
 }
