@@ -1,11 +1,18 @@
-// Checks what can be checked of both release builds without a platform SDK:
-// autolinking, codegen, the bundle of index.js and its compilation to Hermes bytecode.
+// Checks what can be checked of the native builds without a platform SDK: autolinking,
+// codegen, the bundles of both entry files and their compilation to Hermes bytecode.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import {
+  mkdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
 import { dirname, relative, resolve } from 'node:path';
 
 const OUTPUT_DIRECTORY = resolve('build/release-check');
+const TEMPORARY_DIRECTORY = resolve('build/release-check/tmp');
 const HERMESC_DIRECTORIES = { darwin: 'osx-bin', linux: 'linux64-bin' };
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORIES[process.platform]}/hermesc`;
 const RELEASE_SOURCE_PATTERN =
@@ -39,27 +46,38 @@ function checkPdfViewLinking({ dependencies }, platform) {
   assert.deepEqual(linkedNames, [PDF_VIEW_PACKAGES[platform]]);
 }
 
-function checkBundle(platform) {
-  const bundlePath = `${OUTPUT_DIRECTORY}/${platform}.js`;
+// Without forceOutputPath, codegen writes into node_modules. It never removes its temporary files.
+function runCodegen(platform) {
+  execFileSync(
+    process.execPath,
+    [
+      'node_modules/react-native/scripts/generate-codegen-artifacts.js',
+      `--path=${process.cwd()}`,
+      `--targetPlatform=${platform}`,
+      `--outputPath=${OUTPUT_DIRECTORY}`,
+      '--forceOutputPath',
+    ],
+    { encoding: 'utf8', env: { ...process.env, TMPDIR: TEMPORARY_DIRECTORY } },
+  );
+}
+
+/** Bundles `entryFile`, compiles it to Hermes bytecode and returns the paths of its sources. */
+function buildBundle({ platform, entryFile, isDebug }) {
+  const name = `${platform}-${isDebug ? 'debug' : 'release'}`;
+  const bundlePath = `${OUTPUT_DIRECTORY}/${name}.js`;
   const sourceMapPath = `${bundlePath}.map`;
-  const bytecodePath = `${OUTPUT_DIRECTORY}/${platform}.hbc`;
+  const bytecodePath = `${OUTPUT_DIRECTORY}/${name}.hbc`;
   runReactNative(
     'bundle',
-    '--entry-file=index.js',
-    '--dev=false',
+    `--entry-file=${entryFile}`,
+    `--dev=${isDebug}`,
     '--minify=false',
     `--platform=${platform}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
   );
-  const unexpectedSources = JSON.parse(readFileSync(sourceMapPath, 'utf8'))
-    .sources.filter(source => source.startsWith(process.cwd()))
-    .map(source => relative('.', source))
-    .filter(source => !RELEASE_SOURCE_PATTERN.test(source));
-  assert.deepEqual(unexpectedSources, []);
-
   execFileSync(HERMESC_PATH, [
-    '-O',
+    isDebug ? '-O0' : '-O',
     '-w',
     '-emit-binary',
     '-out',
@@ -67,17 +85,35 @@ function checkBundle(platform) {
     bundlePath,
   ]);
   console.log(
-    `${platform}: ${statSync(bytecodePath).size} bytes of Hermes bytecode`,
+    `${name}: ${statSync(bytecodePath).size} bytes of Hermes bytecode`,
   );
+  return JSON.parse(readFileSync(sourceMapPath, 'utf8'))
+    .sections.flatMap(({ map }) => map.sources)
+    .filter(source => source.startsWith(process.cwd()))
+    .map(source => relative('.', source));
 }
 
+function checkReleaseSources(sourcePaths) {
+  const unexpectedPaths = sourcePaths.filter(
+    path => !RELEASE_SOURCE_PATTERN.test(path),
+  );
+  assert.ok(sourcePaths.includes('src/App.js'));
+  assert.deepEqual(unexpectedPaths, []);
+}
+
+rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
+mkdirSync(TEMPORARY_DIRECTORY, { recursive: true });
 const autolinking = runAutolinking();
 for (const platform of Object.keys(PDF_VIEW_PACKAGES)) {
   checkPdfViewLinking(autolinking, platform);
-  runReactNative(
-    'codegen',
-    `--platform=${platform}`,
-    `--outputPath=${OUTPUT_DIRECTORY}`,
+  runCodegen(platform);
+  checkReleaseSources(
+    buildBundle({ platform, entryFile: 'index.js', isDebug: false }),
   );
-  checkBundle(platform);
 }
+// The debug entry adds no platform-specific file, so one platform covers it.
+buildBundle({
+  platform: 'ios',
+  entryFile: 'dev/device/index.js',
+  isDebug: true,
+});
