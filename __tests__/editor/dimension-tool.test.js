@@ -230,3 +230,16 @@ test('a dimension over a photo moves with the photo, in the same undo step', asy
   expect(movedPoints.flat().map(Math.round)).toEqual([300, 400, 372, 400]);
   expect(editor.getMarkup(id).geometry.points[0]).toEqual([100, 100]);
 });
+
+test('a photo cannot be dragged under a scaled dimension', async () => {
+  const editor = await openEditor();
+  await placePhoto(editor, [150, 150]);
+  const [photo] = editor.getPageMarkups();
+  editor.drawDimension([300, 500], [372, 500]);
+  editor.showHandles(photo.id);
+
+  editor.dragPoint([150, 150], [340, 500]);
+
+  expect(editor.getMarkup(photo.id)).toBe(photo);
+  expect(editor.getLastToast().message).toMatch('D1 measures the drawing here');
+});

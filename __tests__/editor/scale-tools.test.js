@@ -1,4 +1,4 @@
-import { createScale } from '../../src/scale/scale.js';
+import { createScale, NOT_TO_SCALE } from '../../src/scale/scale.js';
 import { buildTextContent } from '../../test-utils/pdf-fixtures.js';
 import {
   setUpTestEditors,
@@ -131,6 +131,21 @@ describe('scale regions', () => {
     expect(editor.getSheetScale().regions).toMatchObject([
       { rect: [300, 300, 500, 500], scale: { ratio: 12 } },
     ]);
+  });
+
+  test('adopting a note keeps a region that the user drew', async () => {
+    const editor = await openEditor(NOTE_SHEET);
+    editor.selectTool('scale-region');
+    editor.dragPoint([300, 300], [500, 500]);
+    editor.setScale(NOT_TO_SCALE);
+
+    editor.selectTool('scale-note');
+    editor.tapPoints(NOTE_POINT);
+
+    expect(editor.getSheetScale()).toMatchObject({
+      scale: { ratio: 48 },
+      regions: [{ scale: NOT_TO_SCALE }],
+    });
   });
 
   test('a corner resizes the selected region', async () => {

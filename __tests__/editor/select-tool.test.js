@@ -120,6 +120,17 @@ test('moving a dimension into a region of another scale asks which scale applies
   ]);
 });
 
+test('moving a dimension whose scale was chosen asks again', async () => {
+  const editor = await openEditor({ sheetScale: TWO_SCALE_SHEET });
+  editor.drawDimension([200, 100], [400, 100]);
+  editor.chooseScale(editor.getState().prompt.candidates[0]);
+  editor.showHandles(editor.getPageMarkups()[0].id);
+
+  editor.dragPoint([240, 144], [240, 500]);
+
+  expect(editor.getState().prompt.type).toBe('scale-choice');
+});
+
 test('cancelling the scale choice leaves the dimension where it was', async () => {
   const { editor, getPoints } = await openSelectedDimension({
     sheetScale: TWO_SCALE_SHEET,

@@ -1,7 +1,10 @@
 import { getUserToScreenMatrix } from '../../src/canvas/viewport.js';
 import { transformRect } from '../../src/geometry/rect.js';
 import { getMarkupBounds } from '../../src/markups/markup.js';
-import { setUpTestEditors } from '../../test-utils/test-editor.js';
+import {
+  setUpTestEditors,
+  TWO_SCALE_SHEET,
+} from '../../test-utils/test-editor.js';
 
 const openEditor = setUpTestEditors();
 
@@ -50,6 +53,17 @@ test('a bottom panel does not cover the selected markup', async () => {
   editor.setViewInsets({ bottom: 400 });
 
   expect(getScreenBounds(editor, dimension)[3]).toBeLessThan(872 - 400);
+});
+
+test('the scale panel does not cover the selected region', async () => {
+  const editor = await openEditor({ sheetScale: TWO_SCALE_SHEET });
+  editor.zoomBy(1);
+  editor.setViewInsets({ right: 300 });
+
+  editor.selectRegion('right');
+
+  const { x, scale } = editor.getState().viewport;
+  expect(x + 612 * scale).toBeLessThan(644 - 300);
 });
 
 test('zoom stops at 30x', async () => {

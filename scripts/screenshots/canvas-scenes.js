@@ -2,6 +2,7 @@ import {
   ELEVATION,
   openSampleElevation,
 } from '../../e2e/support/panel-driver.js';
+import { buildPdf } from '../../test-utils/pdf-fixtures.js';
 
 export const scenes = {
   async snapping({ openApp, saveScreenshot }) {
@@ -15,6 +16,20 @@ export const scenes = {
     await editor.pressPoint([500, 420]);
     await editor.slideToPoint([543, 386]);
     await saveScreenshot(app, 'canvas-snapping');
+  },
+
+  async openingFailure({ openApp, saveScreenshot }) {
+    const app = await openApp();
+    await app.importDocument({
+      title: 'Reception desk',
+      bytes: await buildPdf(),
+    });
+    await app.page.evaluate(
+      'devServices.fileSystem.removePath(devServices.fileSystem.documentDirectory)',
+    );
+    await app.openDocument('Reception desk');
+    await app.waitForText("This drawing can't be opened");
+    await saveScreenshot(app, 'editor-open-failed');
   },
 
   async scannedSheet({ openApp, saveScreenshot }) {

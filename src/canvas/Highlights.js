@@ -53,7 +53,7 @@ const BOX_STYLES = {
   },
 };
 
-export const toSkiaPoint = ([x, y]) => ({ x, y });
+const toSkiaPoint = ([x, y]) => ({ x, y });
 
 function Dashes({ pixelSize }) {
   return (

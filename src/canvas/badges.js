@@ -13,7 +13,7 @@ import {
   createUprightFrame,
   moveFrame,
 } from '../markups/frames.js';
-import { getMarkupBounds } from '../markups/markup.js';
+import { getMarkupBounds, hasScaleConflict } from '../markups/markup.js';
 import {
   createRoundedRectCommands,
   transformCommands,
@@ -28,8 +28,11 @@ const BADGE_GAP_PX = 4;
 // Handwriting is many markups. One author gets at most one badge in a square of this size.
 const BADGE_SPACING_PX = 120;
 
-/** Returns a pill below the top edge at `corner`: right of the corner if `isInside`, or else left of it. */
-function buildBadge({ text, corner, color, isInside }, { page, pixelSize }) {
+// The direction from a rectangle's top left corner to its badge, with y up.
+const BADGE_SIDES = { inside: [1, -1], left: [-1, -1], above: [1, 1] };
+
+/** Returns a pill beside `corner`. `side` is a key of BADGE_SIDES. */
+function buildBadge({ text, corner, color, side }, { page, pixelSize }) {
   const font = {
     fontSize: BADGE_FONT_SIZE_PX * pixelSize,
     weight: 'bold',
@@ -39,12 +42,11 @@ function buildBadge({ text, corner, color, isInside }, { page, pixelSize }) {
   const width = measureText(text, font) + 2 * BADGE_PADDING_PX * pixelSize;
   const height = BADGE_HEIGHT_PX * pixelSize;
   const gap = BADGE_GAP_PX * pixelSize;
-  const frame = moveFrame(
-    createUprightFrame(corner, page.rotation),
-    isInside
-      ? [gap + width / 2, -gap - height / 2]
-      : [-gap - width / 2, -height / 2],
-  );
+  const [signX, signY] = BADGE_SIDES[side];
+  const frame = moveFrame(createUprightFrame(corner, page.rotation), [
+    signX * (gap + width / 2),
+    signY * (gap + height / 2),
+  ]);
   const commands = transformCommands(
     frame,
     createRoundedRectCommands(createCenteredRect(width, height), height / 2),
@@ -84,11 +86,33 @@ export function buildInitialsBadges({
     occupiedCells.add(cellKey);
     const badge = {
       text: markup.authorInitials,
+      side: 'left',
       corner,
       color: getLegibleColor(markup.style.color),
     };
     return buildBadge(badge, { page, pixelSize });
   });
+}
+
+/** Flags each of `markups` near `visibleRect` that was measured at another scale than the sheet's. */
+export function buildScaleConflictBadges({
+  markups,
+  sheetScale,
+  context,
+  pixelSize,
+  visibleRect,
+}) {
+  const { page } = context;
+  return markups
+    .filter(markup => hasScaleConflict(markup, sheetScale))
+    .map(markup => getTopLeftCorner(getMarkupBounds(markup, context), page))
+    .filter(corner => isPointInRect(corner, visibleRect))
+    .flatMap(corner =>
+      buildBadge(
+        { text: 'Scale differs', corner, color: colors.warning, side: 'above' },
+        { page, pixelSize },
+      ),
+    );
 }
 
 /** Returns the scale of each of `regions` that has one, inside its top left corner. */
@@ -100,7 +124,7 @@ export function buildRegionBadges({ regions, page, pixelSize }) {
         text: formatScale(scale),
         corner: getTopLeftCorner(rect, page),
         color: colors.accent,
-        isInside: true,
+        side: 'inside',
       };
       return buildBadge(badge, { page, pixelSize });
     });

@@ -1,7 +1,7 @@
 import { transformPoint } from '../geometry/matrix.js';
 import { getPageTransform } from '../geometry/page-transform.js';
 import { addPoints, getDistance } from '../geometry/point.js';
-import { expandRect } from '../geometry/rect.js';
+import { expandRect, getRectCenter } from '../geometry/rect.js';
 import { colors } from '../ui/theme.js';
 import {
   createViewport,
@@ -30,7 +30,7 @@ export function getLoupeCenter([x, y], area) {
   const rise = Math.min(FINGER_DISTANCE_PX, Math.max(y - centerArea[1], 0));
   const sideDistance = Math.sqrt(FINGER_DISTANCE_PX ** 2 - rise ** 2);
   const side =
-    x > (area[0] + area[2]) / 2 || x - FINGER_DISTANCE_PX >= centerArea[0]
+    x - FINGER_DISTANCE_PX >= centerArea[0] || x > getRectCenter(area)[0]
       ? -1
       : 1;
   const center = [x + side * sideDistance, y - rise];

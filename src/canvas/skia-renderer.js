@@ -1,4 +1,4 @@
-// Draws display lists, whose items are described in src/markups/display-list.js.
+// Draws display lists, whose items are described in docs/pdf-format.md.
 import {
   FilterMode,
   FontHinting,

@@ -15,23 +15,26 @@ function recordMarkup(markup, context, imagesById) {
   };
 }
 
-/** Records for one time slice. Markups that were not reached are left out, and `isComplete` is false. */
-function recordMarkups({ markups, context, imagesById, cache }) {
-  const slicer = createTimeSlicer();
-  const recordings = [];
-  for (const markup of markups) {
-    const needsRecording =
-      cache.get(markup)?.isImageMissing ?? !slicer.isSliceExpired();
-    if (needsRecording) {
-      cache.set(markup, recordMarkup(markup, context, imagesById));
+/** Keeps one picture per markup. Markups are immutable, so an edit is a new key. */
+function createPictureCache(context) {
+  const recordings = new WeakMap();
+
+  /** Records missing pictures for one time slice. Returns whether every markup has one. */
+  function recordSlice(markups, imagesById) {
+    const slicer = createTimeSlicer();
+    for (const markup of markups) {
+      const recording = recordings.get(markup);
+      if (recording ? recording.isImageMissing : !slicer.isSliceExpired()) {
+        recordings.set(markup, recordMarkup(markup, context, imagesById));
+      }
     }
-    if (cache.has(markup)) {
-      recordings.push(cache.get(markup));
-    }
+    return markups.every(markup => recordings.has(markup));
   }
 
-  function combinePictures(isMultiplied) {
-    const group = recordings.filter(item => item.isMultiplied === isMultiplied);
+  function combinePictures(markups, isMultiplied) {
+    const group = markups
+      .map(markup => recordings.get(markup))
+      .filter(recording => recording?.isMultiplied === isMultiplied);
     return group.length === 0
       ? null
       : recordPicture(context.page.cropBox, canvas =>
@@ -40,37 +43,45 @@ function recordMarkups({ markups, context, imagesById, cache }) {
   }
 
   return {
-    normalPicture: combinePictures(false),
-    multipliedPicture: combinePictures(true),
-    isComplete: recordings.length === markups.length,
+    recordSlice,
+    getPictures: markups => ({
+      normalPicture: combinePictures(markups, false),
+      multipliedPicture: combinePictures(markups, true),
+    }),
   };
 }
 
 /**
- * Returns `{ normalPicture, multipliedPicture }` of `markups`; either can be null. Each markup is
- * recorded once, and a sheet with thousands of them fills in over several frames.
+ * Returns `{ normalPicture, multipliedPicture }` of `markups`; either can be null. An edit is recorded
+ * in the same render. What does not fit in one time slice is recorded in the background and shown after.
  */
 export function useMarkupPictures({ markups, context, imagesById }) {
-  const [sliceCount, setSliceCount] = useState(0);
-  const recorder = useMemo(
-    () => ({ context, cache: new WeakMap() }),
-    [context],
-  );
-  const pictures = useMemo(
+  const cache = useMemo(() => createPictureCache(context), [context]);
+  const firstSlice = useMemo(
     () => ({
-      ...recordMarkups({ ...recorder, markups, imagesById }),
-      sliceCount,
+      isComplete: cache.recordSlice(markups, imagesById),
+      pictures: cache.getPictures(markups),
     }),
-    [recorder, markups, imagesById, sliceCount],
+    [cache, markups, imagesById],
   );
+  const [completion, setCompletion] = useState(null);
 
   useEffect(() => {
-    if (pictures.isComplete) {
-      return undefined;
+    let timer;
+    function recordNextSlice() {
+      if (cache.recordSlice(markups, imagesById)) {
+        setCompletion({ firstSlice, pictures: cache.getPictures(markups) });
+      } else {
+        timer = setTimeout(recordNextSlice, 0);
+      }
     }
-    const timer = setTimeout(() => setSliceCount(pictures.sliceCount + 1), 0);
+    if (!firstSlice.isComplete) {
+      timer = setTimeout(recordNextSlice, 0);
+    }
     return () => clearTimeout(timer);
-  }, [pictures]);
+  }, [cache, markups, imagesById, firstSlice]);
 
-  return pictures;
+  return completion?.firstSlice === firstSlice
+    ? completion.pictures
+    : firstSlice.pictures;
 }

@@ -3,6 +3,7 @@ export const EMPTY_TOOL_STATE = {
   draftPoints: [],
   // What the drag in progress would commit: { markup?, cursor?, points?, region? }.
   preview: null,
+  // { type: 'scale-choice' | 'markup-menu' | 'text', ... }: a question that chrome/ shows.
   prompt: null,
   // A printed dimension whose two ends the user is placing.
   unclearDimension: null,
@@ -29,6 +30,7 @@ export const EMPTY_PAGE_STATE = {
   viewport: null,
   // The last viewport that the controller chose. The canvas animates to it.
   requestedViewport: null,
+  // True until the user pans or zooms. A fitted sheet is fitted again when a panel opens.
   isFitted: true,
   flash: null,
 };
@@ -48,6 +50,7 @@ export const INITIAL_STATE = {
   isStylusOnly: false,
   panel: null,
   selectedMarkupId: null,
+  // The locked markup that the last toast was about.
   lockNoticeMarkupId: null,
   stampType: null,
   photo: null,

@@ -1,6 +1,7 @@
+import { summarizeDimension } from '../../markups/dimension-summary.js';
 import { getKindLabel } from '../../markups/kind-registry.js';
 import { getValueText } from '../../markups/markup.js';
-import { hasMovedPoints } from './measurement-scale.js';
+import { countMovedPoints } from './measurement-scale.js';
 
 export function getMarkupName(markup) {
   return markup.kind === 'dimension'
@@ -19,10 +20,15 @@ export function describeMeasurementChange(original, markup, units) {
   const previousText = getMeasuredText(original, units);
   const text = getMeasuredText(markup, units);
   if (text === previousText) {
-    return hasMovedPoints(markup, original) ? `${markupName} moved.` : null;
+    return countMovedPoints(markup, original) > 0
+      ? `${markupName} moved.`
+      : null;
   }
   if (text === null) {
     return `${markupName} no longer has a measured value. It was ${previousText}`;
+  }
+  if (markup.kind === 'dimension' && summarizeDimension(markup).isField) {
+    return `${markupName} now spans ${text} on the sheet. Its field reading is unchanged.`;
   }
   return previousText === null
     ? `${markupName} now measures ${text}`

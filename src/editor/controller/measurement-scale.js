@@ -18,11 +18,11 @@ export function getScaleFields(markup, scale) {
   return { scale, ...(markup.isOverPhoto && { isOverPhoto: false }) };
 }
 
-export function hasMovedPoints(markup, original) {
+export function countMovedPoints(markup, original) {
   const originalPoints = getMeasuredPoints(original);
-  return getMeasuredPoints(markup).some(
+  return getMeasuredPoints(markup).filter(
     (point, index) => getDistance(point, originalPoints[index]) > 0,
-  );
+  ).length;
 }
 
 function isInSameRegions(sheetScale, points, original) {
@@ -40,7 +40,10 @@ function isInSameRegions(sheetScale, points, original) {
  */
 export function resolveMarkupScale(editor, markup, original) {
   const points = getMeasuredPoints(markup);
-  if (points.length === 0 || (original && !hasMovedPoints(markup, original))) {
+  const movedCount = original
+    ? countMovedPoints(markup, original)
+    : points.length;
+  if (movedCount === 0) {
     return { fields: {} };
   }
   if (points.some(point => isOverPhoto(editor, point))) {
@@ -50,10 +53,14 @@ export function resolveMarkupScale(editor, markup, original) {
   const sheetScale = editor.getSheetScale();
   const resolution = resolveScale(sheetScale, points);
   const originalScale = original?.scale;
-  if (
-    resolution.status === 'uncalibrated' ||
-    (originalScale && isInSameRegions(sheetScale, points, original))
-  ) {
+  // The user's choice between scales was made for one position.
+  const isChoiceStale =
+    resolution.status === 'ambiguous' && movedCount === points.length;
+  const keepsScale =
+    originalScale &&
+    !isChoiceStale &&
+    isInSameRegions(sheetScale, points, original);
+  if (resolution.status === 'uncalibrated' || keepsScale) {
     return { fields: {} };
   }
   const { scale, regionId } = resolution;

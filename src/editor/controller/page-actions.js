@@ -1,6 +1,13 @@
 import { analyzeSheet } from '../../scale/analyze-sheet.js';
 import { EMPTY_PAGE_STATE, EMPTY_REGION_SELECTION } from './editor-state.js';
 
+function getLoadStatus(name, value) {
+  if (!value) {
+    return 'failed';
+  }
+  return name === 'linework' && value.segmentCount === 0 ? 'empty' : 'ready';
+}
+
 export function createPageActions(editor) {
   const { session, getState, setState } = editor;
   let abortController = null;
@@ -21,11 +28,7 @@ export function createPageActions(editor) {
     if (signal.aborted) {
       return null;
     }
-    const readyStatus = value?.segmentCount === 0 ? 'empty' : 'ready';
-    setState({
-      [name]: value,
-      [`${name}Status`]: value ? readyStatus : 'failed',
-    });
+    setState({ [name]: value, [`${name}Status`]: getLoadStatus(name, value) });
     return value;
   }
 

@@ -13,6 +13,10 @@ export function createPanelActions(editor) {
       editor.activateTool(canHaveNotes ? 'scale-note' : 'calibrate');
     }
     setState({ panel: 'scale' });
+    // Replacing another panel changes no inset, and the notes may lie under it.
+    if (getState().isFitted) {
+      editor.fitPage();
+    }
   }
 
   function openPanel(panel) {

@@ -3,6 +3,7 @@ import {
   adoptClaim as getClaimSheetScale,
   adoptNote as getNoteSheetScale,
   checkCalibration,
+  keepUserRegions,
 } from '../../scale/adopt-scale.js';
 import { calibrateScale, isSameScale } from '../../scale/scale.js';
 import {
@@ -34,6 +35,10 @@ export function createScaleActions(editor) {
 
   function selectRegion(selectedRegionId) {
     setState({ ...EMPTY_REGION_SELECTION, selectedRegionId });
+    const region = getSelectedRegion();
+    if (region && getState().viewport) {
+      editor.revealUserRect(region.rect);
+    }
   }
 
   /** Stores `sheetScale` and reports it, with the number of measurements whose value it changed. */
@@ -87,7 +92,17 @@ export function createScaleActions(editor) {
     }
   }
 
-  function applyClaim(claim, sheetScale) {
+  function addUserRegions(adoptedSheetScale) {
+    const { analysis } = getState();
+    return keepUserRegions({
+      analysis,
+      sheetScale: editor.getSheetScale(),
+      adoptedSheetScale,
+    });
+  }
+
+  function applyClaim(claim, adoptedSheetScale) {
+    const sheetScale = addUserRegions(adoptedSheetScale);
     const isContradicted = claim.verdict === 'contradicted';
     const notice = isContradicted ? describeContradictedClaim(claim) : null;
     applyScale({ scale: claim.scale, sheetScale, notice });
@@ -104,7 +119,7 @@ export function createScaleActions(editor) {
   }
 
   function acceptProposal() {
-    const { sheetScale } = getState().analysis.proposal;
+    const sheetScale = addUserRegions(getState().analysis.proposal.sheetScale);
     applyToSheet(sheetScale, describeSheetScale(sheetScale));
   }
 

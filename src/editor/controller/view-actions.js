@@ -186,6 +186,7 @@ export function createViewActions(editor) {
     zoomOut: () => zoomBy(1 / ZOOM_STEP),
     initializeViewport,
     jumpToMarkup,
+    revealUserRect,
     settleViewport,
     getView,
     setCanvasSize: canvasSize => updateLayout({ canvasSize }),

@@ -1,6 +1,9 @@
 import { memo, useMemo } from 'react';
 import { useStore } from 'zustand';
-import { buildInitialsBadges } from '../../canvas/badges.js';
+import {
+  buildInitialsBadges,
+  buildScaleConflictBadges,
+} from '../../canvas/badges.js';
 import { LiveStroke } from '../../canvas/LiveStroke.js';
 import { PictureLayer } from '../../canvas/PictureLayer.js';
 import { recordDisplayList } from '../../canvas/skia-renderer.js';
@@ -8,39 +11,45 @@ import { useMarkupPictures } from '../../canvas/use-markup-pictures.js';
 import { usePhotoImages } from '../../canvas/use-photo-images.js';
 import { getVisibleRect } from '../../canvas/viewport.js';
 import { expandRect } from '../../geometry/rect.js';
-import { useEditor, useEditorState } from '../editor-context.js';
+import {
+  useDocumentState,
+  useEditor,
+  useEditorState,
+} from '../editor-context.js';
 import { ToolLayer } from './ToolLayer.js';
 
 const selectEditedMarkupId = ({ preview, prompt }) =>
   (preview?.markup ?? prompt?.markup)?.id;
 
-/** Returns a picture of other authors' initials, out to one canvas width around the view. */
+/** Returns a picture of other authors' initials and scale warnings, out to one canvas width around the view. */
 function useBadgePicture(markups, context) {
   const userId = useEditor().user.id;
   const viewport = useEditorState(state => state.viewport);
   const canvasSize = useEditorState(state => state.canvasSize);
+  const sheetScale = useDocumentState(
+    state => state.sheetScales[context.page.pageIndex],
+  );
   return useMemo(() => {
     const lockedMarkups = markups.filter(
       ({ authorId, authorInitials }) =>
         authorId && authorId !== userId && authorInitials,
     );
     const rect = getVisibleRect({ page: context.page, viewport, canvasSize });
-    if (lockedMarkups.length === 0 || !rect) {
+    if (!rect) {
       return null;
     }
     const pixelSize = 1 / viewport.scale;
     const visibleRect = expandRect(rect, canvasSize.width * pixelSize);
+    const view = { context, pixelSize, visibleRect };
     const badges = buildInitialsBadges({
+      ...view,
       markups: lockedMarkups,
-      context,
-      pixelSize,
-      visibleRect,
-    });
-    return recordDisplayList(badges, visibleRect);
-  }, [markups, context, userId, viewport, canvasSize]);
+    }).concat(buildScaleConflictBadges({ ...view, markups, sheetScale }));
+    return badges.length > 0 ? recordDisplayList(badges, visibleRect) : null;
+  }, [markups, sheetScale, context, userId, viewport, canvasSize]);
 }
 
-/** From the bottom up: highlighter strokes, the other markups at rest, and the active tool. */
+/** From the bottom up: the markups at rest, highlighter strokes (which a photo must not hide), and the active tool. */
 export const MarkupLayers = memo(function MarkupLayers({
   markups,
   liveViewport,
@@ -77,6 +86,12 @@ export const MarkupLayers = memo(function MarkupLayers({
 
   return (
     <>
+      <PictureLayer
+        page={page}
+        liveViewport={liveViewport}
+        picture={normalPicture}
+        badgePicture={badgePicture}
+      />
       {(multipliedPicture || isHighlighting) && (
         <PictureLayer
           isMultiplied
@@ -87,12 +102,6 @@ export const MarkupLayers = memo(function MarkupLayers({
           {isHighlighting && liveStroke}
         </PictureLayer>
       )}
-      <PictureLayer
-        page={page}
-        liveViewport={liveViewport}
-        picture={normalPicture}
-        badgePicture={badgePicture}
-      />
       <ToolLayer
         context={context}
         liveViewport={liveViewport}

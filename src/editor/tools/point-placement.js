@@ -7,7 +7,7 @@ const MIN_POINT_SPACING_PX = 6;
 // A shorter drag adjusts one point; a longer one spans two.
 const MIN_SPAN_DRAG_PX = 32;
 
-export function isRepeatedPoint(editor, cursor, previousPoint) {
+function isRepeatedPoint(editor, cursor, previousPoint) {
   const spacingPx =
     getDistance(cursor.point, previousPoint) * editor.getState().viewport.scale;
   return cursor.snap && cursor.snap.kind !== 'perpendicular'

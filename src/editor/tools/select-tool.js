@@ -5,8 +5,10 @@ import {
   translateMarkup,
 } from '../../markups/markup.js';
 import { findMarkupAt, isPointerOnMarkup } from '../controller/markup-index.js';
+import { getMarkupName } from '../controller/markup-messages.js';
 import { applyPreviewScale } from '../controller/measurement-scale.js';
 import { clampToPage, moveOntoPage } from '../controller/page-bounds.js';
+import { findMeasurementOverPhoto } from '../controller/photo-markups.js';
 import { applyGrabOffset, findCursor } from './cursor.js';
 import { findHandleAt } from './touch-targets.js';
 
@@ -26,6 +28,17 @@ function reshapeMarkup(editor, original, handle, pointer) {
     : null;
   const point = cursor?.point ?? clampToPage(editor, pointer.point);
   return { cursor, markup: moveHandle(original, handle.id, point) };
+}
+
+function commitDraggedMarkup(editor, original, markup) {
+  const measurement = findMeasurementOverPhoto(editor, original, markup);
+  if (measurement) {
+    editor.showToast(
+      `${getMarkupName(measurement)} measures the drawing here. Put the photo somewhere else.`,
+    );
+  } else {
+    editor.commitMarkup(markup, { original });
+  }
 }
 
 // Only a markup that is already selected moves, so a drag that was meant to pan changes nothing.
@@ -60,7 +73,7 @@ function startDrag(editor, startPointer) {
       const { cursor, markup } = dragMarkup(pointer);
       return { cursor, markup: applyPreviewScale(editor, markup, original) };
     },
-    commitDrag: ({ markup }) => editor.commitMarkup(markup, { original }),
+    commitDrag: ({ markup }) => commitDraggedMarkup(editor, original, markup),
   };
 }
 
