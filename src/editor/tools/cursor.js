@@ -1,5 +1,6 @@
 import { addPoints, subtractPoints } from '../../geometry/point.js';
 import { findSnap } from '../../linework/find-snap.js';
+import { preferPrintedEnd } from '../../scale/printed-ends.js';
 import { searchMarkups } from '../controller/markup-index.js';
 import { isOverPhoto } from '../controller/measurement-scale.js';
 import { clampToPage } from '../controller/page-bounds.js';
@@ -12,10 +13,11 @@ function findSnapAt(editor, point, { tolerance, anchor, draggedMarkupId }) {
     .filter(editor.document.canEditMarkup)
     .flatMap(({ geometry }) => geometry.points);
   // A photo hides the linework under it.
-  const linework = isOverPhoto(editor, point)
-    ? null
-    : editor.getState().linework;
-  return findSnap({ linework, point, tolerance, anchor, extraPoints });
+  const { linework = null, analysis = null } = isOverPhoto(editor, point)
+    ? {}
+    : editor.getState();
+  const snap = findSnap({ linework, point, tolerance, anchor, extraPoints });
+  return preferPrintedEnd({ analysis, snap, point, tolerance });
 }
 
 /**
