@@ -39,12 +39,13 @@ const productionZone = {
   from: ['./dev', './e2e', './scripts', './test-utils'],
 };
 
-// The globals that Hermes and React Native provide beyond ECMAScript. URL and URLSearchParams
-// are omitted, because React Native implements only a part of them.
+// The globals that Hermes and React Native provide beyond ECMAScript.
 const DEVICE_GLOBALS = [
   'AbortController',
   'TextDecoder',
   'TextEncoder',
+  'URL',
+  'URLSearchParams',
   'atob',
   'btoa',
   'cancelAnimationFrame',

@@ -2,7 +2,7 @@ const COMMON_OPTIONS = {
   modulePathIgnorePatterns: ['<rootDir>/build/'],
   // These packages ship only ES modules.
   transformIgnorePatterns: [
-    '/node_modules/(?!(flatbush|flatqueue|@?react-native)/)',
+    '/node_modules/(?!(flatbush|flatqueue|@?react-native|react-native-url-polyfill)/)',
   ],
 };
 const STACK_OPTIONS = {

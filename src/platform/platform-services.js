@@ -1,3 +1,6 @@
+// React Native's URL accepts any string. Firebase then takes its functions region for a custom
+// domain and sends every callable to a URL without a host.
+import 'react-native-url-polyfill/auto';
 import { getDeviceName } from 'react-native-device-info';
 import { fromByteArray, toByteArray } from 'react-native-quick-base64';
 import { crypto } from './crypto.js';
