@@ -1,5 +1,6 @@
 import { PDFRef } from '@cantoo/pdf-lib';
 import { isLayerHidden } from '../../linework/content/optional-content.js';
+import { isShxAnnotation } from '../../linework/text/shx-text.js';
 import { isAnnotationHidden } from '../../pdf/flatten-annotations.js';
 import { listRawElements } from '../../pdf/page-content.js';
 import { ignoreContentError } from '../../pdf/pdf-errors.js';
@@ -11,7 +12,6 @@ import {
   getName,
   getRawEntry,
   getRect,
-  getText,
 } from '../../pdf/pdf-objects.js';
 import { readPrivateData } from './private-data.js';
 
@@ -36,7 +36,7 @@ export const isMarkupAnnotation = dict =>
   !NON_MARKUP_SUBTYPES.includes(getName(dict, 'Subtype')) &&
   !getRawEntry(dict, 'State') &&
   (!getRawEntry(dict, 'IRT') || isGroupMember(dict)) &&
-  getText(dict, 'T') !== 'AutoCAD SHX Text';
+  !isShxAnnotation(dict);
 
 function containsImage(form, visitedForms = new Set()) {
   if (visitedForms.has(form)) return false;
