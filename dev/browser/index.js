@@ -1,7 +1,7 @@
 import { fromByteArray, toByteArray } from 'base64-js';
-import { browserLocalPersistence } from 'firebase/auth';
 import { AppRegistry } from 'react-native';
 import { App } from '../../src/App.js';
+import { createKeychainPersistence } from '../../src/backend/keychain-persistence.js';
 import { createDevBackendServices } from '../backend/client/dev-backend-services.js';
 import { addSampleSetDelivery } from '../sample-set-delivery.js';
 import { browserCrypto } from './crypto.js';
@@ -39,7 +39,7 @@ async function startApp() {
     ...createDevBackendServices({
       ...browserServices,
       addresses,
-      persistence: browserLocalPersistence,
+      persistence: createKeychainPersistence(browserServices.secureStore),
     }),
   };
   if (!new URLSearchParams(location.search).has('empty')) {

@@ -17,6 +17,8 @@ export function launchBrowser() {
       '--enable-unsafe-swiftshader',
       '--disable-quic',
       '--disable-background-networking',
+      // Firestore probes an outside host after a transport error. Tests stay on this machine.
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
     ],
   });
 }
