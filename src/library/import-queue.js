@@ -24,12 +24,11 @@ export function createImportQueue(library) {
   }
 
   async function runJob({ id, abortController: { signal } }, file) {
-    async function requestPassword({ isRetry }) {
-      const password = await new Promise(submitPassword =>
+    // The prompt stays until there is progress, since iOS cannot present a dialog while it dismisses one.
+    function requestPassword({ isRetry }) {
+      return new Promise(submitPassword =>
         updateJob(id, { passwordPrompt: { submitPassword, isRetry } }),
       );
-      updateJob(id, { passwordPrompt: null });
-      return password;
     }
 
     try {
@@ -38,7 +37,8 @@ export function createImportQueue(library) {
         file,
         signal,
         requestPassword,
-        onProgress: progress => updateJob(id, { progress }),
+        onProgress: progress =>
+          updateJob(id, { progress, passwordPrompt: null }),
       });
       deleteJob(id);
     } catch (error) {
