@@ -119,6 +119,21 @@ describe('snapping', () => {
     },
   );
 
+  test.each([
+    [
+      'tracks square from the first point on a vector sheet',
+      CROSSING_LINES,
+      600,
+    ],
+    ['does not track square on a sheet without linework', '', 605],
+  ])('%s', async (description, content, expectedY) => {
+    const editor = await openEditor({ pages: [content] });
+
+    const dimension = editor.drawDimension([100, 600], [300, 605]);
+
+    expect(dimension.geometry.points[1]).toEqual([300, expectedY]);
+  });
+
   test('can be switched off', async () => {
     const editor = await openEditor({ pages: [CROSSING_LINES] });
     editor.selectTool('dimension');

@@ -16,7 +16,14 @@ function findSnapAt(editor, point, { tolerance, anchor, draggedMarkupId }) {
   const { linework = null, analysis = null } = isOverPhoto(editor, point)
     ? {}
     : editor.getState();
-  const snap = findSnap({ linework, point, tolerance, anchor, extraPoints });
+  // A scan or a photo is rarely square to the page, so tracking would pull the point off its line.
+  const snap = findSnap({
+    linework,
+    point,
+    tolerance,
+    anchor: linework?.segmentCount > 0 ? anchor : undefined,
+    extraPoints,
+  });
   return preferPrintedEnd({ analysis, snap, point, tolerance });
 }
 
