@@ -74,6 +74,7 @@ function buildBundle({ platform, entryFile, isDebug }) {
     '--minify=false',
     `--platform=${platform}`,
     `--bundle-output=${bundlePath}`,
+    `--assets-dest=${OUTPUT_DIRECTORY}/${name}-assets`,
     `--sourcemap-output=${sourceMapPath}`,
   );
   execFileSync(HERMESC_PATH, [
