@@ -46,20 +46,22 @@ async function createAppDriver(
   const getText = text =>
     page.getByText(text, { exact: true }).filter({ visible: true }).first();
 
-  async function pickFile(openPicker, { name, bytes }) {
+  async function pickFile(openPicker, ...files) {
     const [fileChooser] = await Promise.all([
       page.waitForEvent('filechooser'),
       openPicker(),
     ]);
-    await fileChooser.setFiles({
-      name,
-      mimeType: 'application/octet-stream',
-      buffer: Buffer.from(bytes),
-    });
+    await fileChooser.setFiles(
+      files.map(({ name, bytes }) => ({
+        name,
+        mimeType: 'application/octet-stream',
+        buffer: Buffer.from(bytes),
+      })),
+    );
   }
 
-  const startImport = file =>
-    pickFile(() => getButton('Import PDF').first().tap(), file);
+  const startImport = (...files) =>
+    pickFile(() => getButton('Import PDF').first().tap(), ...files);
 
   async function importDocument({ title, bytes }) {
     await startImport({ name: `${title}.pdf`, bytes });
