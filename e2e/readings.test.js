@@ -63,3 +63,16 @@ test('leaving the drawing with the keypad open keeps the typed reading', async (
     `D1 | 10'-5 5/8" | FIELD | −3/8" | VIF | Sheet 2`,
   ]);
 });
+
+test('a larger reading governs once the user picks it', async () => {
+  const { app, panels } = await openKeypad();
+  await panels.tapButtons('1', '2', '5', 'Next: Middle', '1', '2', '7', 'Done');
+
+  await app.tapButton(/^Middle/);
+  await panels.tapControl('menuitem', 'Make this one govern');
+
+  await app.waitForText('1" over the printed value.');
+  expect(await readReadingsTable(app)).toContain(
+    `Middle, typed · governs, 10'-7"`,
+  );
+});
