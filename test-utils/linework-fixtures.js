@@ -1,3 +1,5 @@
+import { toRadians } from '../src/geometry/angle.js';
+import { getPointOnCircle } from '../src/geometry/point.js';
 import { readLinework } from '../src/linework/read-linework.js';
 import { createMemorySource } from '../src/pdf/byte-source.js';
 import { openPdfSource } from '../src/pdf/pdf-file.js';
@@ -43,10 +45,6 @@ export const buildPolylineContent = points =>
 
 /** Returns the vertices of an arc from angle 0, as a plotter flattens it. */
 export const getArcPoints = ({ center, radius, chordCount, degrees = 360 }) =>
-  Array.from({ length: chordCount + 1 }, (_, index) => {
-    const angle = (index / chordCount) * degrees * (Math.PI / 180);
-    return [
-      center[0] + radius * Math.cos(angle),
-      center[1] + radius * Math.sin(angle),
-    ];
-  });
+  Array.from({ length: chordCount + 1 }, (_, index) =>
+    getPointOnCircle(center, radius, toRadians((index / chordCount) * degrees)),
+  );

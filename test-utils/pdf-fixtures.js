@@ -4,6 +4,7 @@ import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { PDFDocument, PDFName, PDFObject } from '@cantoo/pdf-lib';
+import { toRadians } from '../src/geometry/angle.js';
 
 const LETTER_BOX = [0, 0, 612, 792];
 const HELVETICA = {
@@ -37,7 +38,7 @@ export function buildTextContent(
   [x, y],
   { fontSize = 10, angleDegrees = 0 } = {},
 ) {
-  const angle = (angleDegrees * Math.PI) / 180;
+  const angle = toRadians(angleDegrees);
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
   const matrix = [cos, sin, -sin, cos, x, y].map(value => value.toFixed(6));
   const escapedText = text.replace(/[\\()]/g, '\\$&');

@@ -1,5 +1,6 @@
 // Content streams that imitate how CAD programs plot dimensions and views.
 import { StandardFontEmbedder, StandardFonts } from '@cantoo/pdf-lib';
+import { toRadians } from '../src/geometry/angle.js';
 import { analyzeSheet } from '../src/scale/analyze-sheet.js';
 import { resolveScale } from '../src/scale/sheet-scale.js';
 import { readFixtureLinework } from './linework-fixtures.js';
@@ -14,7 +15,7 @@ export const transformContent = (matrix, ...parts) =>
   `q ${matrix.map(value => value.toFixed(8)).join(' ')} cm\n${parts.flat().join('\n')}\nQ`;
 
 export function placeContent([x, y], content, angleDegrees = 0) {
-  const angle = (angleDegrees * Math.PI) / 180;
+  const angle = toRadians(angleDegrees);
   return transformContent(
     [Math.cos(angle), Math.sin(angle), -Math.sin(angle), Math.cos(angle), x, y],
     content,

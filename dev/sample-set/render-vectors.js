@@ -1,4 +1,5 @@
 import { degrees, grayscale } from '@cantoo/pdf-lib';
+import { toRadians } from '../../src/geometry/angle.js';
 import { offsetPoint } from '../../src/geometry/point.js';
 import { getSvgPath } from './sheet.js';
 
@@ -23,7 +24,7 @@ const RENDERERS = {
     }),
   text(page, { text, origin, size, weight, angleDegrees, isCentered }, fonts) {
     const font = fonts[weight];
-    const angle = (angleDegrees * Math.PI) / 180;
+    const angle = toRadians(angleDegrees);
     const shift = isCentered ? -font.widthOfTextAtSize(text, size) / 2 : 0;
     const [x, y] = offsetPoint(
       origin,

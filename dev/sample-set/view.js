@@ -1,8 +1,10 @@
+import { toRadians } from '../../src/geometry/angle.js';
 import {
   getDirection,
   getDistance,
   getMidpoint,
   getNormal,
+  getPointOnCircle,
   offsetPoint,
 } from '../../src/geometry/point.js';
 import { MM_PER_POINT, MM_PER_UNIT } from '../../src/units/constants.js';
@@ -120,9 +122,8 @@ export function createView(sheet, { origin, ratio, unit = 'in' }) {
       const stepCount = Math.abs(sweepDegrees) / 5;
       const points = Array.from({ length: stepCount + 1 }, (_, index) => {
         const angle =
-          startAngle + ((sweepDegrees * Math.PI) / 180) * (index / stepCount);
-        const direction = [Math.cos(angle), Math.sin(angle)];
-        return offsetPoint(center, direction, getDistance(center, start));
+          startAngle + toRadians(sweepDegrees) * (index / stepCount);
+        return getPointOnCircle(center, getDistance(center, start), angle);
       });
       drawPath(points, options);
     },

@@ -1,6 +1,6 @@
 import { createTaskQueue } from '../core/task-queue.js';
 import { throwIfAborted } from '../core/time-slicer.js';
-import { getRectHeight, getRectWidth } from '../geometry/rect.js';
+import { getRectLongSide } from '../geometry/rect.js';
 import { verifyFileSize } from '../pdf/file-sink.js';
 import { ignoreContentError } from '../pdf/pdf-errors.js';
 import { openPdfFile } from '../pdf/pdf-file.js';
@@ -96,8 +96,7 @@ export function createSheetRenderer({ services, caches }) {
     async function renderThumbnail(outputPath) {
       const sheet = await loadSheet();
       const rect = sheet.page.cropBox;
-      const pixelsPerPoint =
-        THUMBNAIL_SIDE_PX / Math.max(getRectWidth(rect), getRectHeight(rect));
+      const pixelsPerPoint = THUMBNAIL_SIDE_PX / getRectLongSide(rect);
       await renderImage({ sheet, rect, pixelsPerPoint, outputPath });
     }
     return (

@@ -1,4 +1,5 @@
 // A point or vector is [x, y].
+import { clampNumber } from '../core/clamp.js';
 
 export const addPoints = (a, b) => [a[0] + b[0], a[1] + b[1]];
 
@@ -26,6 +27,12 @@ export const offsetPoint = (point, direction, distance) => [
   point[1] + direction[1] * distance,
 ];
 
+/** `angle` is in radians, counterclockwise from the x axis in a y-up space. */
+export const getPointOnCircle = (center, radius, angle) => [
+  center[0] + radius * Math.cos(angle),
+  center[1] + radius * Math.sin(angle),
+];
+
 /** Returns the unit vector from `start` to `end`, or [1, 0] if they coincide. */
 export function getDirection(start, end) {
   const distance = getDistance(start, end);
@@ -34,13 +41,22 @@ export function getDirection(start, end) {
     : [(end[0] - start[0]) / distance, (end[1] - start[1]) / distance];
 }
 
-export function getClosestPointOnSegment(point, start, end) {
+/** Returns the signed distances of `point` from `origin`, `along` the unit vector `direction` and `across` it. */
+export function projectOntoAxis({ origin, direction }, point) {
+  const vector = subtractPoints(point, origin);
+  return {
+    along: getDotProduct(direction, vector),
+    across: getCrossProduct(direction, vector),
+  };
+}
+
+function getClosestPointOnSegment(point, start, end) {
   const direction = getDirection(start, end);
   const projection = getDotProduct(subtractPoints(point, start), direction);
   return offsetPoint(
     start,
     direction,
-    Math.min(Math.max(projection, 0), getDistance(start, end)),
+    clampNumber(projection, 0, getDistance(start, end)),
   );
 }
 

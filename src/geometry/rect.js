@@ -1,11 +1,19 @@
 // A rectangle is [minX, minY, maxX, maxY].
 import { transformPoint } from './matrix.js';
 
+export const UNIT_SQUARE = Object.freeze([0, 0, 1, 1]);
+
 export const getRectWidth = rect => rect[2] - rect[0];
 
 export const getRectHeight = rect => rect[3] - rect[1];
 
 export const getRectArea = rect => getRectWidth(rect) * getRectHeight(rect);
+
+export const getRectShortSide = rect =>
+  Math.min(getRectWidth(rect), getRectHeight(rect));
+
+export const getRectLongSide = rect =>
+  Math.max(getRectWidth(rect), getRectHeight(rect));
 
 export const getRectCenter = rect => [
   (rect[0] + rect[2]) / 2,
@@ -62,6 +70,15 @@ export const isPointInRect = (point, rect) =>
   point[1] >= rect[1] &&
   point[1] <= rect[3];
 
+export const areRectsDisjoint = (a, b) =>
+  a[0] > b[2] || a[2] < b[0] || a[1] > b[3] || a[3] < b[1];
+
+export const isRectInRect = (inner, outer) =>
+  inner[0] >= outer[0] &&
+  inner[1] >= outer[1] &&
+  inner[2] <= outer[2] &&
+  inner[3] <= outer[3];
+
 /** Returns 0 for a point inside `rect`. */
 export function getDistanceToRect(point, rect) {
   return Math.hypot(
@@ -69,6 +86,14 @@ export function getDistanceToRect(point, rect) {
     Math.max(rect[1] - point[1], 0, point[1] - rect[3]),
   );
 }
+
+/** Returns the clear distance between two rectangles along `axis` (0 for x, 1 for y), or 0 if they overlap on it. */
+export const getAxisGap = (a, b, axis) =>
+  Math.max(a[axis] - b[axis + 2], b[axis] - a[axis + 2], 0);
+
+/** Returns 0 if `a` and `b` touch or overlap. */
+export const getRectGap = (a, b) =>
+  Math.hypot(getAxisGap(a, b, 0), getAxisGap(a, b, 1));
 
 /** Returns the bounding rectangle of the transformed corners. */
 export function transformRect(matrix, rect) {

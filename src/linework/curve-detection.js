@@ -1,11 +1,10 @@
 // Marks the vertices that exist only because a curve was flattened, by us or by the plotter.
+import { toRadians } from '../geometry/angle.js';
 import {
   CURVE_FLAG,
   SMOOTH_END_FLAG,
   SMOOTH_START_FLAG,
 } from './segment-flags.js';
-
-const toRadians = degrees => (degrees * Math.PI) / 180;
 
 /** A circle of 12 chords is a curve; an octagon has corners. */
 export const MAX_SMOOTH_TURN_RADIANS = toRadians(32);

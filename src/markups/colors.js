@@ -1,3 +1,5 @@
+import { clampNumber } from '../core/clamp.js';
+
 // Colours that are written into the PDF, and so belong to the document and not to the app's theme.
 export const INK_COLORS = {
   blue: '#0B66CC',
@@ -21,7 +23,7 @@ export const parseColor = color =>
 
 export function formatColor(components) {
   const hexPairs = components.map(component =>
-    Math.round(Math.min(Math.max(component, 0), 1) * 255)
+    Math.round(clampNumber(component, 0, 1) * 255)
       .toString(16)
       .padStart(2, '0'),
   );

@@ -13,12 +13,12 @@ import {
   getDistanceToRect,
   getRectUnion,
   transformRect,
+  UNIT_SQUARE,
 } from '../geometry/rect.js';
 import { CAP_HEIGHT_EM, measureText, toDrawableText } from './fonts/font.js';
 import { moveFrame } from './frames.js';
 import { getCommandPoints } from './path-commands.js';
 
-const UNIT_SQUARE = [0, 0, 1, 1];
 // Stacked accents reach above the font's nominal ascent.
 const TEXT_ASCENT_EM = 1.05;
 const TEXT_DESCENT_EM = 0.25;

@@ -1,5 +1,6 @@
 // Path commands are ['M', x, y], ['L', x, y], ['C', x1, y1, x2, y2, x, y] and ['Z'].
 import { transformPoint } from '../geometry/matrix.js';
+import { getPointOnCircle } from '../geometry/point.js';
 
 const QUARTER_TURN = Math.PI / 2;
 // The distance of a cubic Bézier's control points that approximates a quarter circle of radius 1.
@@ -11,11 +12,6 @@ export const createPolylineCommands = points =>
 export const createPolygonCommands = points => [
   ...createPolylineCommands(points),
   ['Z'],
-];
-
-export const getPointOnCircle = (center, radius, angle) => [
-  center[0] + radius * Math.cos(angle),
-  center[1] + radius * Math.sin(angle),
 ];
 
 /** Returns a counterclockwise arc that continues from its own start point. Angles are in radians. */

@@ -4,6 +4,9 @@ export const encodeLatin1 = text => strToU8(text, true);
 
 export const decodeLatin1 = bytes => strFromU8(bytes, true);
 
+export const createDataView = bytes =>
+  new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+
 export const countBytes = chunks =>
   chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0);
 

@@ -1,4 +1,5 @@
 import { PDFArray, PDFDict, PDFRef } from '@cantoo/pdf-lib';
+import { normalizeDegrees } from '../geometry/angle.js';
 import { getRectArea, getRectIntersection } from '../geometry/rect.js';
 import { assertWithinLimit, createMalformedError } from './pdf-errors.js';
 import {
@@ -19,7 +20,7 @@ const isLeaf = dict => getRawEntry(dict, 'Kids') === undefined;
 const getNonEmptyRect = rect => (rect && getRectArea(rect) > 0 ? rect : null);
 
 function normalizeRotation(degrees) {
-  return degrees % 90 === 0 ? ((degrees % 360) + 360) % 360 : 0;
+  return degrees % 90 === 0 ? normalizeDegrees(degrees) : 0;
 }
 
 /** `nodes` holds the page's dictionary followed by its ancestors. */

@@ -1,11 +1,12 @@
 import { pdfDocEncodingDecode } from '@cantoo/pdf-lib';
 import { strFromU8 } from 'fflate';
+import { createDataView } from './bytes.js';
 
 // pdf-lib spreads its input into a call, which overflows the stack for a long string.
 const CHUNK_BYTE_COUNT = 4096;
 
 function decodeUtf16(bytes, isLittleEndian) {
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const view = createDataView(bytes);
   let text = '';
   for (let offset = 2; offset + 1 < bytes.length; offset += 2) {
     text += String.fromCharCode(view.getUint16(offset, isLittleEndian));

@@ -1,5 +1,6 @@
 // Turns a user's choice into a SheetScale. None of these spreads one view's scale over another view.
 // `analysis` is the result of analyzeSheet, or null if the sheet's linework could not be read.
+import { findMaxBy } from '../core/arrays.js';
 import { getMidpoint } from '../geometry/point.js';
 import {
   getBoundingRect,
@@ -7,7 +8,6 @@ import {
   isPointInRect,
 } from '../geometry/rect.js';
 import { selectCertain } from './dimensions/find-dimensions.js';
-import { findBest } from './find-best.js';
 import { createScale, isMeasurable, isSameScale } from './scale.js';
 import {
   addRegion,
@@ -84,7 +84,7 @@ const getCalibrationCenter = ({ calibrationPoints }) =>
 /** Returns the smallest view that holds the calibration. A sheet with one scale is one view with no `rect`. */
 function findCalibratedView(analysis, scale) {
   const center = getCalibrationCenter(scale);
-  return findBest(
+  return findMaxBy(
     (analysis?.views ?? []).filter(
       ({ rect }) => !rect || isPointInRect(center, rect),
     ),

@@ -1,5 +1,5 @@
+import { findMaxBy } from '../core/arrays.js';
 import { getDistance } from '../geometry/point.js';
-import { findBest } from './find-best.js';
 
 // Points closer together than this share of the snap tolerance look like one on screen.
 const MAX_GAP_SHARE = 0.5;
@@ -14,7 +14,7 @@ export function preferPrintedEnd({ analysis, snap, point, tolerance }) {
   const ends = analysis.printedDimensions
     .flatMap(({ start, end }) => [start, end])
     .filter(end => getDistance(end, snap.point) <= MAX_GAP_SHARE * tolerance);
-  const printedEnd = findBest(
+  const printedEnd = findMaxBy(
     ends,
     end => -getDistance(end, point),
     -tolerance,

@@ -1,7 +1,7 @@
 // Decides the unit of printed numbers that carry none.
+import { findMaxBy } from '../core/arrays.js';
 import { getDistance } from '../geometry/point.js';
 import { MM_PER_UNIT } from '../units/constants.js';
-import { findBest } from './find-best.js';
 import { isMeasurable } from './scale.js';
 import {
   findStandardRatio,
@@ -74,7 +74,7 @@ export function chooseBareUnit({ dimensions, notes, units }) {
       references.flatMap(({ ratio }) => selectAgreeing(samples, ratio)),
     ).size;
   };
-  const agreeingUnit = findBest(
+  const agreeingUnit = findMaxBy(
     BARE_UNITS,
     countAgreeing,
     bareDimensions.length / 2,
@@ -84,7 +84,7 @@ export function chooseBareUnit({ dimensions, notes, units }) {
   const [{ ratio, unit }] = references;
   const fit = fitRatio(applyBareUnit(bareDimensions, 'mm'));
   if (unit === 'in' || !fit) return unit;
-  return findBest(METRIC_UNITS, candidate =>
+  return findMaxBy(METRIC_UNITS, candidate =>
     getCloseness(
       fit.ratio * MM_PER_UNIT[candidate],
       ratio / TYPICAL_PRINT_FACTOR,
@@ -103,7 +103,7 @@ export function resolvePrintedLength(dimension, { scale, points }) {
   const spanPt = printedScale
     ? printedLengthMm / printedScale.mmPerPoint
     : getDistance(points[0], points[1]);
-  const matchingLengthMm = findBest(
+  const matchingLengthMm = findMaxBy(
     BARE_UNITS.map(unit => bareNumber * MM_PER_UNIT[unit]),
     lengthMm => getCloseness(lengthMm, spanPt * scale.mmPerPoint),
     -UNIT_MATCH_TOLERANCE,

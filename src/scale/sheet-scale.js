@@ -5,8 +5,7 @@ import {
   getBoundingRect,
   getDistanceToRect,
   getRectCorners,
-  getRectHeight,
-  getRectWidth,
+  getRectShortSide,
   isPointInRect,
 } from '../geometry/rect.js';
 import { isMeasurable, isSameScale } from './scale.js';
@@ -89,17 +88,15 @@ export function resolveScale(sheetScale, points) {
   };
 }
 
-const getShortSide = rect => Math.min(getRectWidth(rect), getRectHeight(rect));
-
 /** Returns `rect`, enlarged if it is too small for a region. */
 export const ensureRegionSize = rect =>
-  getShortSide(rect) < MIN_REGION_SIZE_PT
+  getRectShortSide(rect) < MIN_REGION_SIZE_PT
     ? expandRect(rect, MIN_REGION_SIZE_PT)
     : rect;
 
 function normalizeRegionRect(rect) {
   const normalizedRect = getBoundingRect(getRectCorners(rect));
-  const sizePt = getShortSide(normalizedRect);
+  const sizePt = getRectShortSide(normalizedRect);
   if (!(sizePt >= MIN_REGION_SIZE_PT)) {
     throw new CodedError(
       'REGION_TOO_SMALL',

@@ -1,8 +1,8 @@
+import { UNIT_SQUARE } from '../../geometry/rect.js';
 import { decodeLatin1 } from '../../pdf/bytes.js';
 import { getComponentCount } from './color.js';
 import { isOpaqueState } from './graphics-state.js';
 
-const UNIT_SQUARE = [0, 0, 1, 1];
 const LETTER_E = 'E'.charCodeAt(0);
 
 // Image data can contain "EI". The real marker is followed by text, up to the next string or

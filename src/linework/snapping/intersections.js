@@ -1,3 +1,4 @@
+import { toRadians } from '../../geometry/angle.js';
 import { MAX_SMOOTH_TURN_RADIANS } from '../curve-detection.js';
 import { CURVE_FLAG } from '../segment-flags.js';
 
@@ -7,7 +8,7 @@ export const TOUCH_TOLERANCE_PT = 0.1;
 // The sine of the smallest angle at which two segments cross, by how many of them are chords.
 // A chord's direction is off its curve's, so at a smaller angle the two may only be tangent.
 const MIN_CROSSING_SINES = [
-  Math.PI / 180,
+  toRadians(1),
   MAX_SMOOTH_TURN_RADIANS / 2,
   MAX_SMOOTH_TURN_RADIANS,
 ].map(Math.sin);

@@ -1,4 +1,5 @@
 // A "line" here is a described segment (see describeSegment) that is straight and has a length.
+import { toRadians } from '../../geometry/angle.js';
 import {
   getCrossProduct,
   getDistance,
@@ -16,7 +17,7 @@ import { findNearbySegments, findNearestPoint } from './vertex-snap.js';
 
 // A shorter line is a tick, a letter or a hatch, and its rounded direction is no reference.
 const MIN_REFERENCE_LENGTH_PT = 18;
-const MIN_AXIS_SINE = Math.sin(Math.PI / 360);
+const MIN_AXIS_SINE = Math.sin(toRadians(0.5));
 
 const isLine = segment => segment.chordCount === 0 && segment.length > 0;
 

@@ -1,4 +1,5 @@
 // Inverts the Unicode character map (cmap table, format 4) of a TrueType font program.
+import { createDataView } from '../../pdf/bytes.js';
 
 const CMAP_TAG = 0x636d6170;
 const SEGMENT_FORMAT = 4;
@@ -56,7 +57,7 @@ function invertSubtable(view, subtable) {
 
 /** Returns the text of each glyph id as a sparse array, which is empty for a truncated program. */
 export function readGlyphTexts(bytes) {
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const view = createDataView(bytes);
   try {
     const subtable = findUnicodeSubtable(view);
     return subtable === undefined ? [] : invertSubtable(view, subtable);

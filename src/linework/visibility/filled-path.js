@@ -1,4 +1,5 @@
 import { getCrossProduct, subtractPoints } from '../../geometry/point.js';
+import { getPolygonEdges } from '../../geometry/polygon.js';
 import { getBoundingRect, getRectCorners } from '../../geometry/rect.js';
 import { createRectTree, searchRectTree } from '../rect-tree.js';
 import { getOutlineEdges } from './fill-seams.js';
@@ -6,9 +7,7 @@ import { getOutlineEdges } from './fill-seams.js';
 const isSamePoint = (a, b) => a[0] === b[0] && a[1] === b[1];
 
 function listEdges(ring) {
-  return ring
-    .map((point, index) => [point, ring[(index + 1) % ring.length]])
-    .filter(edge => !isSamePoint(edge[0], edge[1]));
+  return getPolygonEdges(ring).filter(edge => !isSamePoint(edge[0], edge[1]));
 }
 
 function isAxisAlignedRect(edges, bounds) {

@@ -1,5 +1,6 @@
 import { transformPoint } from '../../geometry/matrix.js';
 import {
+  areRectsDisjoint,
   getRectArea,
   getRectCenter,
   getRectCorners,
@@ -7,6 +8,7 @@ import {
   getRectIntersection,
   getRectWidth,
   isPointInRect,
+  isRectInRect,
 } from '../../geometry/rect.js';
 import { FilledPath } from './filled-path.js';
 import { assertLimit, createLimitedCounter } from '../limits.js';
@@ -17,15 +19,6 @@ export const CROSSING = 'crossing';
 
 const MIN_SPLIT_AREA_PT2 = 100 * 100;
 const MAX_SPLIT_DEPTH = 10;
-
-const areRectsDisjoint = (a, b) =>
-  a[0] > b[2] || a[2] < b[0] || a[1] > b[3] || a[3] < b[1];
-
-const isRectInRect = (inner, outer) =>
-  inner[0] >= outer[0] &&
-  inner[1] >= outer[1] &&
-  inner[2] <= outer[2] &&
-  inner[3] <= outer[3];
 
 /**
  * The immutable area of a clip or a mask: the intersection of `bounds` (null if empty) and `paths`.

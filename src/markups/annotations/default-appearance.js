@@ -1,4 +1,5 @@
 // What a viewer draws from an annotation's dictionary when it has no appearance stream.
+import { splitIntoChunks } from '../../core/arrays.js';
 import { getMidpoint } from '../../geometry/point.js';
 import { getRectCorners } from '../../geometry/rect.js';
 import { asNumbers, getArray } from '../../pdf/pdf-objects.js';
@@ -43,16 +44,13 @@ function buildEllipse(dict) {
 
 function readQuadrilaterals(dict) {
   const points = readPoints(dict, 'QuadPoints');
-  return Array.from(
-    { length: Math.floor(points.length / QUADRILATERAL_POINT_COUNT) },
-    (_, index) => {
-      const offset = index * QUADRILATERAL_POINT_COUNT;
-      const [topLeft, topRight, bottomLeft, bottomRight] = points.slice(
-        offset,
-        offset + QUADRILATERAL_POINT_COUNT,
-      );
-      return { topLeft, topRight, bottomLeft, bottomRight };
-    },
+  return splitIntoChunks(points, QUADRILATERAL_POINT_COUNT).map(
+    ([topLeft, topRight, bottomLeft, bottomRight]) => ({
+      topLeft,
+      topRight,
+      bottomLeft,
+      bottomRight,
+    }),
   );
 }
 

@@ -1,4 +1,5 @@
 // The entries that the /FreeText annotations of a text markup and a callout share.
+import { normalizeDegrees } from '../../geometry/angle.js';
 import { transformPoint } from '../../geometry/matrix.js';
 import { getBoundingRect } from '../../geometry/rect.js';
 import { getNumber } from '../../pdf/pdf-objects.js';
@@ -52,7 +53,7 @@ export function writeFreeText(markup, extraEntries) {
 
 /** Returns the fields of a text box with its point at `anchor`, or null if the text is at an oblique angle. */
 export function readFreeText({ dict, privateData }, anchor) {
-  const rotation = (((getNumber(dict, 'Rotate') ?? 0) % 360) + 360) % 360;
+  const rotation = normalizeDegrees(getNumber(dict, 'Rotate') ?? 0);
   if (rotation % 90 !== 0) return null;
   const { frame, width, height } = getUprightBox(readInnerRect(dict), rotation);
   const [anchorX, anchorY] = BOX_ANCHORS[anchor];

@@ -1,4 +1,5 @@
 // Revu rebuilds an appearance from the dictionary, so every style is stored in its standard key.
+import { clampNumber } from '../../core/clamp.js';
 import {
   asName,
   getArray,
@@ -16,8 +17,7 @@ const DEFAULT_BORDER_WIDTH = 1;
 const DEFAULT_DASH_LENGTH = 3;
 const DEFAULT_FONT_SIZE = 12;
 
-const readOpacity = (dict, key) =>
-  Math.min(Math.max(getNumber(dict, key) ?? 1, 0), 1);
+const readOpacity = (dict, key) => clampNumber(getNumber(dict, key) ?? 1, 0, 1);
 
 export const readColor = (dict, key) => decodeColor(getNumbers(dict, key));
 

@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '../../core/arrays.js';
 import { getPolygonEdges } from '../../geometry/polygon.js';
 import { getDict, getName, getNumbers } from '../../pdf/pdf-objects.js';
 import { readContents, readPoints } from './entry-values.js';
@@ -7,17 +8,8 @@ const CURVE_RECORD_LENGTH = 5;
 const CURVE_SEGMENT_COUNT = 24;
 
 /** Returns the records of Revu's /Curves: a vertex index, then its incoming and its outgoing control point. */
-export function readCurves(dict) {
-  const numbers = getNumbers(dict, 'Curves') ?? [];
-  return Array.from(
-    { length: Math.floor(numbers.length / CURVE_RECORD_LENGTH) },
-    (_, index) =>
-      numbers.slice(
-        index * CURVE_RECORD_LENGTH,
-        (index + 1) * CURVE_RECORD_LENGTH,
-      ),
-  );
-}
+export const readCurves = dict =>
+  splitIntoChunks(getNumbers(dict, 'Curves') ?? [], CURVE_RECORD_LENGTH);
 
 const readControlPoints = dict =>
   new Map(

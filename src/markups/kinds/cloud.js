@@ -4,6 +4,7 @@ import {
   getDirection,
   getDistance,
   getDotProduct,
+  getPointOnCircle,
   offsetPoint,
 } from '../../geometry/point.js';
 import {
@@ -20,11 +21,7 @@ import {
 } from '../annotations/vertex-entries.js';
 import { createShapeItems } from '../display-list.js';
 import { getBoxRect, patchGeometry } from '../handles.js';
-import {
-  createArcCommands,
-  createCircleCommands,
-  getPointOnCircle,
-} from '../path-commands.js';
+import { createArcCommands, createCircleCommands } from '../path-commands.js';
 import { POLYGON_KIND } from './polygon.js';
 
 const RADIUS_IN_LINE_WIDTHS = 5.5;

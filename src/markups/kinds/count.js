@@ -1,6 +1,7 @@
 // Numbered markers with a name and a total. As in Revu, each marker is an annotation of its own.
+import { findMaxBy } from '../../core/arrays.js';
 import { getDisplayAxes } from '../../geometry/page-transform.js';
-import { getDotProduct } from '../../geometry/point.js';
+import { getDotProduct, getPointOnCircle } from '../../geometry/point.js';
 import { getBoundingRect, getRectCenter } from '../../geometry/rect.js';
 import { getText } from '../../pdf/pdf-objects.js';
 import {
@@ -25,7 +26,7 @@ import { measureText } from '../fonts/font.js';
 import { createUprightFrame, moveFrame } from '../frames.js';
 import { VERTEX_HANDLES } from '../handles.js';
 import { buildLabel } from '../labels.js';
-import { createCircleCommands, getPointOnCircle } from '../path-commands.js';
+import { createCircleCommands } from '../path-commands.js';
 
 const LABEL = 'Count';
 const MARKER_RADIUS_EM = 0.8;
@@ -71,11 +72,7 @@ function buildMarkers(markup, { page }) {
     style,
   } = markup;
   const { up } = getDisplayAxes(page.rotation);
-  const topPoint = points.reduce(
-    (top, point) =>
-      getDotProduct(point, up) > getDotProduct(top, up) ? point : top,
-    points[0],
-  );
+  const topPoint = findMaxBy(points, point => getDotProduct(point, up));
   const topIndex = points.indexOf(topPoint);
   return points.map((point, index) => {
     const items = buildMarker(markup, index, page);

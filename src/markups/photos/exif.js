@@ -1,12 +1,11 @@
+import { createDataView } from '../../pdf/bytes.js';
+
 const LITTLE_ENDIAN_MARK = 0x4949;
 const TIFF_HEADER_BYTE_COUNT = 8;
 const ENTRY_BYTE_COUNT = 12;
 const ENTRY_VALUE_OFFSET = 8;
 const ORIENTATION_TAG = 0x0112;
 const MAX_ORIENTATION = 8;
-
-export const createDataView = bytes =>
-  new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 
 /** Returns the orientation (1 to 8) in the TIFF structure `bytes`, or undefined if it has no valid one. */
 export function readExifOrientation(bytes) {

@@ -1,7 +1,11 @@
 // A JPEG goes into the PDF without being decoded. Only its metadata segments are removed.
 import { CodedError } from '../../core/coded-error.js';
-import { concatenateBytes, decodeLatin1 } from '../../pdf/bytes.js';
-import { createDataView, readExifOrientation } from './exif.js';
+import {
+  concatenateBytes,
+  createDataView,
+  decodeLatin1,
+} from '../../pdf/bytes.js';
+import { readExifOrientation } from './exif.js';
 import { assertIntactImage } from './image-errors.js';
 
 const MARKER_PREFIX = 0xff;

@@ -1,5 +1,9 @@
-import { concatenateBytes, decodeLatin1 } from '../../pdf/bytes.js';
-import { createDataView, readExifOrientation } from './exif.js';
+import {
+  concatenateBytes,
+  createDataView,
+  decodeLatin1,
+} from '../../pdf/bytes.js';
+import { readExifOrientation } from './exif.js';
 import { assertIntactImage } from './image-errors.js';
 import { buildPngStreams } from './png-streams.js';
 

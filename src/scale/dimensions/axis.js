@@ -1,11 +1,6 @@
 // An axis is the infinite line through a candidate dimension line: { origin, direction }.
 // Local coordinates are `along` it and `across` it.
-import {
-  getCrossProduct,
-  getDotProduct,
-  offsetPoint,
-  subtractPoints,
-} from '../../geometry/point.js';
+import { offsetPoint } from '../../geometry/point.js';
 import { expandRect, getBoundingRect } from '../../geometry/rect.js';
 
 /** Plotters round coordinates to as little as 300 dots per inch. */
@@ -16,14 +11,6 @@ const MAX_OBLIQUE_SEARCH_SIZE_PT = 60;
 
 export const getAxisPoint = (axis, along) =>
   offsetPoint(axis.origin, axis.direction, along);
-
-export function projectOntoAxis({ origin, direction }, point) {
-  const vector = subtractPoints(point, origin);
-  return {
-    along: getDotProduct(direction, vector),
-    across: getCrossProduct(direction, vector),
-  };
-}
 
 /** Returns segment `index` of `linework` in the local coordinates of `axis`. */
 export function getLocalSegment({ coordinates }, { origin, direction }, index) {

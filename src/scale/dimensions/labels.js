@@ -1,9 +1,9 @@
+import { projectOntoAxis } from '../../geometry/point.js';
 import {
   findDimensionTexts,
   parseTagLine,
 } from '../../units/dimension-text.js';
 import { getTextBox } from '../text/text-lines.js';
-import { projectOntoAxis } from './axis.js';
 
 const MAX_TAG_DROP_EM = 2.4;
 

@@ -4,10 +4,11 @@ import {
   getDirection,
   getDistance,
   getDotProduct,
+  projectOntoAxis,
 } from '../../geometry/point.js';
 import { expandRect, isPointInRect } from '../../geometry/rect.js';
 import { CURVE_FLAG } from '../../linework/segment-flags.js';
-import { getLocalSegment, isCollinear, projectOntoAxis } from './axis.js';
+import { getLocalSegment, isCollinear } from './axis.js';
 
 /** Where a label stands relative to its line, from the most to the least usual. 'through' is on an unbroken line. */
 export const PLACEMENT_COSTS = {

@@ -1,12 +1,15 @@
-import { getDistanceToRect, getRectCenter } from '../../geometry/rect.js';
+import { findMaxBy } from '../../core/arrays.js';
+import { projectOntoAxis } from '../../geometry/point.js';
+import {
+  getDistanceToRect,
+  getRectCenter,
+  getRectGap,
+} from '../../geometry/rect.js';
 import {
   findScaleNotes,
   isNotToScaleNote,
   isScaleLabel,
 } from '../../units/scale-note.js';
-import { projectOntoAxis } from '../dimensions/axis.js';
-import { findBest } from '../find-best.js';
-import { getGap } from '../views/rect-gaps.js';
 import { getPaperFactor } from './paper-size.js';
 import { getTextBox } from './text-lines.js';
 
@@ -31,7 +34,7 @@ function findLabelledLines(lines) {
       return line !== label && along > -width && across < fontSize;
     };
     labelledLines.add(
-      findBest(
+      findMaxBy(
         lines.filter(followsLabel),
         line => -getDistanceToRect(center, line.bounds),
         -(width / 2 + MAX_LABEL_DISTANCE_EM * fontSize),
@@ -48,7 +51,7 @@ function findLineNotes(line, page, hasLabel) {
   }));
   // "1:200 AT A1 | 1:400 AT A3" is one scale. The paper nearest to this page's size states it.
   const alternatives = notes.filter(({ paperSize }) => paperSize);
-  const nearest = findBest(
+  const nearest = findMaxBy(
     alternatives,
     ({ paperFactor }) => -Math.abs(Math.log(paperFactor)),
   );
@@ -95,7 +98,7 @@ export function findNotToScaleNotes(lines, dimensions) {
       ({ bounds, fontSize }) =>
         !dimensions.some(
           dimension =>
-            getGap(bounds, dimension.bounds) <=
+            getRectGap(bounds, dimension.bounds) <=
             MAX_SUFFIX_DISTANCE_EM * fontSize,
         ),
     );

@@ -1,10 +1,9 @@
 // Joins the text runs of a sheet into lines. Distances named *_EM are in font sizes.
 import {
-  getCrossProduct,
   getDotProduct,
   getNormal,
   offsetPoint,
-  subtractPoints,
+  projectOntoAxis,
 } from '../../geometry/point.js';
 import { getBoundingRect } from '../../geometry/rect.js';
 
@@ -25,15 +24,6 @@ const INCH_FRACTION_PATTERN = /^\d+\/\d+["”″][^=]*$/;
 const SLASH_PATTERN = /^[/⁄]$/;
 const DENOMINATOR_PATTERN = /^[/⁄]? ?(2|4|8|16|32|64)(?!\d)/;
 
-/** Returns the origin of `run` as [along, across] from the origin of `line`. */
-function getRelativeOrigin(line, run) {
-  const vector = subtractPoints(run.origin, line.origin);
-  return [
-    getDotProduct(line.direction, vector),
-    getCrossProduct(line.direction, vector),
-  ];
-}
-
 const isParallel = (a, b) =>
   getDotProduct(a.direction, b.direction) >= MIN_DIRECTION_COSINE;
 
@@ -44,7 +34,10 @@ function mergeFraction(numerator, denominator) {
     top && denominator && DENOMINATOR_PATTERN.exec(denominator.text);
   if (!bottom || Number(top[1]) >= Number(bottom[1])) return null;
   const { fontSize, direction } = denominator;
-  const [along, rise] = getRelativeOrigin(denominator, numerator);
+  const { along, across: rise } = projectOntoAxis(
+    denominator,
+    numerator.origin,
+  );
   const isFraction =
     isParallel(numerator, denominator) &&
     rise >= NUMERATOR_RISE_RANGE_EM[0] * fontSize &&
@@ -87,7 +80,7 @@ function mergeFractions(runs) {
 function appendRun(line, run) {
   if (line.isShx || run.isShx || !isParallel(line, run)) return null;
   const fontSize = Math.max(line.fontSize, run.fontSize);
-  const [along, across] = getRelativeOrigin(line, run);
+  const { along, across } = projectOntoAxis(line, run.origin);
   const gapEm = (along - line.width) / fontSize;
   const maxShiftEm =
     line.isFraction || run.isFraction

@@ -1,6 +1,6 @@
 // The print factor is the size of the page relative to the size that its notes were written for.
+import { findMaxBy } from '../../core/arrays.js';
 import { selectCertain } from '../dimensions/find-dimensions.js';
-import { findBest } from '../find-best.js';
 import {
   findStandardRatio,
   fitRatio,
@@ -67,7 +67,7 @@ export function findPrintFactor({ views, notes, fits }) {
     .filter(isProven)
     .flatMap(fit => noteRatios.map(ratio => ratio / fit.ratio));
   const findBestSamples = candidateFactors =>
-    findBest(
+    findMaxBy(
       [1, ...candidateFactors].map(factor => selectSamples(candidates, factor)),
       ({ length }) => length,
     );

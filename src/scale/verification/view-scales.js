@@ -1,11 +1,11 @@
 // Chooses the scale of each view from its note and its dimensions.
+import { findMaxBy } from '../../core/arrays.js';
 import {
   expandRect,
   getRectCenter,
   isPointInRect,
 } from '../../geometry/rect.js';
 import { selectCertain } from '../dimensions/find-dimensions.js';
-import { findBest } from '../find-best.js';
 import { verifyRatio } from './claims.js';
 import { createHypothesisList } from './hypotheses.js';
 import { splitMixedView } from './mixed-views.js';
@@ -25,7 +25,7 @@ function chooseHypothesis({ note, dimensions }, hypothesisList) {
     selectAgreeing(certainDimensions, ratio).length;
   const claimed = note
     ? hypothesisList.getNoteHypothesis(note)
-    : findBest(
+    : findMaxBy(
         hypothesisList.hypotheses,
         countAgreeing,
         certainDimensions.length / 2,

@@ -1,4 +1,5 @@
 // Views are found in reading space, where the titles run to the right and y points down.
+import { findMaxBy } from '../../core/arrays.js';
 import { transformPoint } from '../../geometry/matrix.js';
 import {
   getDisplayAxes,
@@ -16,7 +17,6 @@ import {
   transformRect,
 } from '../../geometry/rect.js';
 import { selectCertain } from '../dimensions/find-dimensions.js';
-import { findBest } from '../find-best.js';
 import { findFramedViews } from './framed-views.js';
 import { findFrameLines } from './frames.js';
 import { findComponents } from './ink-grid.js';
@@ -27,7 +27,7 @@ const FRAME_MASK_MARGIN_PT = 1;
 
 /** Returns the page rotation at which `texts` read from left to right. A drawing can lie sideways on an unrotated page. */
 const getReadingRotation = texts =>
-  findBest([0, 90, 180, 270], rotation =>
+  findMaxBy([0, 90, 180, 270], rotation =>
     texts.reduce(
       (sum, { direction }) =>
         sum + getDotProduct(direction, getDisplayAxes(rotation).right),

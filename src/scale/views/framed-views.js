@@ -3,8 +3,8 @@ import {
   getRectArea,
   getRectCenter,
   getRectHeight,
+  getRectShortSide,
   getRectUnion,
-  getRectWidth,
 } from '../../geometry/rect.js';
 import { findCell } from './frames.js';
 
@@ -21,8 +21,7 @@ function findViewCell(title, { frameLines, pageRect, pageSize }) {
     if (y - cell[1] > maxStripHeight || cell[1] <= pageRect[1]) return null;
     cell = findCell([x, cell[1] - 0.5], frameLines, pageRect);
   }
-  const size = Math.min(getRectWidth(cell), getRectHeight(cell));
-  return size >= MIN_VIEW_CELL_SHARE * pageSize ? cell : null;
+  return getRectShortSide(cell) >= MIN_VIEW_CELL_SHARE * pageSize ? cell : null;
 }
 
 /**

@@ -3,6 +3,7 @@ import {
   expandRect,
   getRectHeight,
   getRectIntersection,
+  getRectLongSide,
   getRectWidth,
 } from '../../geometry/rect.js';
 
@@ -11,10 +12,9 @@ const MAX_CELLS_PER_SIDE = 640;
 const [EMPTY, MASKED, INKED, VISITED] = [0, 1, 2, 3];
 
 function createGrid(pageRect, pageSize) {
-  const longSide = Math.max(getRectWidth(pageRect), getRectHeight(pageRect));
   const cellSize = Math.max(
     pageSize / CELLS_PER_SHORT_SIDE,
-    longSide / MAX_CELLS_PER_SIDE,
+    getRectLongSide(pageRect) / MAX_CELLS_PER_SIDE,
   );
   // An empty margin keeps the neighbours of every inked cell inside the grid.
   const rect = expandRect(pageRect, 2 * cellSize);

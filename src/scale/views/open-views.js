@@ -1,16 +1,16 @@
 // Groups pieces of linework into views by the gaps between them. Rectangles are in reading space.
+import { findMaxBy } from '../../core/arrays.js';
 import {
   expandRect,
   getRectArea,
   getRectCenter,
+  getRectGap,
   getRectHeight,
   getRectIntersection,
+  getRectLongSide,
   getRectUnion,
-  getRectWidth,
   isPointInRect,
 } from '../../geometry/rect.js';
-import { findBest } from '../find-best.js';
-import { getGap } from './rect-gaps.js';
 import { matchTitles } from './title-matches.js';
 
 // Shares of the page's short side.
@@ -38,7 +38,7 @@ function isTitleGraphic(piece, { rect, note }, pageSize) {
   );
   return (
     getRectHeight(piece) <= maxHeight &&
-    getGap(piece, rect) <= MAX_TITLE_GAP_EM * note.fontSize
+    getRectGap(piece, rect) <= MAX_TITLE_GAP_EM * note.fontSize
   );
 }
 
@@ -64,9 +64,9 @@ function growViews(views, pieces, maxGap) {
   do {
     previousCount = remainingPieces.size;
     for (const piece of remainingPieces) {
-      const view = findBest(
+      const view = findMaxBy(
         views.filter(other => canAbsorb(other, piece)),
-        ({ rect }) => -getGap(rect, piece),
+        ({ rect }) => -getRectGap(rect, piece),
         -maxGap,
       );
       if (!view) continue;
@@ -122,9 +122,7 @@ export function findOpenViews({
   const titleGraphics = new Set([...graphicsByTitle.values()].flat());
   const pieces = components.filter(piece => !titleGraphics.has(piece));
   const drawings = pieces.filter(
-    piece =>
-      Math.max(getRectWidth(piece), getRectHeight(piece)) >=
-      MIN_DRAWING_SHARE * pageSize,
+    piece => getRectLongSide(piece) >= MIN_DRAWING_SHARE * pageSize,
   );
 
   const titledViews = createTitledViews(

@@ -1,6 +1,6 @@
 // Tells notes that speak for the whole sheet from the titles of views.
+import { projectOntoAxis } from '../../geometry/point.js';
 import { getDistanceToRect, getRectCenter } from '../../geometry/rect.js';
-import { projectOntoAxis } from '../dimensions/axis.js';
 
 const MAX_FIELD_DISTANCE_EM = 10;
 const MIN_FIELD_COUNT = 3;

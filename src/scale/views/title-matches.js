@@ -1,11 +1,11 @@
 // Pairs view titles with the drawings that they caption. Rectangles are in reading space.
+import { findMaxBy } from '../../core/arrays.js';
 import {
+  getAxisGap,
   getRectCenter,
   getRectIntersection,
   isPointInRect,
 } from '../../geometry/rect.js';
-import { findBest } from '../find-best.js';
-import { getAxisGap } from './rect-gaps.js';
 
 const SIDEWAYS_COST = 2;
 // A piece as flat as a line of lettering is a title's drawing only if nothing else is near.
@@ -36,7 +36,7 @@ function matchOnOneSide({ titles, drawings, maxDistance }, isTitleBelow) {
   for (const title of titles) {
     const getDistance = drawing =>
       getTitleDistance(title, drawing, isTitleBelow);
-    const drawing = findBest(
+    const drawing = findMaxBy(
       drawings,
       other => -getDistance(other),
       -maxDistance,
@@ -78,7 +78,7 @@ function getOwnPart({ title, drawing }, rivals, isTitleBelow) {
  * Views that touch are one drawing, of which `part` is the title's share.
  */
 export function matchTitles(options) {
-  const { matches, isTitleBelow } = findBest(
+  const { matches, isTitleBelow } = findMaxBy(
     [matchOnOneSide(options, true), matchOnOneSide(options, false)],
     ({ cost }) => -cost,
   );

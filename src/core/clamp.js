@@ -1,0 +1,2 @@
+export const clampNumber = (value, min, max) =>
+  Math.min(Math.max(value, min), max);
