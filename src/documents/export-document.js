@@ -1,6 +1,7 @@
 import { throwIfAborted } from '../core/time-slicer.js';
 import { verifyFileSize } from '../pdf/file-sink.js';
 import { writePdfFile } from '../pdf/file-writer.js';
+import { createCompactionOverlay } from './compaction-overlay.js';
 import { buildFlattenedOverlay } from './flatten-document.js';
 import { createProgressStages } from './progress.js';
 import { ignoreError, toStorageError } from './storage-errors.js';
@@ -52,28 +53,29 @@ export function createExporter({ storage, sessions }) {
   }
 
   async function writeCompactedFile({ id, path, mode, onProgress, signal }) {
-    const isFlattened = mode === 'flattened';
+    const isEditable = mode === 'editable';
     const getStageReporter = createProgressStages(onProgress);
     const { version, updateBytes } = await sessions.readCurrentVersion(id, {
-      isAppearanceRequired: isFlattened,
+      isAppearanceRequired: mode === 'flattened',
       onProgress: getStageReporter(0, 0.25),
       signal,
     });
     const basePdfFile = await workingCopies.openBase(version);
     const pdfFile = await applyUpdate(basePdfFile, updateBytes);
-    const overlay = isFlattened
-      ? await buildFlattenedOverlay({
+    const overlay = isEditable
+      ? await createCompactionOverlay({ pdfFile })
+      : await buildFlattenedOverlay({
           pdfFile,
+          shouldOmitMarkups: mode === 'clean',
           onProgress: getStageReporter(0.25, 0.5),
           signal,
-        })
-      : undefined;
+        });
     await writePdfFile({
       pdfFile,
       overlay,
       fileSystem,
       path,
-      onProgress: getStageReporter(isFlattened ? 0.5 : 0.25, 1),
+      onProgress: getStageReporter(isEditable ? 0.25 : 0.5, 1),
       signal,
     });
   }
@@ -88,7 +90,10 @@ export function createExporter({ storage, sessions }) {
     /** `mode` is 'flattened', 'editable' or 'clean'. Returns the file's path. */
     exportDocument: (id, { mode, onProgress, signal }) =>
       createExportFile(id, ` - ${mode}.pdf`, async path => {
-        const writeFile = mode === 'clean' ? copyOriginal : writeCompactedFile;
+        // A downloaded check set has no original: its base holds the creator's markups, deleted ones too.
+        const { isDownloaded } = records.requireRecord(id);
+        const writeFile =
+          mode === 'clean' && !isDownloaded ? copyOriginal : writeCompactedFile;
         await writeFile({ id, path, mode, onProgress, signal });
         throwIfAborted(signal);
         onProgress?.(1);

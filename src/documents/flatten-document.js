@@ -2,7 +2,6 @@ import { PDFRef } from '@cantoo/pdf-lib';
 import { createTimeSlicer } from '../core/time-slicer.js';
 import { isMarkupAnnotation } from '../markups/annotations/markup-annotation.js';
 import { PRIVATE_KEY } from '../markups/annotations/private-data.js';
-import { createObjectOverlay } from '../pdf/file-writer.js';
 import {
   findAppearance,
   flattenAnnotations,
@@ -18,6 +17,7 @@ import {
   getRawEntry,
   patchDict,
 } from '../pdf/pdf-objects.js';
+import { createCompactionOverlay } from './compaction-overlay.js';
 
 const removePrivateData = dict =>
   patchDict(dict, { [PRIVATE_KEY.decodeText()]: undefined });
@@ -45,18 +45,26 @@ export async function loadAnnotations(pdfFile, page) {
  * Links, form fields and AutoCAD's searchable text stay annotations. So does a desktop markup
  * without an appearance, which viewers draw themselves. Popups and replies go with their markup.
  */
-function shouldKeepAnnotation(dict) {
+function shouldKeepAnnotation(dict, shouldOmitMarkups) {
   if (isMarkupAnnotation(dict)) {
-    return !findAppearance(dict) && !isAnnotationHidden(dict);
+    return (
+      !shouldOmitMarkups && !findAppearance(dict) && !isAnnotationHidden(dict)
+    );
   }
   return getName(dict, 'Subtype') !== 'Popup' && !getRawEntry(dict, 'IRT');
 }
 
-async function flattenPage({ pdfFile, page, overlay, signal }) {
+async function flattenPage({
+  pdfFile,
+  page,
+  overlay,
+  shouldOmitMarkups,
+  signal,
+}) {
   const keptElements = [];
   const annotations = [];
   for (const { element, dict } of await loadAnnotations(pdfFile, page)) {
-    const keptDict = shouldKeepAnnotation(dict)
+    const keptDict = shouldKeepAnnotation(dict, shouldOmitMarkups)
       ? removePrivateData(dict)
       : null;
     if (element instanceof PDFRef) {
@@ -65,7 +73,7 @@ async function flattenPage({ pdfFile, page, overlay, signal }) {
     }
     if (keptDict) {
       keptElements.push(element instanceof PDFRef ? element : keptDict);
-    } else if (isMarkupAnnotation(dict)) {
+    } else if (isMarkupAnnotation(dict) && !shouldOmitMarkups) {
       annotations.push(dict);
     }
   }
@@ -89,17 +97,21 @@ async function flattenPage({ pdfFile, page, overlay, signal }) {
   );
 }
 
-/** Returns the overlay that draws every markup into its page's content and removes our private data. */
-export async function buildFlattenedOverlay({ pdfFile, onProgress, signal }) {
-  const overlay = createObjectOverlay(pdfFile);
+/** Returns the overlay that removes our private data and draws every markup into its page's content, unless `shouldOmitMarkups`. */
+export async function buildFlattenedOverlay({
+  pdfFile,
+  shouldOmitMarkups,
+  onProgress,
+  signal,
+}) {
+  const overlay = await createCompactionOverlay({
+    pdfFile,
+    catalog: removePrivateData(pdfFile.catalog),
+  });
   const slicer = createTimeSlicer({ signal });
-  overlay.setObject(
-    getRawEntry(pdfFile.trailer, 'Root'),
-    removePrivateData(pdfFile.catalog),
-  );
   for (let pageIndex = 0; pageIndex < pdfFile.pageCount; pageIndex++) {
     const page = await pdfFile.getPage(pageIndex);
-    await flattenPage({ pdfFile, page, overlay, signal });
+    await flattenPage({ pdfFile, page, overlay, shouldOmitMarkups, signal });
     onProgress((pageIndex + 1) / pdfFile.pageCount);
     if (slicer.isSliceExpired()) {
       await slicer.yieldToEventLoop();

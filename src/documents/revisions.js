@@ -3,6 +3,7 @@ import { CodedError } from '../core/coded-error.js';
 import { verifyFileSize } from '../pdf/file-sink.js';
 import { writePdfFile } from '../pdf/file-writer.js';
 import { createUpdateWriter } from '../pdf/update-writer.js';
+import { createCompactionOverlay } from './compaction-overlay.js';
 import { writeFirstVersion } from './import-document.js';
 import { ignoreError } from './storage-errors.js';
 import { buildSyncStateEntries, readSyncState } from './sync-state-entry.js';
@@ -39,7 +40,8 @@ export function createRevisionStorage({ storage, sessions }) {
     const basePath = paths.getRelativePath(id, `base-${generation}.pdf`);
     const path = paths.resolvePath(basePath);
     try {
-      await writePdfFile({ pdfFile, fileSystem, path, onProgress });
+      const overlay = await createCompactionOverlay({ pdfFile });
+      await writePdfFile({ pdfFile, overlay, fileSystem, path, onProgress });
       return await workingCopies.describeBase(basePath);
     } catch (error) {
       await fileSystem.removePath(path).catch(ignoreError);
@@ -110,7 +112,13 @@ export function createRevisionStorage({ storage, sessions }) {
         base,
         updateBytes: await readUpdateFile(fileSystem, updatePath),
       });
-      return { ...fields, ...versionFields, title };
+      return {
+        ...fields,
+        ...versionFields,
+        title,
+        isDownloaded: true,
+        hasOriginalMarkups: false,
+      };
     });
 
   return { compactDocument, createSnapshot, installRevision };
