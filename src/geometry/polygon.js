@@ -8,7 +8,7 @@ import {
 import { getBoundingRect, getRectCenter, getRectHeight } from './rect.js';
 
 const CONTACT_TOLERANCE = 1e-6;
-// Shares of the height, from the middle outward, so that the most central of equal candidates wins.
+// Fractions of the height, from the middle outward, so that the most central of equal candidates wins.
 const SCANLINE_OFFSETS = [0, 0.125, -0.125, 0.25, -0.25, 0.375, -0.375];
 
 /** Returns the [start, end] pairs of the open path through `points`. */

@@ -19,7 +19,7 @@ const MIN_BOX_WIDTH_EM = 2;
 const MAX_AUTOMATIC_WIDTH_EM = 24;
 const FLOAT_TOLERANCE = 1e-6;
 
-// The position of the markup's last point on its box, as shares of the width and the height.
+// The position of the markup's last point on its box, as fractions of the width and the height.
 export const BOX_ANCHORS = { topLeft: [0, 1], left: [0, 0.5], right: [1, 0.5] };
 
 /** Breaks at spaces, and inside a word only if the word alone is wider than `maxWidth`. */

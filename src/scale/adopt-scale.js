@@ -7,7 +7,7 @@ import {
   getRectArea,
   isPointInRect,
 } from '../geometry/rect.js';
-import { selectCertain } from './dimensions/find-dimensions.js';
+import { selectCertainDimensions } from './dimensions/find-dimensions.js';
 import { createScale, isMeasurable, isSameScale } from './scale.js';
 import {
   addRegion,
@@ -26,7 +26,7 @@ import {
 } from './verification/ratio-fit.js';
 
 // Short spans agree with almost any nearby scale, so most of the dimensions must agree.
-const MIN_AGREEING_SHARE = 0.8;
+const MIN_AGREEING_FRACTION = 0.8;
 // Covers the rounding of coordinates in the saved file.
 const SAME_RECT_TOLERANCE_PT = 0.05;
 const SKIPPED_TRANSFER = { outcome: 'skipped', sheetScale: null };
@@ -179,21 +179,21 @@ export function adoptCalibration({ analysis, sheetScale, scale }) {
 
 /** Compares a calibrated `scale` with the printed dimensions of the view that holds its points. */
 export function checkCalibration(analysis, scale) {
-  const dimensions = selectCertain(
+  const dimensions = selectCertainDimensions(
     findCalibratedView(analysis, scale)?.dimensions ?? [],
   );
-  const { agreeing, verdict } = verifyRatio(scale.ratio, dimensions);
+  const { agreeingDimensions, verdict } = verifyRatio(scale.ratio, dimensions);
   const fit = fitRatio(dimensions);
   const isWrong =
     verdict === 'contradicted' ||
     (isProven(fit) &&
-      agreeing.length < fit.samples.length * MIN_AGREEING_SHARE);
+      agreeingDimensions.length < fit.samples.length * MIN_AGREEING_FRACTION);
   const { scale: printedScale } = resolveScale(analysis?.layout, [
     getCalibrationCenter(scale),
   ]);
   return {
     verdict: isWrong ? 'contradicted' : verdict,
-    agreeingCount: agreeing.length,
+    agreeingCount: agreeingDimensions.length,
     dimensionCount: dimensions.length,
     suggestedScale:
       isWrong && printedScale?.dimensionCount > 0 ? printedScale : null,
@@ -227,7 +227,7 @@ function conflictsWithSheet(
   return (
     statesOtherScale ||
     views.some(view => {
-      const fit = fitRatio(selectCertain(view.dimensions));
+      const fit = fitRatio(selectCertainDimensions(view.dimensions));
       return (
         isContradicted(scale, view) || (fit && isDisproved(scale.ratio, fit))
       );

@@ -1,6 +1,6 @@
 import { createTimeSlicer, throwIfAborted } from '../core/time-slicer.js';
 import { listCaptureTargets } from './capture-targets.js';
-import { selectCertain } from './dimensions/find-dimensions.js';
+import { selectCertainDimensions } from './dimensions/find-dimensions.js';
 import { NOT_TO_SCALE } from './scale.js';
 import {
   coversPage,
@@ -13,7 +13,7 @@ import { proposeLayout, proposeViewport } from './verification/proposal.js';
 import {
   findStandardRatio,
   getSampleRatio,
-  isAgreeing,
+  agreesWithRatio,
   isProven,
 } from './verification/ratio-fit.js';
 import { assignViewScales } from './verification/view-scales.js';
@@ -27,13 +27,13 @@ const isScaleStepApart = (a, b) => Math.max(a / b, b / a) >= MIN_SCALE_STEP;
 
 /** Dividing a sheet into views is needed only if its evidence disagrees. */
 function mayHaveSeveralScales({ notes, notToScaleNotes, dimensions, fits }) {
-  const certainDimensions = selectCertain(dimensions);
+  const certainDimensions = selectCertainDimensions(dimensions);
   const noteRatio = notes[0]?.pageRatio;
   const mainRatio =
     fits[0]?.ratio ?? noteRatio ?? certainDimensions.map(getSampleRatio)[0];
   if (!mainRatio) return false;
   const isAtOtherScale = dimension =>
-    !isAgreeing(dimension, mainRatio) &&
+    !agreesWithRatio(dimension, mainRatio) &&
     isScaleStepApart(getSampleRatio(dimension), mainRatio);
   // A ratio that is no drafting scale comes from resizing the whole sheet.
   const isResized = isProven(fits[0]) && !findStandardRatio(fits[0]);

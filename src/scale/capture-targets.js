@@ -1,6 +1,6 @@
 import { isMeasurable } from './scale.js';
 import { findRegion, listScales } from './sheet-scale.js';
-import { isAgreeing } from './verification/ratio-fit.js';
+import { agreesWithRatio } from './verification/ratio-fit.js';
 
 const FONT_SIZE_TOLERANCE = 0.1;
 
@@ -27,7 +27,7 @@ const describeLabel = (
 
 const isConfirmed = (label, layout) =>
   listScalesAt(layout, label.midpoint).some(({ ratio }) =>
-    isAgreeing(label, ratio),
+    agreesWithRatio(label, ratio),
   );
 
 /**

@@ -7,7 +7,7 @@ import {
   findStandardRatio,
   fitRatio,
   isProven,
-  selectAgreeing,
+  selectAgreeingSamples,
 } from './verification/ratio-fit.js';
 
 const METRIC_UNITS = ['mm', 'cm', 'm'];
@@ -68,15 +68,15 @@ export function chooseBareUnit({ dimensions, notes, units }) {
   if (references.length === 0)
     return chooseUnitWithoutNote(bareDimensions, units);
 
-  const countAgreeing = unit => {
+  const countAgreeingSamples = unit => {
     const samples = applyBareUnit(bareDimensions, unit);
     return new Set(
-      references.flatMap(({ ratio }) => selectAgreeing(samples, ratio)),
+      references.flatMap(({ ratio }) => selectAgreeingSamples(samples, ratio)),
     ).size;
   };
   const agreeingUnit = findMaxBy(
     BARE_UNITS,
-    countAgreeing,
+    countAgreeingSamples,
     bareDimensions.length / 2,
   );
   if (agreeingUnit) return agreeingUnit;

@@ -103,7 +103,7 @@ export function parseQuantity(text, bareUnit = 'in') {
 export const parseInchesAfterFeet = text =>
   parseNumber(FEET_PATTERN.exec(text)?.[2] ?? '0', 'in');
 
-/** Returns the result of `parse`, or null if it meets an ambiguous number: printed text has nobody to ask. */
+/** Returns the result of `parse`, or null if it throws CodedError for an ambiguous number. */
 export function parseOrNull(parse) {
   try {
     return parse();

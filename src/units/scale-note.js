@@ -40,7 +40,7 @@ const NOT_TO_SCALE_PATTERN =
 const OTHER_RATIO_PATTERN =
   /\b(slopes?|sloped|pitch|falls?|gradient|ramp|mix|ratio|max|min|taper)\b|\d *[ap]\.?m\b|\d[/.-]\d+[/.-]\d\d/i;
 const NUMBER_BEFORE_FRACTION_PATTERN = /([\w.-]*\d) (?=(\d\/\d+)[^=\d]*=)/g;
-// Drafters' slips in 1/4" = 1'-0" that would each make the scale 12 times too small.
+// Typing errors in 1/4" = 1'-0" that would each make the scale 12 times too small.
 const FOOT_MARK_ON_FRACTION_PATTERN = /(\d\/\d+)'(?= *=)/g;
 const INCH_MARK_ON_FOOT_PATTERN = /(= *1)"( *- *0)["']/g;
 const PAPER_SIZE_PATTERN =
@@ -64,39 +64,40 @@ function parseProportion(match) {
     : null;
 }
 
-// `isSelfEvident` tells whether a match counts as a scale without the word "scale".
+// `isValidWithoutLabel` tells whether a match counts as a scale without the word "scale".
 const NOTE_FORMS = [
   {
     pattern: new RegExp(
       `(${LENGTH}|${NUMBER})${ALTERNATE_UNITS} *= *(${LENGTH})`,
       'gi',
     ),
-    parse: parseEquation,
-    isSelfEvident: ({ ratio }, match) => ratio >= 1 && /\D/.test(match[1]),
+    parseRatio: parseEquation,
+    isValidWithoutLabel: ({ ratio }, match) =>
+      ratio >= 1 && /\D/.test(match[1]),
   },
   {
     pattern: new RegExp(
       `(${RATIO_TERM}) *: *(${RATIO_TERM})(?![\\d:/'"])`,
       'g',
     ),
-    parse: parseProportion,
-    isSelfEvident: ({ ratio }, match) =>
+    parseRatio: parseProportion,
+    isValidWithoutLabel: ({ ratio }, match) =>
       match[0] === match.input.trim()
         ? isStandardRatio(ratio)
         : ratio > 1 && METRIC_RATIOS.includes(ratio),
   },
   {
     pattern: /\b(1) *\/ *(\d+)(?! *[\d/'"=])(?! *in)/gi,
-    parse: parseProportion,
-    isSelfEvident: () => false,
+    parseRatio: parseProportion,
+    isValidWithoutLabel: () => false,
   },
   {
     pattern: /\b(full|half|quarter)(?:[ -]+(?:size|scale))? *$/gi,
-    parse: match => ({
+    parseRatio: match => ({
       ratio: RATIO_BY_WORD[match[1].toUpperCase()],
       unit: 'in',
     }),
-    isSelfEvident: (note, match) => /^ *\w+ scale *$/i.test(match.input),
+    isValidWithoutLabel: (note, match) => /^ *\w+ scale *$/i.test(match.input),
   },
 ];
 
@@ -137,7 +138,7 @@ const normalizeNote = text =>
 
 function parseMatch(form, match, hasLabel) {
   const prefix = match.input.slice(0, match.index);
-  const parsed = parseOrNull(() => form.parse(match));
+  const parsed = parseOrNull(() => form.parseRatio(match));
   if (!parsed || /\d[:/.]?$/.test(prefix)) return null;
   const note = { ...parsed, ratio: roundRatio(parsed.ratio) };
   if (!(note.ratio > 0 && Number.isFinite(note.ratio))) return null;
@@ -145,7 +146,8 @@ function parseMatch(form, match, hasLabel) {
   const isLabelled = lastWord ? LABEL_PATTERN.test(lastWord) : hasLabel;
   const isScale =
     isLabelled ||
-    (form.isSelfEvident(note, match) && !OTHER_RATIO_PATTERN.test(match.input));
+    (form.isValidWithoutLabel(note, match) &&
+      !OTHER_RATIO_PATTERN.test(match.input));
   const endIndex = match.index + match[0].length;
   return isScale ? { ...note, startIndex: match.index, endIndex } : null;
 }

@@ -21,7 +21,7 @@ import { readMeasure, readScale, writeMeasure } from './measure.js';
 import { readPrivateData, writePrivateData } from './private-data.js';
 
 const FULL_SIZE_TOLERANCE = 0.001;
-const MIN_WHOLE_SHEET_SHARE = 0.99;
+const MIN_WHOLE_SHEET_FRACTION = 0.99;
 const PAPER_UNIT_LABELS = ['in', 'mm'];
 
 const isFullSize = scale => Math.abs(scale?.ratio - 1) < FULL_SIZE_TOLERANCE;
@@ -33,7 +33,7 @@ const inferBlankLabel = (measures, page) =>
   );
 
 function getDesktopRect({ dict, rect }, { mediaBox }) {
-  if (getRectArea(rect) >= MIN_WHOLE_SHEET_SHARE * getRectArea(mediaBox))
+  if (getRectArea(rect) >= MIN_WHOLE_SHEET_FRACTION * getRectArea(mediaBox))
     return mediaBox;
   // Revu, which alone gives a viewport an /NM, measures /BBox from the MediaBox origin.
   return getRawEntry(dict, 'NM')

@@ -1,4 +1,4 @@
-// A review stamp with its author's name and the date. Proportions are shares of its height.
+// A review stamp with its author's name and the date. Proportions are fractions of its height.
 import { format } from 'date-fns/format';
 import { expandRect } from '../../geometry/rect.js';
 import { readStampFields, writeStamp } from '../annotations/stamp-entries.js';

@@ -55,10 +55,10 @@ export function searchAlongAxis(linework, axis, [start, end], margin) {
   const segments = [];
   indices.forEach(index => {
     const segment = getLocalSegment(linework, axis, index);
-    const isBeside =
+    const isOutsideMargin =
       (segment.across1 > margin && segment.across2 > margin) ||
       (segment.across1 < -margin && segment.across2 < -margin);
-    if (!isBeside) segments.push(segment);
+    if (!isOutsideMargin) segments.push(segment);
   });
   return segments;
 }

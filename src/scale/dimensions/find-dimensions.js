@@ -5,7 +5,7 @@ import { COLLINEAR_TOLERANCE_PT } from './axis.js';
 import { findLabels } from './labels.js';
 import { findSpanMatches, MIN_COST_MARGIN } from './span-matches.js';
 
-export const selectCertain = dimensions =>
+export const selectCertainDimensions = dimensions =>
   dimensions.filter(({ isCertain }) => isCertain);
 
 const isSameSpan = (a, b) =>
@@ -21,8 +21,8 @@ async function assignSpans(matchesByLabel, slicer) {
     expandRect([...midpoint, ...midpoint], COLLINEAR_TOLERANCE_PT);
   const matchTree = createRectTree(matches.map(getSearchRect));
   const assignedMatches = new Set();
-  const settledLabels = new Set();
-  const isFree = match =>
+  const decidedLabels = new Set();
+  const isSpanUnassigned = match =>
     !searchRectTree(matchTree, getSearchRect(match)).some(
       index =>
         assignedMatches.has(matches[index]) &&
@@ -30,15 +30,15 @@ async function assignSpans(matchesByLabel, slicer) {
     );
   for (const match of matches) {
     if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
-    if (settledLabels.has(match.label) || !isFree(match)) continue;
-    settledLabels.add(match.label);
+    if (decidedLabels.has(match.label) || !isSpanUnassigned(match)) continue;
+    decidedLabels.add(match.label);
     const isTied = matchesByLabel
       .get(match.label)
       .some(
-        rival =>
-          rival.cost - match.cost < MIN_COST_MARGIN &&
-          !isSameSpan(rival, match) &&
-          isFree(rival),
+        otherMatch =>
+          otherMatch.cost - match.cost < MIN_COST_MARGIN &&
+          !isSameSpan(otherMatch, match) &&
+          isSpanUnassigned(otherMatch),
       );
     if (!isTied) assignedMatches.add(match);
   }

@@ -5,9 +5,9 @@ import {
 } from '../../units/dimension-text.js';
 import { getTextBox } from '../text/text-lines.js';
 
-const MAX_TAG_DROP_EM = 2.4;
+const MAX_TAG_DISTANCE_EM = 2.4;
 
-function isBelow(tagLine, { center, direction, width, fontSize }) {
+function isBelowLabel(tagLine, { center, direction, width, fontSize }) {
   const { along, across } = projectOntoAxis(
     { origin: center, direction },
     tagLine.center,
@@ -15,7 +15,7 @@ function isBelow(tagLine, { center, direction, width, fontSize }) {
   return (
     Math.abs(along) <= width / 2 &&
     across < 0 &&
-    across >= -MAX_TAG_DROP_EM * fontSize
+    across >= -MAX_TAG_DISTANCE_EM * fontSize
   );
 }
 
@@ -44,7 +44,9 @@ export async function findLabels(lines, slicer) {
   const labels = [...labelsByKey.values()];
   for (const tagLine of tagLines) {
     if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
-    labels.find(label => isBelow(tagLine, label))?.tags.push(...tagLine.tags);
+    labels
+      .find(label => isBelowLabel(tagLine, label))
+      ?.tags.push(...tagLine.tags);
   }
   return labels;
 }

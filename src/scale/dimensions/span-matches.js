@@ -24,11 +24,11 @@ function locateOnSpan({ start, end }, { along, halfLength }, fontSize) {
     return { position: 'centered', offset: distance / fontSize };
   }
   const isSpanShort = halfSpan < halfLength + TEXT_PADDING_EM * fontSize;
-  const reach = halfLength + MAX_BESIDE_DISTANCE_EM * fontSize;
-  if (isSpanShort && distance <= halfSpan + reach) {
-    return { position: 'beside', offset: distance / reach };
+  const maxOverhang = halfLength + MAX_BESIDE_DISTANCE_EM * fontSize;
+  if (isSpanShort && distance <= halfSpan + maxOverhang) {
+    return { position: 'beside', offset: distance / maxOverhang };
   }
-  const isBetweenDimensions = start.pointing > 0 || end.pointing < 0;
+  const isBetweenDimensions = start.arrowSign > 0 || end.arrowSign < 0;
   return distance < halfSpan && !isBetweenDimensions
     ? { position: 'offCenter', offset: distance / halfSpan }
     : null;
@@ -39,14 +39,19 @@ function getSpanGeometry(axis, { start, end }) {
     getAxisPoint(axis, start.along),
     getAxisPoint(axis, end.along),
   ];
-  const isSameSide = start.reach * end.reach > 0;
-  const shorterReach = Math.min(Math.abs(start.reach), Math.abs(end.reach));
-  const reach = isSameSide ? Math.sign(start.reach) * shorterReach : 0;
+  const isSameSide = start.witnessLength * end.witnessLength > 0;
+  const minWitnessLength = Math.min(
+    Math.abs(start.witnessLength),
+    Math.abs(end.witnessLength),
+  );
+  const witnessLength = isSameSide
+    ? Math.sign(start.witnessLength) * minWitnessLength
+    : 0;
   return {
     start: points[0],
     end: points[1],
     witnessPoints: points.map(point =>
-      offsetPoint(point, getNormal(axis.direction), reach),
+      offsetPoint(point, getNormal(axis.direction), witnessLength),
     ),
   };
 }
@@ -54,8 +59,8 @@ function getSpanGeometry(axis, { start, end }) {
 /** Site plans and part drawings write a length along the edge itself, with no terminators. */
 function findEdgeMatches(label, line) {
   const edge = {
-    start: { along: 0, reach: 0 },
-    end: { along: line.length, reach: 0 },
+    start: { along: 0, witnessLength: 0 },
+    end: { along: line.length, witnessLength: 0 },
   };
   const location = locateOnSpan(edge, line, label.fontSize);
   const isAlongEdge =
@@ -88,7 +93,9 @@ function rateSpan(label, line, span, isBroken) {
     );
   const placement =
     line.placement === 'gap' && !isInGap ? 'through' : line.placement;
-  const missingWitnessCount = ends.filter(({ reach }) => reach === 0).length;
+  const missingWitnessCount = ends.filter(
+    ({ witnessLength }) => witnessLength === 0,
+  ).length;
   return {
     cost:
       POSITION_COSTS[location.position] +
@@ -129,11 +136,11 @@ export function findSpanMatches(linework, label) {
   const matches = [];
   for (const line of findNearbyLines(linework, label)) {
     // The lines come in order of minCost, so none of the rest can beat or tie such a match.
-    const isSettled = matches.some(
+    const hasBetterMatch = matches.some(
       ({ isCertain, cost }) =>
         cost + (isCertain ? 0 : MIN_COST_MARGIN) < line.minCost,
     );
-    if (isSettled) break;
+    if (hasBetterMatch) break;
     matches.push(
       ...findLineMatches(linework, label, line),
       ...findEdgeMatches(label, line),

@@ -9,16 +9,16 @@ import { findTerminatorPairs } from './terminators.js';
 const MAX_TEXT_GAP_EM = 1.5;
 const MAX_GAP_CLEARANCE_EM = 0.4;
 const MAX_LINE_BREAK_EM = 1;
-const INITIAL_REACH_EM = 4;
+const INITIAL_SEARCH_MARGIN_EM = 4;
 const MIN_SPAN_PT = 0.75;
-const MIN_DRAWN_SHARE = 0.7;
+const MIN_DRAWN_FRACTION = 0.7;
 const STRIP_MARGIN_PT = 2 * COLLINEAR_TOLERANCE_PT;
 
-/** Follows `line` both ways, across the label and small breaks, until it ends or two witnessed terminators enclose the label. */
+/** Follows `line` both ways, across the label and small breaks, until it ends or two terminators with witness lines enclose the label. */
 function traceLine(linework, { axis, length, along }, textInterval, fontSize) {
   const enclosesLabel = ({ start, end, isMixed }) =>
     !isMixed &&
-    start.reach * end.reach !== 0 &&
+    start.witnessLength * end.witnessLength !== 0 &&
     start.along < along &&
     along < end.along;
   const maxBreak = MAX_LINE_BREAK_EM * fontSize;
@@ -26,8 +26,12 @@ function traceLine(linework, { axis, length, along }, textInterval, fontSize) {
     Math.min(textInterval[0], 0),
     Math.max(textInterval[1], length),
   ];
-  for (let reach = INITIAL_REACH_EM * fontSize; ; reach *= 2) {
-    const range = [extent[0] - reach, extent[1] + reach];
+  for (
+    let searchMargin = INITIAL_SEARCH_MARGIN_EM * fontSize;
+    ;
+    searchMargin *= 2
+  ) {
+    const range = [extent[0] - searchMargin, extent[1] + searchMargin];
     const segments = searchAlongAxis(linework, axis, range, STRIP_MARGIN_PT);
     const pairs = findTerminatorPairs({ linework, axis, segments, fontSize });
     const intervals = getDrawnIntervals(segments);
@@ -47,8 +51,8 @@ const getArrowLength = ({ kind, size }) => (kind === 'arrow' ? size : 0);
 function isSpan({ start, end }, drawnIntervals) {
   if (end.along - start.along < MIN_SPAN_PT) return false;
   // Arrowheads outside the witness lines need no line between them.
-  if (start.pointing > 0 && end.pointing < 0) return true;
-  if (start.pointing * end.pointing > 0) return false;
+  if (start.arrowSign > 0 && end.arrowSign < 0) return true;
+  if (start.arrowSign * end.arrowSign > 0) return false;
   const drawnLength = drawnIntervals.reduce(
     (sum, interval) =>
       sum +
@@ -58,7 +62,7 @@ function isSpan({ start, end }, drawnIntervals) {
       ),
     getArrowLength(start) + getArrowLength(end),
   );
-  return drawnLength >= MIN_DRAWN_SHARE * (end.along - start.along);
+  return drawnLength >= MIN_DRAWN_FRACTION * (end.along - start.along);
 }
 
 /**
@@ -67,20 +71,20 @@ function isSpan({ start, end }, drawnIntervals) {
  */
 export function findSpans(linework, line, fontSize) {
   const { along, halfLength, clearanceEm } = line;
-  const textReach = halfLength + MAX_TEXT_GAP_EM * fontSize;
-  const textInterval = [along - textReach, along + textReach];
+  const textRadius = halfLength + MAX_TEXT_GAP_EM * fontSize;
+  const textInterval = [along - textRadius, along + textRadius];
   const { pairs, intervals } = traceLine(
     linework,
     line,
     textInterval,
     fontSize,
   );
-  const mayStandInGap =
+  const mayBeInGap =
     clearanceEm < MAX_GAP_CLEARANCE_EM &&
     intervals.some(([from]) => from < along) &&
     intervals.some(([, to]) => to > along);
   const drawnIntervals = mergeIntervals(
-    mayStandInGap ? [textInterval, ...intervals] : intervals,
+    mayBeInGap ? [textInterval, ...intervals] : intervals,
     0,
   );
   return {

@@ -1,5 +1,5 @@
-// Recognizes ticks, dots and arrowheads on an axis. A shape is { kind, along, size, pointing }:
-// `kind` is 'arrow', 'dot', 'slash' or 'backslash', and `pointing` is -1 or 1 for an arrow.
+// Recognizes ticks, dots and arrowheads on an axis. A shape is { kind, along, size, arrowSign }:
+// `kind` is 'arrow', 'dot', 'slash' or 'backslash', and `arrowSign` is -1 or 1 for an arrow.
 // Sizes named *_EM are in font sizes of the dimension text, so the rules hold at any print size.
 import { getRectHeight, getRectWidth } from '../../geometry/rect.js';
 import { CURVE_FLAG } from '../../linework/segment-flags.js';
@@ -33,7 +33,7 @@ const createTick = (along, size, slant) => ({
   kind: slant > 0 ? 'slash' : 'backslash',
   along,
   size,
-  pointing: 0,
+  arrowSign: 0,
 });
 
 /** Returns the local segments of the subpath that holds `segment`, or null if it reaches beyond `maxSize`. */
@@ -41,9 +41,9 @@ function getSmallSubpath(linework, axis, { index, along1 }, maxSize) {
   const { pathIds } = linework;
   const segments = [];
   for (const step of [1, -1]) {
-    let current = step === 1 ? index : index - 1;
-    for (; pathIds[current] === pathIds[index]; current += step) {
-      const segment = getLocalSegment(linework, axis, current);
+    let segmentIndex = step === 1 ? index : index - 1;
+    for (; pathIds[segmentIndex] === pathIds[index]; segmentIndex += step) {
+      const segment = getLocalSegment(linework, axis, segmentIndex);
       const extent = Math.max(
         Math.abs(segment.along1 - along1),
         Math.abs(segment.along2 - along1),
@@ -103,7 +103,7 @@ function classifySubpath(subpath, lineWidth, fontSize) {
     roundness >= MIN_DOT_ROUNDNESS;
   return (isPenDot || isDisc) &&
     isInRange(size / fontSize, [MIN_SIZE_EM, MAX_DOT_SIZE_EM])
-    ? { kind: 'dot', along, size, pointing: 0 }
+    ? { kind: 'dot', along, size, arrowSign: 0 }
     : null;
 }
 
@@ -123,22 +123,22 @@ function getBarb({ index, along1, across1, along2, across2 }, fontSize) {
 
 /** Mirrored barbs from one tip are an arrowhead, and opposite ones a tick drawn in halves. */
 function classifyBarb({ tip, run, rise, slope }, lowerBarbs) {
-  const hasPartner = partnerRun =>
+  const hasLowerBarb = expectedRun =>
     lowerBarbs.some(
-      lower =>
-        Math.abs(lower.tip - tip) <= COLLINEAR_TOLERANCE_PT &&
-        isSimilarSize(partnerRun, lower.run) &&
-        isSimilarSize(-rise, lower.rise),
+      lowerBarb =>
+        Math.abs(lowerBarb.tip - tip) <= COLLINEAR_TOLERANCE_PT &&
+        isSimilarSize(expectedRun, lowerBarb.run) &&
+        isSimilarSize(-rise, lowerBarb.rise),
     );
-  if (isInRange(slope, TICK_SLOPE_RANGE) && hasPartner(-run)) {
+  if (isInRange(slope, TICK_SLOPE_RANGE) && hasLowerBarb(-run)) {
     return createTick(tip, 2 * rise, run);
   }
-  return isInRange(slope, ARROW_SLOPE_RANGE) && hasPartner(run)
+  return isInRange(slope, ARROW_SLOPE_RANGE) && hasLowerBarb(run)
     ? {
         kind: 'arrow',
         along: tip,
         size: Math.abs(run),
-        pointing: -Math.sign(run),
+        arrowSign: -Math.sign(run),
       }
     : null;
 }

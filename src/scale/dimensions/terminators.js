@@ -1,4 +1,4 @@
-// A terminator is a shape placed on its witness line. Its `reach` is the signed length of that
+// A terminator is a shape placed on its witness line. Its `witnessLength` is the signed length of that
 // line from the axis, or 0 if it has none.
 import { COLLINEAR_TOLERANCE_PT } from './axis.js';
 import { findTerminatorShapes, isSameStyle } from './terminator-shapes.js';
@@ -13,35 +13,37 @@ function findWitnessLines(segments, fontSize) {
   for (const { along1, across1, along2, across2 } of segments) {
     const run = along2 - along1;
     const rise = across2 - across1;
-    const isSquare =
+    const isPerpendicular =
       Math.abs(rise) >= MIN_WITNESS_LENGTH_EM * fontSize &&
       Math.abs(run) <=
         MAX_WITNESS_SLOPE * Math.abs(rise) + COLLINEAR_TOLERANCE_PT / 2;
-    if (!isSquare) continue;
+    if (!isPerpendicular) continue;
     witnessLines.push({
       along: along1 - (across1 * run) / rise,
-      reach: Math.abs(across1) > Math.abs(across2) ? across1 : across2,
+      witnessLength: Math.abs(across1) > Math.abs(across2) ? across1 : across2,
     });
   }
   return witnessLines;
 }
 
-function placeOnWitnessLine(shape, witnessLines, maxDistance) {
-  const getDistance = ({ along }) => Math.abs(along - shape.along);
+function snapToWitnessLine(shape, witnessLines, maxDistance) {
+  const getShapeDistance = ({ along }) => Math.abs(along - shape.along);
   const nearLines = witnessLines
-    .filter(line => getDistance(line) <= maxDistance)
-    .sort((a, b) => getDistance(a) - getDistance(b));
+    .filter(line => getShapeDistance(line) <= maxDistance)
+    .sort((a, b) => getShapeDistance(a) - getShapeDistance(b));
   // A witness line can be drawn in two parts that meet at the dimension line.
-  const reach = nearLines.reduce(
+  const witnessLength = nearLines.reduce(
     (longest, line) =>
-      Math.abs(line.reach) > Math.abs(longest) ? line.reach : longest,
+      Math.abs(line.witnessLength) > Math.abs(longest)
+        ? line.witnessLength
+        : longest,
     0,
   );
-  return { ...shape, along: nearLines[0]?.along ?? shape.along, reach };
+  return { ...shape, along: nearLines[0]?.along ?? shape.along, witnessLength };
 }
 
 /** Merges ordered terminators that coincide, such as two arrows of a chain or the two triangles of a heavy tick. */
-function mergeCoincident(terminators, maxDistance) {
+function mergeCoincidentTerminators(terminators, maxDistance) {
   const merged = [];
   for (const terminator of terminators) {
     const last = merged.at(-1);
@@ -49,16 +51,17 @@ function mergeCoincident(terminators, maxDistance) {
       merged.push({ ...terminator });
       continue;
     }
-    if (last.pointing !== terminator.pointing) last.pointing = 0;
-    if (last.reach === 0) last.along = (last.along + terminator.along) / 2;
+    if (last.arrowSign !== terminator.arrowSign) last.arrowSign = 0;
+    if (last.witnessLength === 0)
+      last.along = (last.along + terminator.along) / 2;
   }
   return merged;
 }
 
 function removeHatching(terminators, fontSize) {
   const areHatchLines = (a, b) =>
-    a.reach === 0 &&
-    b?.reach === 0 &&
+    a.witnessLength === 0 &&
+    b?.witnessLength === 0 &&
     Math.abs(a.along - b.along) < MAX_HATCH_SPACING_EM * fontSize;
   return terminators.filter(
     (terminator, index) =>
@@ -96,17 +99,19 @@ export function findTerminatorPairs({ linework, axis, segments, fontSize }) {
     COLLINEAR_TOLERANCE_PT,
   );
   const terminators = shapes
-    .map(shape => placeOnWitnessLine(shape, witnessLines, maxDistance))
+    .map(shape => snapToWitnessLine(shape, witnessLines, maxDistance))
     .sort((a, b) => a.along - b.along);
 
   const uniformPairs = groupByStyle(terminators).flatMap(group =>
     pairNeighbors(
-      removeHatching(mergeCoincident(group, maxDistance), fontSize),
+      removeHatching(mergeCoincidentTerminators(group, maxDistance), fontSize),
     ),
   );
-  const witnessedTerminators = terminators.filter(({ reach }) => reach !== 0);
+  const witnessedTerminators = terminators.filter(
+    ({ witnessLength }) => witnessLength !== 0,
+  );
   const mixedPairs = pairNeighbors(
-    mergeCoincident(witnessedTerminators, maxDistance),
+    mergeCoincidentTerminators(witnessedTerminators, maxDistance),
   )
     .filter(({ start, end }) => !isSameStyle(start, end))
     .map(pair => ({ ...pair, isMixed: true }));

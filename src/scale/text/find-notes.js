@@ -17,7 +17,7 @@ const MAX_LABEL_DISTANCE_EM = 4;
 const MAX_SUFFIX_DISTANCE_EM = 1;
 const MAX_NOT_TO_SCALE_WORD_COUNT = 7;
 
-// Cheap tests that spare most lines the full parsers.
+// Inexpensive tests that reject most lines before the full parsers run.
 const POSSIBLE_NOTE_PATTERN = /[=:/⁄]\s*\d|full|half|quarter/i;
 const SENTENCE_PATTERN = /\b(is|are|do|if|unless)\b/i;
 
@@ -51,12 +51,12 @@ function findLineNotes(line, page, hasLabel) {
   }));
   // "1:200 AT A1 | 1:400 AT A3" is one scale. The paper nearest to this page's size states it.
   const alternatives = notes.filter(({ paperSize }) => paperSize);
-  const nearest = findMaxBy(
+  const nearestNote = findMaxBy(
     alternatives,
     ({ paperFactor }) => -Math.abs(Math.log(paperFactor)),
   );
   const applicableNotes = notes.filter(
-    ({ paperSize }) => !paperSize || paperSize === nearest.paperSize,
+    ({ paperSize }) => !paperSize || paperSize === nearestNote.paperSize,
   );
   return applicableNotes.map(
     ({ ratio, unit, paperSize, paperFactor, startIndex, endIndex }) => ({

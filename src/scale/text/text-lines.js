@@ -29,10 +29,14 @@ const isParallel = (a, b) =>
 
 /** Returns one run such as `11/16"` for a stacked or diagonal fraction, or null if the runs are none. */
 function mergeFraction(numerator, denominator) {
-  const top = NUMERATOR_PATTERN.exec(numerator.text);
-  const bottom =
-    top && denominator && DENOMINATOR_PATTERN.exec(denominator.text);
-  if (!bottom || Number(top[1]) >= Number(bottom[1])) return null;
+  const numeratorMatch = NUMERATOR_PATTERN.exec(numerator.text);
+  const denominatorMatch =
+    numeratorMatch && denominator && DENOMINATOR_PATTERN.exec(denominator.text);
+  if (
+    !denominatorMatch ||
+    Number(numeratorMatch[1]) >= Number(denominatorMatch[1])
+  )
+    return null;
   const { fontSize, direction } = denominator;
   const { along, across: rise } = projectOntoAxis(
     denominator,
@@ -47,18 +51,18 @@ function mergeFraction(numerator, denominator) {
   if (!isFraction) return null;
 
   const start = Math.min(along, 0);
-  const fraction = `${top[1]}/${bottom[1]}`;
+  const fraction = `${numeratorMatch[1]}/${denominatorMatch[1]}`;
   const baselineStart = offsetPoint(denominator.origin, direction, start);
   return {
     ...denominator,
     isFraction: true,
-    text: fraction + denominator.text.slice(bottom[0].length),
+    text: fraction + denominator.text.slice(denominatorMatch[0].length),
     origin: offsetPoint(baselineStart, getNormal(direction), rise / 2),
     width: denominator.width - start,
     offsets: [
       ...Array(fraction.length).fill(0),
       ...denominator.offsets
-        .slice(bottom[0].length)
+        .slice(denominatorMatch[0].length)
         .map(value => value - start),
     ],
   };

@@ -4,32 +4,32 @@ import { formatRatio } from '../../units/scale-note.js';
 import { createScale, formatScale, getPrintPercent } from '../scale.js';
 import {
   getSampleRatio,
-  isAgreeing,
+  agreesWithRatio,
   isSimilarRatio,
-  selectAgreeing,
+  selectAgreeingSamples,
 } from './ratio-fit.js';
 
 // A smaller difference is a drafter's override and says nothing about the scale.
 const MIN_CONTRADICTION = 0.02;
-const MIN_WHOLE_SHEET_SHARE = 0.9;
+const MIN_WHOLE_SHEET_FRACTION = 0.9;
 
 export const coversPage = (rect, { cropBox }) =>
-  getRectArea(rect) >= MIN_WHOLE_SHEET_SHARE * getRectArea(cropBox);
+  getRectArea(rect) >= MIN_WHOLE_SHEET_FRACTION * getRectArea(cropBox);
 
-/** Returns the `agreeing` dimensions and a `verdict` of 'confirmed', 'contradicted' or 'unverified'. */
+/** Returns the `agreeingDimensions` and a `verdict` of 'confirmed', 'contradicted' or 'unverified'. */
 export function verifyRatio(ratio, dimensions) {
-  const agreeing = selectAgreeing(dimensions, ratio);
-  const contradicting = dimensions.filter(
+  const agreeingDimensions = selectAgreeingSamples(dimensions, ratio);
+  const contradictingDimensions = dimensions.filter(
     dimension =>
       dimension.isCertain &&
-      !isAgreeing(dimension, ratio) &&
+      !agreesWithRatio(dimension, ratio) &&
       Math.abs(getSampleRatio(dimension) / ratio - 1) > MIN_CONTRADICTION,
   );
-  if (contradicting.length > agreeing.length)
-    return { agreeing, verdict: 'contradicted' };
+  if (contradictingDimensions.length > agreeingDimensions.length)
+    return { agreeingDimensions, verdict: 'contradicted' };
   return {
-    agreeing,
-    verdict: agreeing.length > 0 ? 'confirmed' : 'unverified',
+    agreeingDimensions,
+    verdict: agreeingDimensions.length > 0 ? 'confirmed' : 'unverified',
   };
 }
 
@@ -41,24 +41,25 @@ function refineVerdict(verdict, scale, note) {
 }
 
 function createClaim({ ratio, unit, note }, dimensions, userUnit) {
-  const { agreeing, verdict } = verifyRatio(ratio, dimensions);
+  const { agreeingDimensions, verdict } = verifyRatio(ratio, dimensions);
   const scale = createScale({
     source: note ? 'note' : 'calibrated',
     ratio,
     unit,
     userUnit,
-    dimensionCount: agreeing.length,
+    dimensionCount: agreeingDimensions.length,
     ...(note && { noteRatio: note.ratio }),
   });
-  const restsOnBareNumbers =
-    agreeing.length > 0 && agreeing.every(({ bareUnit }) => bareUnit);
+  const hasOnlyBareNumbers =
+    agreeingDimensions.length > 0 &&
+    agreeingDimensions.every(({ bareUnit }) => bareUnit);
   return {
     source: note ? 'note' : 'dimensions',
     label: formatRatio(note?.ratio ?? ratio, unit),
     scale,
-    dimensionCount: agreeing.length,
+    dimensionCount: agreeingDimensions.length,
     verdict: refineVerdict(verdict, scale, note),
-    ...(restsOnBareNumbers && { bareUnit: agreeing[0].bareUnit }),
+    ...(hasOnlyBareNumbers && { bareUnit: agreeingDimensions[0].bareUnit }),
     ...(note?.otherPaperSize && { paperSize: note.otherPaperSize }),
   };
 }
@@ -104,7 +105,7 @@ export function createViewportClaims({
     )
       continue;
     const rects = desktopViewports.filter(hasSameRatio).map(({ rect }) => rect);
-    const { agreeing, verdict } = verifyRatio(
+    const { agreeingDimensions, verdict } = verifyRatio(
       scale.ratio,
       dimensions.filter(({ midpoint }) =>
         rects.some(rect => isPointInRect(midpoint, rect)),
@@ -114,8 +115,8 @@ export function createViewportClaims({
       id: `viewport-${claims.length}`,
       source: 'viewport',
       label: formatScale(scale),
-      scale: { ...scale, dimensionCount: agreeing.length },
-      dimensionCount: agreeing.length,
+      scale: { ...scale, dimensionCount: agreeingDimensions.length },
+      dimensionCount: agreeingDimensions.length,
       verdict,
       rects: rects.some(rect => coversPage(rect, page)) ? null : rects,
     });

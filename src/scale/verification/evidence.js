@@ -1,6 +1,6 @@
 import {
   findDimensions,
-  selectCertain,
+  selectCertainDimensions,
 } from '../dimensions/find-dimensions.js';
 import { applyBareUnit, chooseBareUnit } from '../printed-length.js';
 import { findNotes, findNotToScaleNotes } from '../text/find-notes.js';
@@ -16,7 +16,7 @@ export async function readEvidence({ linework, page, units, slicer }) {
   const notes = findNotes(lines, page);
   const rawLabels = await findDimensions({ linework, lines, page, slicer });
   const bareUnit = chooseBareUnit({
-    dimensions: selectCertain(rawLabels),
+    dimensions: selectCertainDimensions(rawLabels),
     notes,
     units,
   });
@@ -26,9 +26,12 @@ export async function readEvidence({ linework, page, units, slicer }) {
   );
   return {
     notes,
-    notToScaleNotes: findNotToScaleNotes(lines, selectCertain(labels)),
+    notToScaleNotes: findNotToScaleNotes(
+      lines,
+      selectCertainDimensions(labels),
+    ),
     labels,
     dimensions,
-    fits: fitRatios(selectCertain(dimensions)),
+    fits: fitRatios(selectCertainDimensions(dimensions)),
   };
 }

@@ -23,8 +23,10 @@ export function createHypothesisList(notes, printFactor) {
 
   /** Returns the known hypothesis that explains `fit`, a new one that corrects `note` if `fit` is proven, or undefined. */
   function getFitHypothesis(fit, note) {
-    const known = hypotheses.find(({ ratio }) => !isDisproved(ratio, fit));
-    if (known || !isProven(fit)) return known;
+    const knownHypothesis = hypotheses.find(
+      ({ ratio }) => !isDisproved(ratio, fit),
+    );
+    if (knownHypothesis || !isProven(fit)) return knownHypothesis;
     const standardRatio = findStandardRatio(fit, printFactor);
     const isPrecise = fit.samples.some(
       ({ paperPt }) => paperPt >= MIN_FREE_FIT_SPAN_PT,

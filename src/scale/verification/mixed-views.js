@@ -3,8 +3,12 @@ import {
   getBoundingRect,
   isPointInRect,
 } from '../../geometry/rect.js';
-import { selectCertain } from '../dimensions/find-dimensions.js';
-import { fitRatios, isAgreeing, selectAgreeing } from './ratio-fit.js';
+import { selectCertainDimensions } from '../dimensions/find-dimensions.js';
+import {
+  fitRatios,
+  agreesWithRatio,
+  selectAgreeingSamples,
+} from './ratio-fit.js';
 
 const INSET_MARGIN_EM = 1.5;
 
@@ -26,10 +30,10 @@ const getDimensionBounds = dimensions =>
  */
 export function splitMixedView(view, hypothesisList) {
   const { hypothesis, dimensions } = view;
-  const otherDimensions = selectCertain(dimensions).filter(
-    dimension => !isAgreeing(dimension, hypothesis.ratio),
+  const otherDimensions = selectCertainDimensions(dimensions).filter(
+    dimension => !agreesWithRatio(dimension, hypothesis.ratio),
   );
-  const ownDimensions = selectAgreeing(dimensions, hypothesis.ratio);
+  const ownDimensions = selectAgreeingSamples(dimensions, hypothesis.ratio);
   const parts = fitRatios(otherDimensions)
     .map(fit => ({
       fit,

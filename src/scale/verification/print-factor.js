@@ -1,10 +1,10 @@
 // The print factor is the size of the page relative to the size that its notes were written for.
 import { findMaxBy } from '../../core/arrays.js';
-import { selectCertain } from '../dimensions/find-dimensions.js';
+import { selectCertainDimensions } from '../dimensions/find-dimensions.js';
 import {
   findStandardRatio,
   fitRatio,
-  isAgreeing,
+  agreesWithRatio,
   isDisproved,
   isProven,
   isSimilarRatio,
@@ -15,11 +15,11 @@ const MAX_SLIGHT_RESIZE = 0.15;
 
 /**
  * Pairs each dimension with the note ratios that can govern it. Only if no titled view has
- * dimensions do the notes without a view, such as the title block's, speak for the untitled ones.
+ * dimensions do the notes without a view, such as the title block's, apply to the untitled ones.
  */
-function listCandidates(views, notes) {
+function listNoteCandidates(views, notes) {
   const listViewCandidates = (view, noteRatios) =>
-    selectCertain(view.dimensions).map(dimension => ({
+    selectCertainDimensions(view.dimensions).map(dimension => ({
       view,
       dimension,
       noteRatios,
@@ -29,19 +29,19 @@ function listCandidates(views, notes) {
     .flatMap(view => listViewCandidates(view, [view.note.pageRatio]));
   if (titledCandidates.length > 0) return titledCandidates;
 
-  const looseRatios = notes
+  const unassignedRatios = notes
     .map(({ pageRatio }) => pageRatio)
     .filter(ratio => !views.some(({ note }) => note?.pageRatio === ratio));
   return views
     .filter(({ note }) => !note)
-    .flatMap(view => listViewCandidates(view, looseRatios));
+    .flatMap(view => listViewCandidates(view, unassignedRatios));
 }
 
 /** Returns the candidates that agree at `printFactor`, as samples whose length is on paper at the note's scale. */
 function selectSamples(candidates, printFactor) {
   return candidates.flatMap(({ view, dimension, noteRatios }) => {
     const noteRatio = noteRatios.find(ratio =>
-      isAgreeing(dimension, ratio / printFactor),
+      agreesWithRatio(dimension, ratio / printFactor),
     );
     if (!noteRatio) return [];
     const { lengthMm, paperPt } = dimension;
@@ -61,7 +61,7 @@ function selectSamples(candidates, printFactor) {
  * a mistaken note would explain the evidence as well.
  */
 export function findPrintFactor({ views, notes, fits }) {
-  const candidates = listCandidates(views, notes);
+  const candidates = listNoteCandidates(views, notes);
   const noteRatios = [...new Set(notes.map(({ pageRatio }) => pageRatio))];
   const factors = fits
     .filter(isProven)

@@ -2,7 +2,7 @@ import { adoptClaim } from '../adopt-scale.js';
 import { getPrintPercent } from '../scale.js';
 import { listScales } from '../sheet-scale.js';
 
-const DOUBTFUL_VERDICTS = ['contradicted', 'other-paper'];
+const UNCERTAIN_VERDICTS = ['contradicted', 'other-paper'];
 
 function createProposal(sheetScale, claims) {
   return {
@@ -24,10 +24,10 @@ export function proposeLayout({ layout, views, claims }) {
     claims.length === 1 ||
     claims.some(({ dimensionCount }) => dimensionCount > 0) ||
     claims.every(hasView);
-  const isDoubtful = claims.some(({ verdict }) =>
-    DOUBTFUL_VERDICTS.includes(verdict),
+  const isUncertain = claims.some(({ verdict }) =>
+    UNCERTAIN_VERDICTS.includes(verdict),
   );
-  return isDecided && !isDoubtful ? createProposal(layout, claims) : null;
+  return isDecided && !isUncertain ? createProposal(layout, claims) : null;
 }
 
 /** Proposes a lone desktop scale that dimensions confirm, or that a person set for the whole page. */

@@ -34,20 +34,20 @@ function getRatioRange({ lengthMm, paperPt, roundingMm = VALUE_ROUNDING_MM }) {
   ];
 }
 
-export function isAgreeing(sample, ratio) {
+export function agreesWithRatio(sample, ratio) {
   const [min, max] = getRatioRange(sample);
   return ratio >= min && ratio <= max;
 }
 
-export const selectAgreeing = (samples, ratio) =>
-  samples.filter(sample => isAgreeing(sample, ratio));
+export const selectAgreeingSamples = (samples, ratio) =>
+  samples.filter(sample => agreesWithRatio(sample, ratio));
 
-const selectExact = (samples, ratio) =>
+const selectExactSamples = (samples, ratio) =>
   samples.filter(
     sample => Math.abs(getResidualPt(sample, ratio)) <= PLOT_ROUNDING_PT,
   );
 
-const countValues = samples =>
+const countDistinctValues = samples =>
   new Set(samples.map(sample => sample.lengthMm)).size;
 
 /** Sweeps the samples' ranges for the ratio that the most distinct values agree with. */
@@ -56,15 +56,15 @@ function findMostSupportedRatio(samples) {
     .flatMap(sample => {
       const [min, max] = getRatioRange(sample);
       return [
-        { ratio: min, value: sample.lengthMm, change: 1 },
-        { ratio: max, value: sample.lengthMm, change: -1 },
+        { ratio: min, value: sample.lengthMm, countDelta: 1 },
+        { ratio: max, value: sample.lengthMm, countDelta: -1 },
       ];
     })
     .sort((a, b) => a.ratio - b.ratio);
   const openCounts = new Map();
   let best = { ratio: NaN, valueCount: 0 };
-  events.forEach(({ ratio, value, change }, index) => {
-    const openCount = (openCounts.get(value) ?? 0) + change;
+  events.forEach(({ ratio, value, countDelta }, index) => {
+    const openCount = (openCounts.get(value) ?? 0) + countDelta;
     if (openCount === 0) openCounts.delete(value);
     else openCounts.set(value, openCount);
     if (openCounts.size > best.valueCount) {
@@ -102,17 +102,18 @@ export function fitRatio(samples) {
   const evidence = samples.filter(
     ({ paperPt }) => paperPt >= MIN_EVIDENCE_SPAN_PT,
   );
-  const { ratio: roughRatio, valueCount } = findMostSupportedRatio(evidence);
+  const { ratio: initialRatio, valueCount } = findMostSupportedRatio(evidence);
   if (valueCount < MIN_FIT_VALUE_COUNT) return null;
-  const members = selectAgreeing(evidence, roughRatio);
+  const inliers = selectAgreeingSamples(evidence, initialRatio);
   const ratio = getLeastSquaresRatio(
-    selectExact(members, getWeightedMedianRatio(members)),
+    selectExactSamples(inliers, getWeightedMedianRatio(inliers)),
   );
   return {
     ratio,
     valueCount,
     samples: samples.filter(
-      sample => isAgreeing(sample, ratio) || isAgreeing(sample, roughRatio),
+      sample =>
+        agreesWithRatio(sample, ratio) || agreesWithRatio(sample, initialRatio),
     ),
   };
 }
@@ -135,17 +136,17 @@ export function fitRatios(samples) {
 
 /** Tests whether `ratio` misses several distinct values by more than plot rounding where `fit` meets them. */
 export function isDisproved(ratio, fit) {
-  const exactSamples = selectExact(fit.samples, fit.ratio);
+  const exactSamples = selectExactSamples(fit.samples, fit.ratio);
   const missedSamples = exactSamples.filter(
     sample => Math.abs(getResidualPt(sample, ratio)) > PLOT_ROUNDING_PT,
   );
-  const isOutvoted =
-    selectAgreeing(fit.samples, ratio).length < fit.samples.length / 2;
+  const isRejectedByMajority =
+    selectAgreeingSamples(fit.samples, ratio).length < fit.samples.length / 2;
   return (
-    isOutvoted ||
-    (countValues(exactSamples) >= MIN_PROVING_VALUE_COUNT &&
-      countValues(missedSamples) >= MIN_FIT_VALUE_COUNT &&
-      exactSamples.length > selectExact(fit.samples, ratio).length)
+    isRejectedByMajority ||
+    (countDistinctValues(exactSamples) >= MIN_PROVING_VALUE_COUNT &&
+      countDistinctValues(missedSamples) >= MIN_FIT_VALUE_COUNT &&
+      exactSamples.length > selectExactSamples(fit.samples, ratio).length)
   );
 }
 

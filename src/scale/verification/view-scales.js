@@ -5,7 +5,7 @@ import {
   getRectCenter,
   isPointInRect,
 } from '../../geometry/rect.js';
-import { selectCertain } from '../dimensions/find-dimensions.js';
+import { selectCertainDimensions } from '../dimensions/find-dimensions.js';
 import { verifyRatio } from './claims.js';
 import { createHypothesisList } from './hypotheses.js';
 import { splitMixedView } from './mixed-views.js';
@@ -16,18 +16,18 @@ import {
   isDisproved,
   isProven,
   isSimilarRatio,
-  selectAgreeing,
+  selectAgreeingSamples,
 } from './ratio-fit.js';
 
 function chooseHypothesis({ note, dimensions }, hypothesisList) {
-  const certainDimensions = selectCertain(dimensions);
-  const countAgreeing = ({ ratio }) =>
-    selectAgreeing(certainDimensions, ratio).length;
-  const claimed = note
+  const certainDimensions = selectCertainDimensions(dimensions);
+  const countAgreeingSamples = ({ ratio }) =>
+    selectAgreeingSamples(certainDimensions, ratio).length;
+  const claimedHypothesis = note
     ? hypothesisList.getNoteHypothesis(note)
     : findMaxBy(
         hypothesisList.hypotheses,
-        countAgreeing,
+        countAgreeingSamples,
         certainDimensions.length / 2,
       );
   const fits = fitRatios(certainDimensions);
@@ -36,17 +36,18 @@ function chooseHypothesis({ note, dimensions }, hypothesisList) {
     .reduce((sum, { samples }) => sum + samples.length, 0);
   const isFitBetter =
     explainedCount > certainDimensions.length / 2 &&
-    (!claimed || isDisproved(claimed.ratio, fits[0]));
+    (!claimedHypothesis || isDisproved(claimedHypothesis.ratio, fits[0]));
   // If other dimensions confirm the note, the best fit is a second drawing and no correction.
   const isNoteConfirmed =
-    claimed && fits.some(fit => !isDisproved(claimed.ratio, fit));
+    claimedHypothesis &&
+    fits.some(fit => !isDisproved(claimedHypothesis.ratio, fit));
   return (
     (isFitBetter &&
       hypothesisList.getFitHypothesis(
         fits[0],
         isNoteConfirmed ? undefined : note,
       )) ||
-    claimed
+    claimedHypothesis
   );
 }
 
@@ -57,7 +58,7 @@ function chooseHypothesis({ note, dimensions }, hypothesisList) {
 function showsOtherScale({ hypothesis, dimensions }, { hasOneView }) {
   return (
     verifyRatio(hypothesis.ratio, dimensions).verdict === 'contradicted' &&
-    (!hasOneView || fitRatio(selectCertain(dimensions)) !== null)
+    (!hasOneView || fitRatio(selectCertainDimensions(dimensions)) !== null)
   );
 }
 
@@ -75,13 +76,15 @@ function conflictsWithViewport({ rect, hypothesis }, { viewports, fits }) {
   );
 }
 
-function isDoubtful(view, sheet) {
+function isUncertain(view, sheet) {
   if (showsOtherScale(view, sheet)) return true;
   const isConfirmed =
-    selectAgreeing(view.dimensions, view.hypothesis.ratio).length > 0;
+    selectAgreeingSamples(view.dimensions, view.hypothesis.ratio).length > 0;
   return (
     !isConfirmed &&
-    (view.isGuessed || !sheet.isSheetWide || conflictsWithViewport(view, sheet))
+    (view.hasInferredBounds ||
+      !sheet.isSheetWide ||
+      conflictsWithViewport(view, sheet))
   );
 }
 
@@ -91,7 +94,7 @@ function assignViewScale(view, sheet) {
   if (!hypothesis || !view.rect) return [{ ...view, hypothesis }];
   return splitMixedView({ ...view, hypothesis }, sheet.hypothesisList).map(
     part =>
-      isDoubtful(part, sheet) ? { ...part, hypothesis: undefined } : part,
+      isUncertain(part, sheet) ? { ...part, hypothesis: undefined } : part,
   );
 }
 

@@ -16,7 +16,7 @@ import {
   isPointInRect,
   transformRect,
 } from '../../geometry/rect.js';
-import { selectCertain } from '../dimensions/find-dimensions.js';
+import { selectCertainDimensions } from '../dimensions/find-dimensions.js';
 import { findFramedViews } from './framed-views.js';
 import { findFrameLines } from './frames.js';
 import { findComponents } from './ink-grid.js';
@@ -77,7 +77,7 @@ export async function findViews({ linework, page, notes, dimensions, slicer }) {
   );
   const isUnframed = point =>
     !framedViews.some(({ rect }) => isPointInRect(point, rect));
-  const dimensionPoints = selectCertain(dimensions)
+  const dimensionPoints = selectCertainDimensions(dimensions)
     .map(({ midpoint }) => transformPoint(userToDisplay, midpoint))
     .filter(isUnframed);
 
@@ -89,7 +89,7 @@ export async function findViews({ linework, page, notes, dimensions, slicer }) {
         ...frameLines.map(rect => expandRect(rect, FRAME_MASK_MARGIN_PT)),
         ...linework.textRuns.map(({ bounds }) => bounds),
       ],
-      inkedRects: selectCertain(dimensions).map(getDimensionRect),
+      inkedRects: selectCertainDimensions(dimensions).map(getDimensionRect),
     });
     openViews = findOpenViews({
       titles: openTitles,

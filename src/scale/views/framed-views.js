@@ -9,8 +9,8 @@ import {
 import { findCell } from './frames.js';
 
 const MAX_TITLE_STRIP_HEIGHT_EM = 7;
-const MIN_VIEW_CELL_SHARE = 0.12;
-const MAX_VIEW_CELL_AREA_SHARE = 0.5;
+const MIN_VIEW_CELL_FRACTION = 0.12;
+const MAX_VIEW_CELL_AREA_FRACTION = 0.5;
 
 /** Returns the cell that `title` captions: its own, or the one above the strip that it stands in. Null if neither can hold a view. */
 function findViewCell(title, { frameLines, pageRect, pageSize }) {
@@ -21,7 +21,9 @@ function findViewCell(title, { frameLines, pageRect, pageSize }) {
     if (y - cell[1] > maxStripHeight || cell[1] <= pageRect[1]) return null;
     cell = findCell([x, cell[1] - 0.5], frameLines, pageRect);
   }
-  return getRectShortSide(cell) >= MIN_VIEW_CELL_SHARE * pageSize ? cell : null;
+  return getRectShortSide(cell) >= MIN_VIEW_CELL_FRACTION * pageSize
+    ? cell
+    : null;
 }
 
 /**
@@ -50,7 +52,7 @@ export function findFramedViews(titles, sheet) {
     const [{ note, rect, cell }] = ownTitles;
     const isViewFrame =
       getRectArea(cell) <=
-        MAX_VIEW_CELL_AREA_SHARE * getRectArea(sheet.pageRect) &&
+        MAX_VIEW_CELL_AREA_FRACTION * getRectArea(sheet.pageRect) &&
       ownTitles.every(other => other.note.pageRatio === note.pageRatio);
     if (isViewFrame) framedViews.push({ note, rect: getRectUnion(cell, rect) });
     else openTitles.push(...ownTitles);

@@ -3,17 +3,19 @@ import { getDistance } from '../../geometry/point.js';
 import { expandRect, isPointInRect } from '../../geometry/rect.js';
 import { mergeIntervals } from '../dimensions/axis.js';
 
-// Shares of the page's size.
-const MIN_SEGMENT_SHARE = 0.015;
-const MIN_DIVIDER_SHARE = 0.1;
-const MAX_JOINT_GAP_SHARE = 0.004;
+// Fractions of the page's size.
+const MIN_SEGMENT_FRACTION = 0.015;
+const MIN_DIVIDER_FRACTION = 0.1;
+const MAX_JOINT_GAP_FRACTION = 0.004;
 // The sheet's border, and the inner edge of a title block.
 const BORDER_RULES = [
-  { minLengthShare: 0.75, maxInsetShare: 0.08 },
-  { minLengthShare: 0.88, maxInsetShare: 0.2 },
+  { minLengthFraction: 0.75, maxInsetFraction: 0.08 },
+  { minLengthFraction: 0.88, maxInsetFraction: 0.2 },
 ];
 
 const STRAIGHTNESS_TOLERANCE_PT = 0.25;
+// The clock is read once per batch.
+const BATCH_COORDINATE_COUNT = 16_384;
 
 /** Returns two maps, for horizontal and vertical segments, from a rounded position to intervals. */
 async function collectIntervals(
@@ -23,7 +25,7 @@ async function collectIntervals(
 ) {
   const intervalsByAxis = [new Map(), new Map()];
   for (let offset = 0; offset < segmentCount * 4; offset += 4) {
-    if (offset % 0x4000 === 0 && slicer.isSliceExpired())
+    if (offset % BATCH_COORDINATE_COUNT === 0 && slicer.isSliceExpired())
       await slicer.yieldToEventLoop();
     const width = Math.abs(coordinates[offset + 2] - coordinates[offset]);
     const height = Math.abs(coordinates[offset + 3] - coordinates[offset + 1]);
@@ -48,18 +50,18 @@ function createLine(axis, position, [start, end], pageRect) {
     position - pageRect[1 - axis],
     pageRect[3 - axis] - position,
   );
-  const lengthShare = (end - start) / getPageSize(axis);
+  const lengthFraction = (end - start) / getPageSize(axis);
   return {
     rect:
       axis === 0
         ? [start, position, end, position]
         : [position, start, position, end],
     axis,
-    lengthShare,
+    lengthFraction,
     isBorder: BORDER_RULES.some(
       rule =>
-        lengthShare >= rule.minLengthShare &&
-        inset <= rule.maxInsetShare * getPageSize(1 - axis),
+        lengthFraction >= rule.minLengthFraction &&
+        inset <= rule.maxInsetFraction * getPageSize(1 - axis),
     ),
   };
 }
@@ -73,10 +75,13 @@ async function selectFrameLines(lines, maxGap, slicer) {
   // Iterating a Set also visits the lines added meanwhile.
   for (const frameLine of frameLines) {
     if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
-    const joint = expandRect(frameLine.rect, maxGap);
+    const contactRect = expandRect(frameLine.rect, maxGap);
     for (const line of lines) {
-      if (!freeEnds.get(line).some(end => isPointInRect(end, joint))) continue;
-      const ends = freeEnds.get(line).filter(end => !isPointInRect(end, joint));
+      if (!freeEnds.get(line).some(end => isPointInRect(end, contactRect)))
+        continue;
+      const ends = freeEnds
+        .get(line)
+        .filter(end => !isPointInRect(end, contactRect));
       freeEnds.set(line, ends);
       const formsCorner = other =>
         other !== line &&
@@ -91,10 +96,10 @@ async function selectFrameLines(lines, maxGap, slicer) {
 
 /** Returns the border lines and the long lines that divide the space between them. */
 export async function findFrameLines({ linework, pageRect, pageSize, slicer }) {
-  const maxGap = MAX_JOINT_GAP_SHARE * pageSize;
+  const maxGap = MAX_JOINT_GAP_FRACTION * pageSize;
   const intervalsByAxis = await collectIntervals(
     linework,
-    MIN_SEGMENT_SHARE * pageSize,
+    MIN_SEGMENT_FRACTION * pageSize,
     slicer,
   );
   const lines = intervalsByAxis
@@ -105,7 +110,7 @@ export async function findFrameLines({ linework, pageRect, pageSize, slicer }) {
         ),
       ),
     )
-    .filter(({ lengthShare }) => lengthShare >= MIN_DIVIDER_SHARE);
+    .filter(({ lengthFraction }) => lengthFraction >= MIN_DIVIDER_FRACTION);
 
   const frameLines = await selectFrameLines(lines, maxGap, slicer);
   return frameLines.map(({ rect }) => rect);

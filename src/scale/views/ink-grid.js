@@ -9,6 +9,8 @@ import {
 
 const CELLS_PER_SHORT_SIDE = 160;
 const MAX_CELLS_PER_SIDE = 640;
+// The clock is read once per batch.
+const BATCH_COORDINATE_COUNT = 1024;
 const [EMPTY, MASKED, INKED, VISITED] = [0, 1, 2, 3];
 
 function createGrid(pageRect, pageSize) {
@@ -54,7 +56,7 @@ function fillRect(
 async function drawLinework(grid, { coordinates, segmentCount }, slicer) {
   const { left, bottom, cellSize, columnCount, cells } = grid;
   for (let offset = 0; offset < segmentCount * 4; offset += 4) {
-    if (offset % 0x400 === 0 && slicer.isSliceExpired())
+    if (offset % BATCH_COORDINATE_COUNT === 0 && slicer.isSliceExpired())
       await slicer.yieldToEventLoop();
     const x = (coordinates[offset] - left) / cellSize;
     const y = (coordinates[offset + 1] - bottom) / cellSize;
@@ -106,7 +108,7 @@ function traceComponent(
 }
 
 /**
- * Returns the bounding rectangle of each connected piece of linework. Linework under
+ * Returns the bounding rectangle of each connected component of linework. Linework under
  * `maskedRects` is ignored, and `inkedRects` count as linework.
  */
 export async function findComponents({

@@ -1,4 +1,4 @@
-// Groups pieces of linework into views by the gaps between them. Rectangles are in reading space.
+// Groups connected components of linework into views by the gaps between them. Rectangles are in reading space.
 import { findMaxBy } from '../../core/arrays.js';
 import {
   expandRect,
@@ -13,17 +13,17 @@ import {
 } from '../../geometry/rect.js';
 import { matchTitles } from './title-matches.js';
 
-// Shares of the page's short side.
-const MIN_DRAWING_SHARE = 0.04;
-const MAX_TITLE_HEIGHT_SHARE = 0.05;
-const MAX_TITLE_DISTANCE_SHARE = 0.3;
-const MAX_PIECE_GAP_SHARE = 0.025;
-const VIEW_MARGIN_SHARE = 0.006;
+// Fractions of the page's short side.
+const MIN_DRAWING_FRACTION = 0.04;
+const MAX_TITLE_HEIGHT_FRACTION = 0.05;
+const MAX_TITLE_DISTANCE_FRACTION = 0.3;
+const MAX_COMPONENT_GAP_FRACTION = 0.025;
+const VIEW_MARGIN_FRACTION = 0.006;
 
 const MAX_TITLE_HEIGHT_EM = 7;
 const MAX_TITLE_GAP_EM = 2;
-// A piece this much larger than a view is a drawing of its own.
-const MAX_PIECE_AREA_RATIO = 2;
+// A component this much larger than a view is a drawing of its own.
+const MAX_COMPONENT_AREA_RATIO = 2;
 
 const getOverlapArea = (a, b) =>
   getRectArea(getRectIntersection(a, b) ?? [0, 0, 0, 0]);
@@ -31,58 +31,61 @@ const getOverlapArea = (a, b) =>
 const haveSameScale = (a, b) => a.note?.pageRatio === b.note?.pageRatio;
 
 /** Tests for the bubble, underline or plotted lettering of `title`. */
-function isTitleGraphic(piece, { rect, note }, pageSize) {
+function isTitleGraphic(component, { rect, note }, pageSize) {
   const maxHeight = Math.max(
     MAX_TITLE_HEIGHT_EM * note.fontSize,
-    MAX_TITLE_HEIGHT_SHARE * pageSize,
+    MAX_TITLE_HEIGHT_FRACTION * pageSize,
   );
   return (
-    getRectHeight(piece) <= maxHeight &&
-    getRectGap(piece, rect) <= MAX_TITLE_GAP_EM * note.fontSize
+    getRectHeight(component) <= maxHeight &&
+    getRectGap(component, rect) <= MAX_TITLE_GAP_EM * note.fontSize
   );
 }
 
-/** Extends `view` over `piece`, unless that would spread it over the drawing of another scale. */
-function extendView(view, piece, views) {
-  const rect = getRectUnion(view.rect, piece);
+/** Extends `view` over `component`, unless that would spread it over the drawing of another scale. */
+function extendView(view, component, views) {
+  const rect = getRectUnion(view.rect, component);
   const coversOtherScale = views.some(
     other =>
       !haveSameScale(view, other) &&
-      getOverlapArea(rect, other.core) > getOverlapArea(view.rect, other.core),
+      getOverlapArea(rect, other.initialRect) >
+        getOverlapArea(view.rect, other.initialRect),
   );
   if (!coversOtherScale) view.rect = rect;
 }
 
-const canAbsorb = ({ rect, titles }, piece) =>
-  getRectArea(piece) <= MAX_PIECE_AREA_RATIO * getRectArea(rect) &&
-  titles.every(({ cell }) => isPointInRect(getRectCenter(piece), cell));
+const canIncludeComponent = ({ rect, titles }, component) =>
+  getRectArea(component) <= MAX_COMPONENT_AREA_RATIO * getRectArea(rect) &&
+  titles.every(({ cell }) => isPointInRect(getRectCenter(component), cell));
 
-/** Adds each piece to the view that it nearly touches, until none is left in reach. */
-function growViews(views, pieces, maxGap) {
-  const remainingPieces = new Set(pieces);
+/** Adds each component to the view that it nearly touches, until none is left within `maxGap`. */
+function growViews(views, drawingComponents, maxGap) {
+  const remainingComponents = new Set(drawingComponents);
   let previousCount;
   do {
-    previousCount = remainingPieces.size;
-    for (const piece of remainingPieces) {
+    previousCount = remainingComponents.size;
+    for (const component of remainingComponents) {
       const view = findMaxBy(
-        views.filter(other => canAbsorb(other, piece)),
-        ({ rect }) => -getRectGap(rect, piece),
+        views.filter(other => canIncludeComponent(other, component)),
+        ({ rect }) => -getRectGap(rect, component),
         -maxGap,
       );
       if (!view) continue;
-      extendView(view, piece, views);
-      remainingPieces.delete(piece);
+      extendView(view, component, views);
+      remainingComponents.delete(component);
     }
-  } while (remainingPieces.size < previousCount);
+  } while (remainingComponents.size < previousCount);
 }
 
 /** Returns one view for each drawing and scale among `matches`. */
 function createTitledViews(matches) {
   const views = [];
-  for (const { title, drawing, part, isGuessed } of matches) {
+  for (const { title, drawing, part, hasInferredBounds } of matches) {
     const view = views.find(
       other =>
-        !isGuessed && other.drawing === drawing && haveSameScale(other, title),
+        !hasInferredBounds &&
+        other.drawing === drawing &&
+        haveSameScale(other, title),
     );
     if (view) view.titles.push(title);
     else
@@ -90,16 +93,16 @@ function createTitledViews(matches) {
         note: title.note,
         titles: [title],
         drawing,
-        core: part,
+        initialRect: part,
         rect: part,
-        isGuessed,
+        hasInferredBounds,
       });
   }
   return views;
 }
 
 /**
- * Returns `{ rect, note, isGuessed }` for the drawing at each title, and for each untitled drawing
+ * Returns `{ rect, note, hasInferredBounds }` for the drawing at each title, and for each untitled drawing
  * that holds one of `dimensionPoints`.
  */
 export function findOpenViews({
@@ -108,28 +111,31 @@ export function findOpenViews({
   dimensionPoints,
   pageSize,
 }) {
-  const hasDimensions = piece =>
-    dimensionPoints.some(point => isPointInRect(point, piece));
+  const hasDimensions = component =>
+    dimensionPoints.some(point => isPointInRect(point, component));
   const graphicsByTitle = new Map(
     titles.map(title => [
       title,
       components.filter(
-        piece =>
-          isTitleGraphic(piece, title, pageSize) && !hasDimensions(piece),
+        component =>
+          isTitleGraphic(component, title, pageSize) &&
+          !hasDimensions(component),
       ),
     ]),
   );
   const titleGraphics = new Set([...graphicsByTitle.values()].flat());
-  const pieces = components.filter(piece => !titleGraphics.has(piece));
-  const drawings = pieces.filter(
-    piece => getRectLongSide(piece) >= MIN_DRAWING_SHARE * pageSize,
+  const drawingComponents = components.filter(
+    component => !titleGraphics.has(component),
+  );
+  const drawings = drawingComponents.filter(
+    component => getRectLongSide(component) >= MIN_DRAWING_FRACTION * pageSize,
   );
 
   const titledViews = createTitledViews(
     matchTitles({
       titles,
       drawings,
-      maxDistance: MAX_TITLE_DISTANCE_SHARE * pageSize,
+      maxDistance: MAX_TITLE_DISTANCE_FRACTION * pageSize,
     }),
   );
   const untitledViews = drawings
@@ -140,12 +146,19 @@ export function findOpenViews({
           isPointInRect(getRectCenter(drawing), view.drawing),
         ),
     )
-    .map(drawing => ({ titles: [], drawing, core: drawing, rect: drawing }));
+    .map(drawing => ({
+      titles: [],
+      drawing,
+      initialRect: drawing,
+      rect: drawing,
+    }));
   const views = [...titledViews, ...untitledViews];
   growViews(
     views,
-    pieces.filter(piece => !views.some(({ drawing }) => drawing === piece)),
-    MAX_PIECE_GAP_SHARE * pageSize,
+    drawingComponents.filter(
+      component => !views.some(({ drawing }) => drawing === component),
+    ),
+    MAX_COMPONENT_GAP_FRACTION * pageSize,
   );
   for (const view of views) {
     const titleRects = view.titles.flatMap(title => [
@@ -154,9 +167,9 @@ export function findOpenViews({
     ]);
     for (const rect of titleRects) extendView(view, rect, views);
   }
-  return views.map(({ note, rect, isGuessed }) => ({
+  return views.map(({ note, rect, hasInferredBounds }) => ({
     note,
-    isGuessed,
-    rect: expandRect(rect, VIEW_MARGIN_SHARE * pageSize),
+    hasInferredBounds,
+    rect: expandRect(rect, VIEW_MARGIN_FRACTION * pageSize),
   }));
 }

@@ -1,4 +1,4 @@
-// Tells notes that speak for the whole sheet from the titles of views.
+// Distinguishes notes that apply to the whole sheet from the titles of views.
 import { projectOntoAxis } from '../../geometry/point.js';
 import { getDistanceToRect, getRectCenter } from '../../geometry/rect.js';
 
