@@ -1,17 +1,7 @@
 import fc from 'fast-check';
-import {
-  adoptCalibration,
-  adoptNote,
-  checkCalibration,
-  keepUserRegions,
-  transferScale,
-} from '../../src/scale/adopt-scale.js';
-import {
-  calibrateScale,
-  createScale,
-  NOT_TO_SCALE,
-} from '../../src/scale/scale.js';
-import { addRegion, createSheetScale } from '../../src/scale/sheet-scale.js';
+import { adoptNote, keepUserRegions } from '../../src/scale/adopt-scale.js';
+import { createScale, NOT_TO_SCALE } from '../../src/scale/scale.js';
+import { addRegion } from '../../src/scale/sheet-scale.js';
 import { buildTextContent } from '../../test-utils/pdf-fixtures.js';
 import {
   analyzeContent,
@@ -21,24 +11,17 @@ import {
   placeContent,
   transformContent,
 } from '../../test-utils/scale-fixtures.js';
-
-const NOTE_12 = `SCALE: 1" = 1'-0"`;
-const NOTE_24 = `SCALE: 1/2" = 1'-0"`;
-const VIEW_12 = { note: NOTE_12, ratio: 12 };
-const VIEW_24 = { note: NOTE_24, ratio: 24 };
-const LEFT = [380, 220];
-const RIGHT = [980, 220];
-
-const drawViews = (left, right) => [
-  drawView([100, 200], left),
-  drawView([700, 200], right),
-];
-
-const analyzeViews = (left, right, ...extras) =>
-  analyzeContent([drawViews(left, right), extras]);
-
-const getRatios = (sheetScale, points = [LEFT, RIGHT]) =>
-  points.map(point => getRatioAt(sheetScale, point));
+import {
+  analyzeViews,
+  drawViews,
+  getRatios,
+  LEFT_POINT,
+  NOTE_12,
+  NOTE_24,
+  RIGHT_POINT,
+  VIEW_12,
+  VIEW_24,
+} from '../../test-utils/two-view-fixtures.js';
 
 const adoptFirstNote = analysis => adoptNote(analysis, analysis.notes[0]);
 
@@ -46,14 +29,6 @@ const drawTitleBlock = scaleText =>
   ['DRAWN', 'DATE', scaleText, 'SHEET'].map((text, index) =>
     buildTextContent(text, [1080, 110 - index * 20]),
   );
-
-const calibrateAt = ([x, y], ratio) =>
-  calibrateScale({
-    start: [x - 72, y],
-    end: [x, y],
-    knownLengthMm: ratio * 25.4,
-    unit: 'in',
-  });
 
 describe('tapping one note', () => {
   test.each([
@@ -195,7 +170,11 @@ describe('tapping one note', () => {
     );
 
     expect(
-      getRatios(adoptFirstNote(analysis), [[150, 350], [750, 350], RIGHT]),
+      getRatios(adoptFirstNote(analysis), [
+        [150, 350],
+        [750, 350],
+        RIGHT_POINT,
+      ]),
     ).toEqual([24, 12, 'ambiguous']);
   });
 
@@ -212,7 +191,7 @@ describe('tapping one note', () => {
 
     expect([
       analysis.proposal,
-      getRatioAt(adoptFirstNote(analysis), LEFT),
+      getRatioAt(adoptFirstNote(analysis), LEFT_POINT),
     ]).toEqual([null, 100]);
   });
 
@@ -229,7 +208,11 @@ describe('tapping one note', () => {
     );
 
     expect(
-      getRatios(adoptFirstNote(analysis), [LEFT, RIGHT, [380, 520]]),
+      getRatios(adoptFirstNote(analysis), [
+        LEFT_POINT,
+        RIGHT_POINT,
+        [380, 520],
+      ]),
     ).toEqual([24, 12, 48]);
   });
 
@@ -291,7 +274,7 @@ describe('tapping one note', () => {
     const analysis = await analyzeContent(content, {
       mediaBox: [0, 0, 612, 396],
     });
-    const points = [LEFT, RIGHT].map(point =>
+    const points = [LEFT_POINT, RIGHT_POINT].map(point =>
       point.map(value => value * factor),
     );
 
@@ -414,195 +397,5 @@ describe('adopting a note', () => {
       keepUserRegions({ analysis, sheetScale, adoptedSheetScale: sheetScale })
         .regions,
     ).toHaveLength(2);
-  });
-});
-
-describe('a calibration', () => {
-  test('that corrects a mistyped one also corrects the views that followed it', async () => {
-    const analysis = await analyzeViews({ note: NOTE_24 }, { note: NOTE_12 });
-    const sheetScale = adoptCalibration({
-      analysis,
-      scale: calibrateAt(LEFT, 4),
-    });
-
-    expect(
-      getRatios(
-        adoptCalibration({
-          analysis,
-          sheetScale,
-          scale: calibrateAt(LEFT, 48),
-        }),
-      ),
-    ).toEqual([48, 24]);
-  });
-
-  test('covers a sheet whose linework could not be read', () => {
-    expect(
-      getRatios(
-        adoptCalibration({ analysis: null, scale: calibrateAt(LEFT, 25) }),
-      ),
-    ).toEqual([25, 25]);
-  });
-
-  test.each([
-    ['covers a sheet with one scale', VIEW_24, VIEW_24, 25, [25, 25]],
-    [
-      'leaves a confirmed view at its own scale',
-      VIEW_24,
-      VIEW_12,
-      25,
-      [25, 12],
-    ],
-    ['leaves a view not to scale', VIEW_24, { note: 'NTS' }, 25, [25, null]],
-    [
-      'resizes unverified notes with it',
-      { note: NOTE_24 },
-      { note: NOTE_12 },
-      48,
-      [48, 24],
-    ],
-    [
-      'stays out of a view whose one dimension contradicts it',
-      { ratio: 24, inches: [30] },
-      { ratio: 12, inches: [30] },
-      24,
-      [24, 'ambiguous'],
-    ],
-  ])('%s', async (name, left, right, ratio, expectedRatios) => {
-    const analysis = await analyzeViews(left, right);
-
-    expect(
-      getRatios(
-        adoptCalibration({ analysis, scale: calibrateAt(LEFT, ratio) }),
-      ),
-    ).toEqual(expectedRatios);
-  });
-
-  test.each([
-    [
-      24,
-      {
-        verdict: 'confirmed',
-        agreeingCount: 3,
-        dimensionCount: 3,
-        suggestedScale: null,
-      },
-    ],
-    [
-      25,
-      {
-        verdict: 'contradicted',
-        agreeingCount: 0,
-        suggestedScale: { ratio: 24 },
-      },
-    ],
-  ])(
-    'at ratio %d is checked against the dimensions of its view',
-    async (ratio, expected) => {
-      const analysis = await analyzeViews(VIEW_24, VIEW_12);
-
-      expect(
-        checkCalibration(analysis, calibrateAt(LEFT, ratio)),
-      ).toMatchObject(expected);
-    },
-  );
-});
-
-describe('applying a scale to another sheet', () => {
-  const page = { userUnit: 1 };
-  const scale = createScale({
-    source: 'note',
-    ratio: 24,
-    noteRatio: 24,
-    unit: 'in',
-  });
-
-  test.each([
-    ['no evidence', {}, {}, 'applied', [24, 24]],
-    ['the same scale', VIEW_24, {}, 'applied', [24, 24]],
-    ['another note', { note: NOTE_12 }, {}, 'own-scale', [12, 12]],
-    ['several scales', VIEW_24, VIEW_12, 'own-scale', [24, 12]],
-    [
-      'a contradicting dimension',
-      { ratio: 12, inches: [30] },
-      {},
-      'skipped',
-      ['uncalibrated', 'uncalibrated'],
-    ],
-    [
-      'an NTS note',
-      { note: 'NTS' },
-      {},
-      'skipped',
-      ['uncalibrated', 'uncalibrated'],
-    ],
-  ])('with %s', async (name, left, right, expectedOutcome, expectedRatios) => {
-    const { outcome, sheetScale } = transferScale({
-      scale,
-      page,
-      analysis: await analyzeViews(left, right),
-    });
-
-    expect([outcome, getRatios(sheetScale)]).toEqual([
-      expectedOutcome,
-      expectedRatios,
-    ]);
-  });
-
-  test('carries a correction to a sheet with the same unverified note', async () => {
-    const correctedScale = createScale({
-      source: 'note',
-      ratio: 52,
-      noteRatio: 24,
-      unit: 'in',
-    });
-    const analysis = await analyzeViews({ note: NOTE_24 }, {});
-
-    expect(
-      transferScale({ scale: correctedScale, page, analysis }).sheetScale.scale
-        .ratio,
-    ).toBe(52);
-  });
-
-  test.each([
-    ['the same note', NOTE_24, [48, 48]],
-    ['another note', NOTE_12, ['uncalibrated', 'uncalibrated']],
-  ])(
-    'from a sheet calibrated to half size does not adopt %s at full size',
-    async (name, note, expectedRatios) => {
-      const { sheetScale } = transferScale({
-        scale: calibrateAt(LEFT, 48),
-        sourceAnalysis: await analyzeViews({ note: NOTE_24 }, {}),
-        page,
-        analysis: await analyzeViews({ note }, {}),
-      });
-
-      expect(getRatios(sheetScale)).toEqual(expectedRatios);
-    },
-  );
-
-  test.each([
-    ['another calibration', () => createSheetScale(calibrateAt(LEFT, 12))],
-    ['no scale', () => createSheetScale(NOT_TO_SCALE)],
-    ['a region', () => addRegion(undefined, { rect: [0, 0, 90, 90], scale })],
-  ])('skips a sheet for which the user chose %s', (name, getSheetScale) => {
-    expect(
-      transferScale({
-        scale,
-        page,
-        analysis: null,
-        sheetScale: getSheetScale(),
-      }).outcome,
-    ).toBe('skipped');
-  });
-
-  test('uses the UserUnit of the target page', () => {
-    const { sheetScale } = transferScale({
-      scale,
-      page: { userUnit: 3 },
-      analysis: null,
-    });
-
-    expect(sheetScale.scale.mmPerPoint).toBeCloseTo(25.4, 9);
   });
 });

@@ -87,7 +87,7 @@ const findNoteClaim = (views, noteId) =>
  * Reads what a sheet says about its scale. Returns its `notes`, the `claims` for the scale panel,
  * the `layout` (a SheetScale with every view at its own scale, or null), the one-tap `proposal` or
  * null, and `printedDimensions` and `unclearDimensions` for Capture. `views` and `hasNotToScaleNote`
- * are for adopt-scale.js. Rejects with ABORTED.
+ * are for adopt-calibration.js and transfer-scale.js. Rejects with ABORTED.
  */
 export async function analyzeSheet({
   linework,

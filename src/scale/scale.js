@@ -1,5 +1,5 @@
 import { CodedError } from '../core/coded-error.js';
-import { getDistance } from '../geometry/point.js';
+import { getDistance, getMidpoint } from '../geometry/point.js';
 import { MM_PER_POINT } from '../units/constants.js';
 import { formatRatio } from '../units/scale-note.js';
 
@@ -58,6 +58,9 @@ export function calibrateScale({ start, end, knownLengthMm, unit, userUnit }) {
     knownLengthMm,
   });
 }
+
+export const getCalibrationCenter = ({ calibrationPoints }) =>
+  getMidpoint(...calibrationPoints);
 
 export const isMeasurable = scale => Boolean(scale?.mmPerPoint);
 

@@ -14,6 +14,8 @@ export const MIN_REGION_SIZE_PT = 10;
 
 export const createSheetScale = scale => ({ scale, regions: [] });
 
+export const hasRegions = sheetScale => sheetScale?.regions.length > 0;
+
 const getRegions = sheetScale => sheetScale?.regions ?? [];
 
 const removeRepeatedScales = candidates =>

@@ -1,8 +1,10 @@
 import {
   adoptCalibration,
+  checkCalibration,
+} from '../../scale/adopt-calibration.js';
+import {
   adoptClaim as getClaimSheetScale,
   adoptNote as getNoteSheetScale,
-  checkCalibration,
   keepUserRegions,
 } from '../../scale/adopt-scale.js';
 import { calibrateScale, isSameScale } from '../../scale/scale.js';

@@ -33,6 +33,10 @@ export function verifyRatio(ratio, dimensions) {
   };
 }
 
+/** Tests whether the dimensions of a view contradict the ratio of a scale or a hypothesis. */
+export const isContradicted = ({ ratio }, { dimensions }) =>
+  verifyRatio(ratio, dimensions).verdict === 'contradicted';
+
 function refineVerdict(verdict, scale, note) {
   if (verdict === 'confirmed' && getPrintPercent(scale)) return 'corrected';
   return verdict === 'unverified' && note?.otherPaperSize

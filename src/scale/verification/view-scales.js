@@ -6,7 +6,7 @@ import {
   isPointInRect,
 } from '../../geometry/rect.js';
 import { selectCertainDimensions } from '../dimensions/find-dimensions.js';
-import { verifyRatio } from './claims.js';
+import { isContradicted } from './claims.js';
 import { createHypothesisList } from './hypotheses.js';
 import { splitMixedView } from './mixed-views.js';
 import { findPrintFactor } from './print-factor.js';
@@ -55,10 +55,10 @@ function chooseHypothesis({ note, dimensions }, hypothesisList) {
  * Tests whether the view's dimensions contradict its scale. The only view of a sheet may keep a note
  * that one odd dimension, such as a break line, contradicts: adopting that note shows the warning.
  */
-function showsOtherScale({ hypothesis, dimensions }, { hasOneView }) {
+function showsOtherScale(view, { hasOneView }) {
   return (
-    verifyRatio(hypothesis.ratio, dimensions).verdict === 'contradicted' &&
-    (!hasOneView || fitRatio(selectCertainDimensions(dimensions)) !== null)
+    isContradicted(view.hypothesis, view) &&
+    (!hasOneView || fitRatio(selectCertainDimensions(view.dimensions)) !== null)
   );
 }
 

@@ -1,5 +1,5 @@
 import Crosshair from 'lucide-react-native/icons/crosshair';
-import { checkCalibration } from '../../../scale/adopt-scale.js';
+import { checkCalibration } from '../../../scale/adopt-calibration.js';
 import { formatScale } from '../../../scale/scale.js';
 import { listScales } from '../../../scale/sheet-scale.js';
 import { Button } from '../../../ui/Button.js';

@@ -1,8 +1,8 @@
 import { throwIfAborted } from '../../../core/time-slicer.js';
 import { isPdfContentError } from '../../../pdf/pdf-errors.js';
-import { transferScale } from '../../../scale/adopt-scale.js';
 import { analyzeSheet } from '../../../scale/analyze-sheet.js';
 import { isSameScale } from '../../../scale/scale.js';
+import { transferScale } from '../../../scale/transfer-scale.js';
 
 async function transferToSheet(
   pageIndex,
