@@ -19,8 +19,13 @@ const UNUSABLE_CODE_ERRORS = ['CODE_EXPIRED', 'TOO_MANY_ATTEMPTS'];
 export function CodeForm({ email }) {
   const authSession = useAuthSession();
   const [code, setCode] = useState('');
-  const { runRequest, pendingName, errorCode, errorMessage, clearError } =
-    useAuthRequest();
+  const {
+    runRequest,
+    pendingRequestName,
+    errorCode,
+    errorMessage,
+    clearError,
+  } = useAuthRequest();
   const needsNewCode = UNUSABLE_CODE_ERRORS.includes(errorCode);
 
   function submitCode(digits) {
@@ -69,8 +74,8 @@ export function CodeForm({ email }) {
       <View style={styles.actions}>
         {!needsNewCode && (
           <Button
-            label={pendingName === 'verify' ? 'Signing in…' : 'Sign in'}
-            isLoading={pendingName === 'verify'}
+            label={pendingRequestName === 'verify' ? 'Signing in…' : 'Sign in'}
+            isLoading={pendingRequestName === 'verify'}
             isDisabled={code.length < SIGN_IN_CODE_LENGTH}
             onPress={() => submitCode(code)}
           />
@@ -78,7 +83,7 @@ export function CodeForm({ email }) {
         <Button
           label="Send a new code"
           variant={needsNewCode ? 'primary' : 'secondary'}
-          isLoading={pendingName === 'resend'}
+          isLoading={pendingRequestName === 'resend'}
           onPress={resendCode}
         />
       </View>

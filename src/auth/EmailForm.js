@@ -16,7 +16,7 @@ export function EmailForm({ expiredEmail }) {
   const authSession = useAuthSession();
   const isOnline = useIsOnline();
   const [email, setEmail] = useState(expiredEmail ?? '');
-  const { runRequest, pendingName, errorMessage, clearError } =
+  const { runRequest, pendingRequestName, errorMessage, clearError } =
     useAuthRequest();
 
   function submitEmail() {
@@ -55,8 +55,8 @@ export function EmailForm({ expiredEmail }) {
         onSubmitEditing={submitEmail}
       />
       <Button
-        label={pendingName ? 'Sending code…' : 'Continue'}
-        isLoading={Boolean(pendingName)}
+        label={pendingRequestName ? 'Sending code…' : 'Continue'}
+        isLoading={Boolean(pendingRequestName)}
         isDisabled={!isOnline}
         onPress={submitEmail}
       />

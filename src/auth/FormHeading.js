@@ -1,13 +1,12 @@
 import { StyleSheet, View } from 'react-native';
+import { ScreenTitle } from '../ui/ScreenTitle.js';
 import { Text } from '../ui/Text.js';
 import { spacing } from '../ui/theme.js';
 
 export function FormHeading({ title, children }) {
   return (
     <View style={styles.heading}>
-      <Text role="heading" variant="title">
-        {title}
-      </Text>
+      <ScreenTitle>{title}</ScreenTitle>
       <Text color="textMuted">{children}</Text>
     </View>
   );

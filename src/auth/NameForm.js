@@ -9,7 +9,7 @@ import { useAuthRequest } from './use-auth-request.js';
 export function NameForm() {
   const authSession = useAuthSession();
   const [displayName, setDisplayName] = useState('');
-  const { runRequest, pendingName, errorMessage } = useAuthRequest();
+  const { runRequest, pendingRequestName, errorMessage } = useAuthRequest();
   const canSubmit = displayName.trim() !== '';
 
   function submitName() {
@@ -37,7 +37,7 @@ export function NameForm() {
       />
       <Button
         label="Continue"
-        isLoading={Boolean(pendingName)}
+        isLoading={Boolean(pendingRequestName)}
         isDisabled={!canSubmit}
         onPress={submitName}
       />

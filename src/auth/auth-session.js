@@ -20,26 +20,28 @@ export function createAuthSession({ backend, secureStore }) {
     backendUserId: undefined,
   }));
 
-  const readValue = async key => JSON.parse(await secureStore.getItem(key));
+  const readStoredJson = async key =>
+    JSON.parse(await secureStore.getItem(key));
+  const writeStoredJson = (key, value) =>
+    secureStore.setItem(key, JSON.stringify(value));
 
   async function saveUser(user) {
-    await secureStore.setItem(PROFILE_KEY, JSON.stringify(user));
+    await writeStoredJson(PROFILE_KEY, user);
     store.setState({ user });
   }
 
-  async function cancelSignInRequest() {
+  async function clearSignInRequest() {
     await secureStore.removeItem(SIGN_IN_REQUEST_KEY);
     store.setState({ signInRequest: null });
   }
 
   return {
     store,
-    cancelSignInRequest,
 
     async loadSession() {
       const [user, signInRequest] = await Promise.all([
-        readValue(PROFILE_KEY),
-        readValue(SIGN_IN_REQUEST_KEY),
+        readStoredJson(PROFILE_KEY),
+        readStoredJson(SIGN_IN_REQUEST_KEY),
       ]);
       store.setState({ user, signInRequest });
     },
@@ -61,10 +63,7 @@ export function createAuthSession({ backend, secureStore }) {
 
     async requestCode(email) {
       const signInRequest = await backend.requestSignInCode({ email });
-      await secureStore.setItem(
-        SIGN_IN_REQUEST_KEY,
-        JSON.stringify(signInRequest),
-      );
+      await writeStoredJson(SIGN_IN_REQUEST_KEY, signInRequest);
       store.setState({ signInRequest });
     },
 
@@ -75,7 +74,7 @@ export function createAuthSession({ backend, secureStore }) {
       });
       store.setState({ backendUserId: user.id });
       await saveUser(user);
-      await cancelSignInRequest();
+      await clearSignInRequest();
     },
 
     saveDisplayName: async displayName =>
@@ -83,7 +82,7 @@ export function createAuthSession({ backend, secureStore }) {
 
     async signOut() {
       await backend.signOut();
-      await cancelSignInRequest();
+      await clearSignInRequest();
       await secureStore.removeItem(PROFILE_KEY);
       store.setState({ user: null });
     },

@@ -13,25 +13,25 @@ const ERROR_MESSAGES = {
 };
 const DEFAULT_ERROR_MESSAGE = "That didn't work. Try again.";
 
-/** Runs one account request at a time. `runRequest(name, request)` sets `pendingName` while it runs. */
+/** Runs one account request at a time. `runRequest(name, request)` sets `pendingRequestName` while it runs. */
 export function useAuthRequest() {
-  const [pendingName, setPendingName] = useState(null);
+  const [pendingRequestName, setPendingRequestName] = useState(null);
   const [error, setError] = useState(null);
   const isPendingRef = useRef(false);
 
   async function runRequest(name, request) {
     if (isPendingRef.current) return;
     isPendingRef.current = true;
-    setPendingName(name);
+    setPendingRequestName(name);
     setError(null);
     await request().catch(setError);
     isPendingRef.current = false;
-    setPendingName(null);
+    setPendingRequestName(null);
   }
 
   return {
     runRequest,
-    pendingName,
+    pendingRequestName,
     errorCode: error?.code,
     errorMessage:
       error && (ERROR_MESSAGES[error.code] ?? DEFAULT_ERROR_MESSAGE),

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { showToast } from '../ui/toast.js';
 import { useBackHandler } from '../ui/use-back-handler.js';
 import { useWorkspace } from '../ui/workspace-context.js';
+import { SAVE_FAILED_TEXT } from './status-text.js';
 
 export function useSaveFailureToast(session) {
   const hasSaveFailed = useStore(
@@ -13,7 +14,7 @@ export function useSaveFailureToast(session) {
   );
   useEffect(() => {
     if (hasSaveFailed) {
-      showToast('Save failed, previous version kept', { tone: 'danger' });
+      showToast(SAVE_FAILED_TEXT, { tone: 'danger' });
     }
   }, [hasSaveFailed]);
 }

@@ -1,5 +1,8 @@
 import { useEffect, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { splitIntoRows } from '../ui/split-into-rows.js';
+import { useLayout } from '../ui/use-layout.js';
+import { useMeasuredWidth } from '../ui/use-measured-width.js';
 import { DocumentTile } from './DocumentTile.js';
 import { ImportStatus } from './ImportStatus.js';
 
@@ -19,27 +22,16 @@ function useCurrentTime() {
   return currentTime;
 }
 
-function splitIntoRows(records, columnCount) {
-  return Array.from(
-    { length: Math.ceil(records.length / columnCount) },
-    (_, rowIndex) =>
-      records.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
-  );
-}
-
-export function DocumentGrid({ records, padding, emptyState, onOpenDialog }) {
+export function DocumentGrid({ records, emptyState, onOpenDialog }) {
   const currentTime = useCurrentTime();
-  const [width, setWidth] = useState(0);
-  const widthWithGap = width - 2 * padding + TILE_GAP_PX;
+  const { pagePadding } = useLayout();
+  const [widthPx, handleLayout] = useMeasuredWidth();
+  const widthWithGap = widthPx - 2 * pagePadding + TILE_GAP_PX;
   const columnCount = Math.max(
     1,
     Math.floor(widthWithGap / (MIN_TILE_WIDTH_PX + TILE_GAP_PX)),
   );
   const tileWidth = widthWithGap / columnCount - TILE_GAP_PX;
-
-  // A covered screen reports a width of 0. Keeping the last width keeps the scroll position.
-  const updateWidth = event =>
-    setWidth(event.nativeEvent.layout.width || width);
 
   const renderRow = ({ item: rowRecords }) => (
     <View style={styles.row}>
@@ -56,8 +48,8 @@ export function DocumentGrid({ records, padding, emptyState, onOpenDialog }) {
   );
 
   return (
-    <View style={styles.grid} onLayout={updateWidth}>
-      {width > 0 && (
+    <View style={styles.grid} onLayout={handleLayout}>
+      {widthPx > 0 && (
         <FlatList
           data={splitIntoRows(records, columnCount)}
           renderItem={renderRow}
@@ -68,7 +60,7 @@ export function DocumentGrid({ records, padding, emptyState, onOpenDialog }) {
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.content,
-            { paddingHorizontal: padding },
+            { paddingHorizontal: pagePadding },
           ]}
           ListHeaderComponent={ImportStatus}
           ListEmptyComponent={emptyState}

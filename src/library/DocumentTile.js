@@ -1,35 +1,32 @@
 import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Send from 'lucide-react-native/icons/send';
-import Share from 'lucide-react-native/icons/share';
-import Trash from 'lucide-react-native/icons/trash';
 import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { CheckSetBadge } from '../check-sets/CheckSetBadge.js';
+import { SAVE_FAILED_TEXT, SCALE_STATUS_TEXTS } from '../editor/status-text.js';
 import { Badge } from '../ui/Badge.js';
 import { Card } from '../ui/Card.js';
 import { formatCount } from '../ui/format-count.js';
 import { formatRelativeTime } from '../ui/format-time.js';
 import { IconButton } from '../ui/IconButton.js';
-import { Menu, useMenu } from '../ui/Menu.js';
+import { useMenu } from '../ui/Menu.js';
 import { Text } from '../ui/Text.js';
 import { colors, spacing, TOUCH_TARGET_PX } from '../ui/theme.js';
 import { Thumbnail } from '../ui/Thumbnail.js';
 import { Touchable } from '../ui/Touchable.js';
 import { useWorkspace } from '../ui/workspace-context.js';
+import { DocumentMenu } from './DocumentMenu.js';
 
 const PREVIEW_HEIGHT_PX = 188;
 const TILE_PADDING_PX = 14;
-const SCALE_BADGES = {
-  uncalibrated: { label: 'Uncalibrated', tone: 'warning' },
-  note: { label: 'From note', tone: 'success' },
-  calibrated: { label: 'Calibrated', tone: 'success' },
-  'not-to-scale': { label: 'Not to scale', tone: 'neutral' },
+const SCALE_STATUS_TONES = {
+  uncalibrated: 'warning',
+  note: 'success',
+  calibrated: 'success',
+  'not-to-scale': 'neutral',
 };
 
-/** `onOpenDialog` receives `{ type: 'rename' | 'export' | 'delete', record }`. */
 export const DocumentTile = memo(function DocumentTile({
   record,
   width,
@@ -56,36 +53,6 @@ export const DocumentTile = memo(function DocumentTile({
     }
   }
 
-  const menuItems = [
-    {
-      label: 'Rename',
-      icon: Pencil,
-      onPress: () => onOpenDialog({ type: 'rename', record }),
-    },
-    {
-      label: 'Export',
-      icon: Share,
-      onPress: () => onOpenDialog({ type: 'export', record }),
-    },
-    checkSetId
-      ? {
-          label: 'Show check set',
-          icon: Send,
-          onPress: () => navigation.navigate('CheckSets', { checkSetId }),
-        }
-      : {
-          label: 'New check set',
-          icon: Send,
-          onPress: () => navigation.navigate('NewCheckSet', { documentId }),
-        },
-    {
-      label: 'Delete',
-      icon: Trash,
-      isDestructive: true,
-      onPress: () => onOpenDialog({ type: 'delete', record }),
-    },
-  ];
-
   return (
     <Card style={{ width }}>
       <Touchable
@@ -108,11 +75,12 @@ export const DocumentTile = memo(function DocumentTile({
             </Text>
           </View>
           <View style={styles.badges}>
-            <Badge {...SCALE_BADGES[record.scaleStatus]} />
+            <Badge
+              label={SCALE_STATUS_TEXTS[record.scaleStatus]}
+              tone={SCALE_STATUS_TONES[record.scaleStatus]}
+            />
             {checkSetId ? <CheckSetBadge checkSetId={checkSetId} /> : null}
-            {hasFailedSave && (
-              <Badge tone="danger" label="Save failed, previous version kept" />
-            )}
+            {hasFailedSave && <Badge tone="danger" label={SAVE_FAILED_TEXT} />}
           </View>
         </View>
       </Touchable>
@@ -124,7 +92,12 @@ export const DocumentTile = memo(function DocumentTile({
         style={styles.menuButton}
         onPress={menu.open}
       />
-      <Menu anchor={menu.anchor} items={menuItems} onClose={menu.close} />
+      <DocumentMenu
+        record={record}
+        anchor={menu.anchor}
+        onOpenDialog={onOpenDialog}
+        onClose={menu.close}
+      />
     </Card>
   );
 });

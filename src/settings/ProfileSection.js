@@ -30,7 +30,7 @@ export function ProfileSection() {
   const { user } = useWorkspace();
   const authSession = useAuthSession();
   const [isEditingName, setIsEditingName] = useState(false);
-  const { runRequest, pendingName, errorMessage, clearError } =
+  const { runRequest, pendingRequestName, errorMessage, clearError } =
     useAuthRequest();
 
   function closeDialog() {
@@ -78,7 +78,7 @@ export function ProfileSection() {
         maxLength={MAX_DISPLAY_NAME_LENGTH}
         autoCapitalize="words"
         error={errorMessage}
-        isLoading={Boolean(pendingName)}
+        isLoading={Boolean(pendingRequestName)}
         onSubmit={submitName}
         onClose={closeDialog}
       />

@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { Text } from '../ui/Text.js';
+import { ScreenTitle } from '../ui/ScreenTitle.js';
 import { spacing } from '../ui/theme.js';
 import { useLayout } from '../ui/use-layout.js';
 import { NotificationsSection } from './NotificationsSection.js';
@@ -8,18 +8,13 @@ import { SignOutButton } from './SignOutButton.js';
 import { UnitsSection } from './UnitsSection.js';
 
 export function SettingsScreen() {
-  const { isCompact } = useLayout();
+  const { pagePadding } = useLayout();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[
-        styles.content,
-        isCompact && styles.compactContent,
-      ]}
+      contentContainerStyle={[styles.content, { padding: pagePadding }]}
     >
-      <Text role="heading" variant="title" style={styles.title}>
-        Settings
-      </Text>
+      <ScreenTitle style={styles.title}>Settings</ScreenTitle>
       <ProfileSection />
       <UnitsSection />
       <NotificationsSection />
@@ -29,7 +24,6 @@ export function SettingsScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 20, maxWidth: 840, padding: spacing.xl },
-  compactContent: { padding: spacing.lg },
+  content: { gap: 20, maxWidth: 840 },
   title: { marginTop: spacing.xs },
 });

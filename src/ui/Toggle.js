@@ -3,14 +3,14 @@ import { colors, radii, shadows, TOUCH_TARGET_PX } from './theme.js';
 import { Touchable } from './Touchable.js';
 
 /** A switch with a full-height touch target, which the platform switches lack. */
-export function Toggle({ label, value, onChange, isDisabled = false }) {
+export function Toggle({ label, value, onChange }) {
   return (
     <Touchable
       role="switch"
       aria-label={label}
       aria-checked={value}
-      isDisabled={isDisabled}
-      style={[styles.target, isDisabled && styles.disabled]}
+
+      style={styles.target}
       onPress={() => onChange(!value)}
     >
       <View style={[styles.track, value && styles.checkedTrack]}>
@@ -22,7 +22,6 @@ export function Toggle({ label, value, onChange, isDisabled = false }) {
 
 const styles = StyleSheet.create({
   target: { justifyContent: 'center', minHeight: TOUCH_TARGET_PX },
-  disabled: { opacity: 0.45 },
   track: {
     backgroundColor: colors.textDisabled,
     borderRadius: radii.pill,

@@ -1,4 +1,5 @@
 import { useWindowDimensions } from 'react-native';
+import { spacing } from './theme.js';
 
 const MIN_WIDE_WIDTH_PX = 900;
 const MIN_TABLET_WIDTH_PX = 600;
@@ -17,6 +18,7 @@ export function useLayout() {
     height,
     isWide,
     isCompact,
+    pagePadding: isCompact ? spacing.lg : spacing.xl,
     isPanelDocked:
       isWide || (!isCompact && height < MIN_BOTTOM_SHEET_WINDOW_HEIGHT_PX),
   };

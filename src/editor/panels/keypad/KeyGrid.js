@@ -1,6 +1,7 @@
 import Delete from 'lucide-react-native/icons/delete';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../ui/Icon.js';
+import { splitIntoRows } from '../../../ui/split-into-rows.js';
 import { Text } from '../../../ui/Text.js';
 import { colors, radii, TOUCH_TARGET_PX } from '../../../ui/theme.js';
 import { Touchable } from '../../../ui/Touchable.js';
@@ -14,14 +15,6 @@ const KEY_COLORS = {
   fraction: { background: 'accentSoft', foreground: 'accentStrong' },
   selected: { background: 'accent', foreground: 'onAccent' },
 };
-
-function splitIntoRows(keys, columnCount) {
-  return Array.from(
-    { length: Math.ceil(keys.length / columnCount) },
-    (_, rowIndex) =>
-      keys.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
-  );
-}
 
 /** `variant` is 'digit' or 'fraction'; `text` is the entry that decides which key is selected. */
 export function KeyGrid({

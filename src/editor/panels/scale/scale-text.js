@@ -10,13 +10,8 @@ import {
   describePrintCorrection,
   formatDimensionCount,
 } from '../../controller/scale-messages.js';
+import { SCALE_STATUS_TEXTS } from '../../status-text.js';
 
-const STATUS_LABELS = {
-  uncalibrated: 'Uncalibrated',
-  note: 'From note',
-  calibrated: 'Calibrated',
-  'not-to-scale': 'Not to scale',
-};
 const UNIT_NAMES = {
   in: 'inches',
   mm: 'millimetres',
@@ -30,7 +25,7 @@ export function summarizeScale(scale) {
   return {
     status: scale.source,
     title: formatScale(scale),
-    detail: isMeasurable(scale) ? STATUS_LABELS[scale.source] : null,
+    detail: isMeasurable(scale) ? SCALE_STATUS_TEXTS[scale.source] : null,
   };
 }
 
@@ -42,11 +37,11 @@ export function summarizeScaleInForce(sheetScale, activeScale) {
   }
   const status = getScaleStatus(sheetScale);
   return scales.length === 0
-    ? { status, title: STATUS_LABELS[status], detail: null }
+    ? { status, title: SCALE_STATUS_TEXTS[status], detail: null }
     : {
         status,
         title: `${scales.length} scales`,
-        detail: STATUS_LABELS[status],
+        detail: SCALE_STATUS_TEXTS[status],
       };
 }
 
