@@ -4,8 +4,16 @@ import { startPreviewServer } from './preview/server.js';
 import { generateSampleSet } from './sample-set/sample-set.js';
 
 /** Starts the emulators, the mailbox and the browser preview. `useFreePorts` lets a second stack run beside the first. */
-export async function startStack({ useFreePorts = false, dataDirectory, log }) {
-  const backend = await startDevBackend({ useFreePorts, dataDirectory, log });
+export async function startStack({
+  useFreePorts = false,
+  dataDirectory,
+  logLine,
+}) {
+  const backend = await startDevBackend({
+    useFreePorts,
+    dataDirectory,
+    logLine,
+  });
   try {
     const preview = await startPreviewServer({
       port: useFreePorts ? 0 : PREVIEW_PORT,
@@ -15,10 +23,11 @@ export async function startStack({ useFreePorts = false, dataDirectory, log }) {
     return {
       backend,
       previewUrl: preview.url,
-      stop: () => Promise.all([preview.stop(), backend.stop()]),
+      stopStack: () =>
+        Promise.all([preview.stopServer(), backend.stopBackend()]),
     };
   } catch (error) {
-    await backend.stop();
+    await backend.stopBackend();
     throw error;
   }
 }

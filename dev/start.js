@@ -47,7 +47,7 @@ console.log(
 );
 const stack = await startStack({
   dataDirectory: 'build/dev-data',
-  log: console.log,
+  logLine: console.log,
 }).catch(error => {
   console.error(error.message);
   process.exit(1);
@@ -57,5 +57,5 @@ printInstructions(stack);
 
 await Promise.race([stopRequest, once(deviceMetro, 'exit')]);
 deviceMetro.kill();
-await stack.stop();
+await stack.stopStack();
 process.exit();

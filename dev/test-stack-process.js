@@ -17,5 +17,5 @@ if (process.connected) {
   });
 }
 await disconnection;
-await stack.stop();
+await stack.stopStack();
 process.exit();

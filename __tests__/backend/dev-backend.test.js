@@ -29,9 +29,9 @@ test.each([
 
 test('a port in use is named', async () => {
   const host = '127.0.0.1';
-  const { port, stop } = await startHttpServer({ host, port: 0 });
+  const { port, stopServer } = await startHttpServer({ host, port: 0 });
 
-  const resolution = resolvePorts(host, { auth: port }).finally(stop);
+  const resolution = resolvePorts(host, { auth: port }).finally(stopServer);
 
   await expect(resolution).rejects.toThrow(`Port ${port} is in use.`);
 });

@@ -101,7 +101,7 @@ describe('notifyRecipient', () => {
     process.env.SMTP_URL = smtpServer.url;
   });
 
-  afterAll(() => smtpServer.stop());
+  afterAll(() => smtpServer.stopServer());
 
   async function countNotifications(recipient, eventFields) {
     const checkSet = await createTestCheckSet(projectLead, [

@@ -246,7 +246,7 @@ describe('with a failing functions server', () => {
     });
     const ports = { ...addresses.ports, functions: server.port };
     ({ backend } = openDevice({ addresses: { ...addresses, ports } }));
-    return requestCode(email).finally(server.stop);
+    return requestCode(email).finally(server.stopServer);
   }
 
   const dropConnection = request => request.destroy();

@@ -75,22 +75,22 @@ function waitUntilReady(supervisor) {
   });
 }
 
-/** Starts the Auth, Firestore and Functions emulators. Returns `{ ready, stop }`; `log` receives the functions' errors. */
-export function startEmulators({ log, ...cliOptions }) {
+/** Starts the Auth, Firestore and Functions emulators. Returns `{ readyPromise, stopEmulators }`; `logLine` receives the functions' errors. */
+export function startEmulators({ logLine, ...cliOptions }) {
   const supervisor = startFirebaseCli(cliOptions);
-  const exit = once(supervisor, 'exit');
+  const exitPromise = once(supervisor, 'exit');
   supervisor.on('message', line => {
     if (FUNCTION_ERROR_PATTERN.test(line)) {
-      log(line);
+      logLine(line);
     }
   });
   return {
-    ready: waitUntilReady(supervisor),
-    async stop() {
+    readyPromise: waitUntilReady(supervisor),
+    async stopEmulators() {
       if (supervisor.connected) {
         supervisor.disconnect();
       }
-      await exit;
+      await exitPromise;
     },
   };
 }

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 
-/** Starts an HTTP server and returns `{ port, stop }`. Port 0 selects a free port. */
+/** Starts an HTTP server and returns `{ port, stopServer }`. Port 0 selects a free port. */
 export async function startHttpServer({ host, port, handleRequest }) {
   const server = createServer(handleRequest).listen(port, host);
   await once(server, 'listening').catch(error => {
@@ -11,7 +11,7 @@ export async function startHttpServer({ host, port, handleRequest }) {
   });
   return {
     port: server.address().port,
-    async stop() {
+    async stopServer() {
       server.close();
       server.closeAllConnections();
       await once(server, 'close');
@@ -31,6 +31,6 @@ export async function resolvePorts(host, portsByName) {
     }
     return resolvedPorts;
   } finally {
-    await Promise.all(servers.map(server => server.stop()));
+    await Promise.all(servers.map(server => server.stopServer()));
   }
 }

@@ -28,7 +28,7 @@ async function startServices({
   addresses,
   admin,
   dataDirectory,
-  log,
+  logLine,
   cleanups,
 }) {
   const { projectId, host, ports } = addresses;
@@ -42,11 +42,11 @@ async function startServices({
     host,
     onMessage(message) {
       messages.push(message);
-      log(`Mail to ${message.to}: ${message.subject}`);
+      logLine(`Mail to ${message.to}: ${message.subject}`);
     },
-    onError: error => log(`SMTP server error: ${error.message}`),
+    onError: error => logLine(`SMTP server error: ${error.message}`),
   });
-  cleanups.push(smtpServer.stop);
+  cleanups.push(smtpServer.stopServer);
 
   const { resetSignInLimits } = admin;
   const mediaStorage = createDirectoryStorage(
@@ -57,7 +57,7 @@ async function startServices({
     [ports.media, createMediaApp(mediaStorage)],
   ]) {
     const server = await startHttpServer({ host, port, handleRequest });
-    cleanups.push(server.stop);
+    cleanups.push(server.stopServer);
   }
 
   await writeEmulatorProject({
@@ -69,10 +69,10 @@ async function startServices({
     projectDirectory,
     projectId,
     exportDirectory: dataDirectory && resolve(dataDirectory, 'emulators'),
-    log,
+    logLine,
   });
-  cleanups.push(emulators.stop);
-  await emulators.ready;
+  cleanups.push(emulators.stopEmulators);
+  await emulators.readyPromise;
 }
 
 async function createSeedAccounts(admin) {
@@ -88,37 +88,37 @@ async function createSeedAccounts(admin) {
 /**
  * Starts the Firebase emulators, an SMTP server with its mailbox page, and the media directory,
  * and creates the seed accounts. Data is kept between runs only if `dataDirectory` is given.
- * `log` receives one line per email and per function error. The working directory must be the
+ * `logLine` receives one line per email and per function error. The working directory must be the
  * repository root.
  */
 export async function startDevBackend({
   useFreePorts = false,
   dataDirectory,
-  log = () => {},
+  logLine = () => {},
 } = {}) {
   assertPrerequisites();
   const addresses = await resolveAddresses(useFreePorts);
   const admin = createEmulatorAdmin(addresses);
   const cleanups = [];
-  let shutdown;
+  let shutdownPromise;
 
   async function runCleanups() {
     for (const cleanup of cleanups.toReversed()) {
       await cleanup();
     }
   }
-  const stop = () => (shutdown ??= runCleanups());
+  const stopBackend = () => (shutdownPromise ??= runCleanups());
 
   try {
-    await startServices({ addresses, admin, dataDirectory, log, cleanups });
+    await startServices({ addresses, admin, dataDirectory, logLine, cleanups });
     return {
       addresses,
       mailboxUrl: getServiceUrl(addresses, 'mailbox'),
       accounts: await createSeedAccounts(admin),
-      stop,
+      stopBackend,
     };
   } catch (error) {
-    await stop();
+    await stopBackend();
     throw error;
   }
 }

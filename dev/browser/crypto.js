@@ -1,9 +1,9 @@
+import { bytesToHex } from '@noble/ciphers/utils.js';
+
 export const browserCrypto = {
   async hashBytes(bytes) {
-    const digest = new Uint8Array(await crypto.subtle.digest('SHA-256', bytes));
-    return Array.from(digest, byte => byte.toString(16).padStart(2, '0')).join(
-      '',
-    );
+    const digest = await crypto.subtle.digest('SHA-256', bytes);
+    return bytesToHex(new Uint8Array(digest));
   },
   getRandomBytes: byteCount =>
     crypto.getRandomValues(new Uint8Array(byteCount)),

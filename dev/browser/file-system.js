@@ -3,8 +3,7 @@ import { browserCrypto } from './crypto.js';
 
 const blobStore = createStore('storypole-files', 'blobs');
 
-/** Returns the Blob stored at `path`. */
-export async function readBlob(path) {
+async function readBlob(path) {
   const blob = await get(path, blobStore);
   if (!blob) throw new Error(`path ${path} does not exist`);
   return blob;

@@ -1,9 +1,10 @@
-import { once } from 'node:events';
 import { resolve } from 'node:path';
 import express from 'express';
 import Metro from 'metro';
+import { startHttpServer } from '../backend/ports.js';
 import { createPreviewMetroConfig } from './metro-config.js';
 
+const HOST = '127.0.0.1';
 const BUNDLE_PATH =
   '/dev/browser/index.bundle?platform=web&dev=true&minify=false';
 const STATIC_DIRECTORIES = {
@@ -38,18 +39,20 @@ export async function startPreviewServer({
   app.get('/app.js', (request, response) => response.redirect(BUNDLE_PATH));
   app.use(metro.middleware);
 
-  const server = app.listen(port, '127.0.0.1');
-  await once(server, 'listening');
-  const url = `http://127.0.0.1:${server.address().port}`;
+  const server = await startHttpServer({
+    host: HOST,
+    port,
+    handleRequest: app,
+  });
+  const url = `http://${HOST}:${server.port}`;
   const bundleResponse = await fetch(`${url}/app.js`);
   const bundleText = await bundleResponse.text();
   if (!bundleResponse.ok)
     console.error(`The preview bundle failed: ${bundleText}`);
   return {
     url,
-    async stop() {
-      server.close();
-      server.closeAllConnections();
+    async stopServer() {
+      await server.stopServer();
       await metro.end();
     },
   };

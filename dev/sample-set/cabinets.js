@@ -1,5 +1,5 @@
 // Cabinet parts in elevation, in inches above the floor.
-import { FINE, HEAVY, HIDDEN, THIN } from './view.js';
+import { FINE_LINE, HEAVY_LINE, HIDDEN_LINE, THIN_LINE } from './view.js';
 
 const TOE_KICK_HEIGHT = 4;
 const DRAWER_BOTTOM = 28;
@@ -18,10 +18,10 @@ function drawDoorPair(view, [left, bottom, right, top], pullBottom) {
       [hinge, (bottom + top) / 2],
       [center, bottom],
     ];
-    view.drawPath(swingPoints, HIDDEN);
+    view.drawPath(swingPoints, HIDDEN_LINE);
     view.drawRect(
       [pull - 0.25, pullBottom, pull + 0.25, pullBottom + 4.5],
-      THIN,
+      THIN_LINE,
     );
   }
 }
@@ -29,7 +29,7 @@ function drawDoorPair(view, [left, bottom, right, top], pullBottom) {
 function drawDrawer(view, [left, bottom, right, top]) {
   const center = (left + right) / 2;
   view.drawRect([left, bottom, right, top]);
-  view.drawRect([center - 2.25, top - 3.5, center + 2.25, top - 3], THIN);
+  view.drawRect([center - 2.25, top - 3.5, center + 2.25, top - 3], THIN_LINE);
 }
 
 export function drawWallCabinet(view, left, right) {
@@ -51,14 +51,14 @@ export function drawDrawerBase(view, left, right) {
 export function drawAlcove(view, width) {
   view.drawHatchedRect([-4, 0, 0, 96]);
   view.drawHatchedRect([width, 0, width + 4, 96]);
-  view.drawLine([-7, 0], [width + 7, 0], HEAVY);
+  view.drawLine([-7, 0], [width + 7, 0], HEAVY_LINE);
   view.drawRect([0, CABINET_TOP, width, COUNTER_TOP], { fillGray: 0.9 });
-  view.drawLine([0, 40], [width, 40], FINE);
+  view.drawLine([0, 40], [width, 40], FINE_LINE);
   for (const y of [TOE_KICK_HEIGHT, 54, 84]) view.drawLine([0, y], [width, y]);
 }
 
 export function drawFaucet(view, x) {
-  view.drawLine([x, COUNTER_TOP], [x, 44.5], HEAVY);
-  view.drawArc([x + 2.25, 44.5], [x, 44.5], -180, HEAVY);
-  view.drawLine([x + 4.5, 44.5], [x + 4.5, 43], HEAVY);
+  view.drawLine([x, COUNTER_TOP], [x, 44.5], HEAVY_LINE);
+  view.drawArc([x + 2.25, 44.5], [x, 44.5], -180, HEAVY_LINE);
+  view.drawLine([x + 4.5, 44.5], [x + 4.5, 43], HEAVY_LINE);
 }

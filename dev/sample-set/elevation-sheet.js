@@ -7,9 +7,9 @@ import {
   drawWallCabinet,
 } from './cabinets.js';
 import { createSheet, drawTitleBlock, drawViewTitle } from './sheet.js';
-import { createView, FINE, HEAVY, THIN } from './view.js';
+import { createView, FINE_LINE, HEAVY_LINE, THIN_LINE } from './view.js';
 
-const PANEL = { ...THIN, fillGray: 0.9 };
+const PANEL_STYLE = { ...THIN_LINE, fillGray: 0.9 };
 
 function drawElevation(sheet) {
   const view = createView(sheet, { origin: [126, 234], ratio: 16 });
@@ -51,7 +51,7 @@ function drawBaseSection(sheet) {
   const view = createView(sheet, { origin: [810, 186], ratio: 12 });
   view.drawHatchedRect([25, 0, 28, 44]);
   view.drawHatchedRect([0, 34.5, 25, 36]);
-  view.drawLine([-2, 0], [30, 0], HEAVY);
+  view.drawLine([-2, 0], [30, 0], HEAVY_LINE);
   for (const rect of [
     [24.25, 36, 25, 40],
     [1, 28.125, 1.75, 34.375],
@@ -62,9 +62,9 @@ function drawBaseSection(sheet) {
     [3, 16, 24.25, 16.75],
     [4, 0, 4.75, 4],
   ]) {
-    view.drawRect(rect, PANEL);
+    view.drawRect(rect, PANEL_STYLE);
   }
-  view.drawRect([1.75, 29, 22.75, 33.5], FINE);
+  view.drawRect([1.75, 29, 22.75, 33.5], FINE_LINE);
   view.drawLabel('DRAWER BOX', [12.5, 30.75]);
   view.drawLabel('ADJ. SHELF', [13, 18]);
   view.drawHorizontalChain([0, 25], { from: 36, at: 47 });
@@ -88,7 +88,7 @@ function drawWallSection(sheet) {
     [1.5, 10, 12.25, 10.75],
     [1.5, 19.5, 12.25, 20.25],
   ]) {
-    view.drawRect(rect, PANEL);
+    view.drawRect(rect, PANEL_STYLE);
   }
   view.drawLabel('ADJ. SHELF', [6.5, 12]);
   view.drawHorizontalChain([0, 13], { from: 30, at: 40 });
@@ -105,7 +105,7 @@ function drawDrawerIsometric(sheet) {
   const projectPoint = ([x, y, z]) => [(x - y) * 0.92, (x + y) * 0.4 + z];
   const drawFace = (corners, fillGray) =>
     view.drawPath(corners.map(projectPoint), {
-      ...THIN,
+      ...THIN_LINE,
       isClosed: true,
       fillGray,
     });

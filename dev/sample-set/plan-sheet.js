@@ -5,10 +5,10 @@ import {
   drawTitleBlock,
   drawViewTitle,
 } from './sheet.js';
-import { createView, FINE, HIDDEN, THIN } from './view.js';
+import { createView, FINE_LINE, HIDDEN_LINE, THIN_LINE } from './view.js';
 
-const WALL = { fillGray: 0.72 };
-const COUNTER = { ...THIN, fillGray: 0.93 };
+const WALL_STYLE = { fillGray: 0.72 };
+const COUNTERTOP_STYLE = { ...THIN_LINE, fillGray: 0.93 };
 const WALL_THICKNESS = 6;
 const DOOR_WIDTH = 36;
 const [PLAN_WIDTH, PLAN_DEPTH, ROOM_FRONT] = [480, 300, 156];
@@ -28,18 +28,24 @@ const ROOMS = [
 
 function drawRoomTag(view, [x, y], { name, number }) {
   view.drawLabel(name, [x, y + 10], { size: 10, weight: 'bold' });
-  view.drawRect([x - 11, y - 3.5, x + 11, y + 7], THIN);
+  view.drawRect([x - 11, y - 3.5, x + 11, y + 7], THIN_LINE);
   view.drawLabel(number, [x, y - 0.5], { size: 9 });
 }
 
 function drawCounter(view, left, width) {
-  view.drawRect([left, PLAN_DEPTH - 25, left + width, PLAN_DEPTH], COUNTER);
+  view.drawRect(
+    [left, PLAN_DEPTH - 25, left + width, PLAN_DEPTH],
+    COUNTERTOP_STYLE,
+  );
   view.drawLine(
     [left, PLAN_DEPTH - 13],
     [left + width, PLAN_DEPTH - 13],
-    HIDDEN,
+    HIDDEN_LINE,
   );
-  view.drawRect([left + 34, PLAN_DEPTH - 21, left + 56, PLAN_DEPTH - 6], THIN);
+  view.drawRect(
+    [left + 34, PLAN_DEPTH - 21, left + 56, PLAN_DEPTH - 6],
+    THIN_LINE,
+  );
   view.drawCircle([left + 45, PLAN_DEPTH - 14.5], 1.25);
 }
 
@@ -48,11 +54,17 @@ function drawRoom(view, room) {
   const hinge = [left + 6, ROOM_FRONT];
   const latch = [hinge[0] + DOOR_WIDTH, ROOM_FRONT];
   const wallBottom = ROOM_FRONT - WALL_THICKNESS;
-  view.drawRect([left, wallBottom, ...hinge], WALL);
-  view.drawRect([latch[0], wallBottom, right, ROOM_FRONT], WALL);
-  view.drawRect([right, wallBottom, right + WALL_THICKNESS, PLAN_DEPTH], WALL);
-  view.drawRect([...hinge, hinge[0] + 1.75, ROOM_FRONT + DOOR_WIDTH], THIN);
-  view.drawArc(hinge, latch, 90, FINE);
+  view.drawRect([left, wallBottom, ...hinge], WALL_STYLE);
+  view.drawRect([latch[0], wallBottom, right, ROOM_FRONT], WALL_STYLE);
+  view.drawRect(
+    [right, wallBottom, right + WALL_THICKNESS, PLAN_DEPTH],
+    WALL_STYLE,
+  );
+  view.drawRect(
+    [...hinge, hinge[0] + 1.75, ROOM_FRONT + DOOR_WIDTH],
+    THIN_LINE,
+  );
+  view.drawArc(hinge, latch, 90, FINE_LINE);
   drawCounter(view, left, counterWidth);
   view.drawHorizontalChain([left, left + 45, left + counterWidth], {
     from: PLAN_DEPTH - 25,
@@ -70,8 +82,8 @@ function drawReception(view) {
     [432, 96],
     [288, 96],
   ];
-  view.drawPath(deskOutline, { ...COUNTER, isClosed: true });
-  view.drawLine([300, 0], [300, 96], FINE);
+  view.drawPath(deskOutline, { ...COUNTERTOP_STYLE, isClosed: true });
+  view.drawLine([300, 0], [300, 96], FINE_LINE);
   for (const x of [348, 402]) view.drawCircle([x, 52], 9);
   view.drawHorizontalChain([288, 432, 480], { from: 96, at: 112 });
   view.drawVerticalChain([0, 96, 150], {
@@ -83,7 +95,8 @@ function drawReception(view) {
 }
 
 function drawWaitingArea(view) {
-  for (let x = 0; x < 144; x += 24) view.drawRect([x, 0, x + 24, 20], COUNTER);
+  for (let x = 0; x < 144; x += 24)
+    view.drawRect([x, 0, x + 24, 20], COUNTERTOP_STYLE);
   view.drawHorizontalChain([0, 144], { from: 20, at: 34 });
   view.drawLeader('BUILT-IN BENCH', [136, 12], [160, 48]);
   drawRoomTag(view, [120, 86], { name: 'WAITING', number: '100' });
@@ -98,7 +111,7 @@ function drawPlan(sheet) {
     [0, -6, 180, 0],
     [252, -6, PLAN_WIDTH, 0],
   ]) {
-    view.drawRect(rect, WALL);
+    view.drawRect(rect, WALL_STYLE);
   }
   ROOMS.forEach(room => drawRoom(view, room));
   drawReception(view);

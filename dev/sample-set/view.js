@@ -11,10 +11,10 @@ import { MM_PER_POINT, MM_PER_UNIT } from '../../src/units/constants.js';
 import { formatLength } from '../../src/units/format-length.js';
 import { LINE_WIDTHS } from './sheet.js';
 
-export const FINE = { width: LINE_WIDTHS.fine };
-export const THIN = { width: LINE_WIDTHS.thin };
-export const HEAVY = { width: LINE_WIDTHS.heavy };
-export const HIDDEN = { ...FINE, gray: 0.35, dashPattern: [5, 3] };
+export const FINE_LINE = { width: LINE_WIDTHS.fine };
+export const THIN_LINE = { width: LINE_WIDTHS.thin };
+export const HEAVY_LINE = { width: LINE_WIDTHS.heavy };
+export const HIDDEN_LINE = { ...FINE_LINE, gray: 0.35, dashPattern: [5, 3] };
 
 const HATCH_SPACING_PT = 6;
 const DIAGONAL = [Math.SQRT1_2, Math.SQRT1_2];
@@ -25,7 +25,11 @@ function drawArrowhead(sheet, tip, tail) {
   const corners = [-1.3, 1.3].map(distance =>
     offsetPoint(base, getNormal(direction), distance),
   );
-  sheet.drawPath([tip, ...corners], { ...FINE, isClosed: true, fillGray: 0 });
+  sheet.drawPath([tip, ...corners], {
+    ...FINE_LINE,
+    isClosed: true,
+    fillGray: 0,
+  });
 }
 
 function drawTick(sheet, point) {
@@ -41,7 +45,7 @@ function drawHatch(sheet, [minX, minY, maxX, maxY]) {
   for (let x = minX - height + 3; x < maxX; x += HATCH_SPACING_PT) {
     const [startX, endX] = [Math.max(x, minX), Math.min(x + height, maxX)];
     sheet.drawLine([startX, minY + startX - x], [endX, minY + endX - x], {
-      ...FINE,
+      ...FINE_LINE,
       gray: 0.3,
     });
   }
@@ -53,13 +57,13 @@ function drawDimension(sheet, { points, linePoints, text, drawTerminator }) {
     sheet.drawLine(
       offsetPoint(points[index], outward, 4),
       offsetPoint(linePoint, outward, 4),
-      FINE,
+      FINE_LINE,
     );
     drawTerminator(sheet, linePoint, linePoints[1 - index]);
   });
   const [start, end] = linePoints;
   const normal = getNormal(getDirection(start, end));
-  sheet.drawLine(start, end, FINE);
+  sheet.drawLine(start, end, FINE_LINE);
   sheet.drawText(text, offsetPoint(getMidpoint(start, end), normal, 4), {
     size: 10,
     angleDegrees: start[0] === end[0] ? 90 : 0,
@@ -70,11 +74,14 @@ function drawDimension(sheet, { points, linePoints, text, drawTerminator }) {
 /** Returns drawing functions that take model coordinates in `unit` ('in' or 'mm'), with [0, 0] at `origin` on the sheet. */
 export function createView(sheet, { origin, ratio, unit = 'in' }) {
   const pointsPerUnit = MM_PER_UNIT[unit] / MM_PER_POINT / ratio;
-  const toSheet = ([x, y]) => [
+  const toSheetPoint = ([x, y]) => [
     origin[0] + x * pointsPerUnit,
     origin[1] + y * pointsPerUnit,
   ];
-  const toSheetRect = rect => [...toSheet(rect), ...toSheet(rect.slice(2))];
+  const toSheetRect = rect => [
+    ...toSheetPoint(rect),
+    ...toSheetPoint(rect.slice(2)),
+  ];
   const formatValue = length =>
     unit === 'mm'
       ? String(length)
@@ -85,8 +92,8 @@ export function createView(sheet, { origin, ratio, unit = 'in' }) {
     stations.slice(1).forEach((station, index) => {
       const pair = [stations[index], station];
       drawDimension(sheet, {
-        points: pair.map(value => toSheet(createPoint(value, from))),
-        linePoints: pair.map(value => toSheet(createPoint(value, at))),
+        points: pair.map(value => toSheetPoint(createPoint(value, from))),
+        linePoints: pair.map(value => toSheetPoint(createPoint(value, at))),
         text: texts[index] ?? formatValue(pair[1] - pair[0]),
         drawTerminator: unit === 'mm' ? drawArrowhead : drawTick,
       });
@@ -94,16 +101,16 @@ export function createView(sheet, { origin, ratio, unit = 'in' }) {
   }
 
   const drawPath = (points, options) =>
-    sheet.drawPath(points.map(toSheet), options);
+    sheet.drawPath(points.map(toSheetPoint), options);
 
   return {
     drawPath,
     drawLine: (start, end, options) => drawPath([start, end], options),
     drawRect: (rect, options) => sheet.drawRect(toSheetRect(rect), options),
     drawCircle: (center, radius) =>
-      sheet.drawCircle(toSheet(center), radius * pointsPerUnit),
+      sheet.drawCircle(toSheetPoint(center), radius * pointsPerUnit),
     drawLabel: (text, center, options) =>
-      sheet.drawText(text, toSheet(center), {
+      sheet.drawText(text, toSheetPoint(center), {
         size: 8,
         isCentered: true,
         ...options,
@@ -128,9 +135,9 @@ export function createView(sheet, { origin, ratio, unit = 'in' }) {
       drawPath(points, options);
     },
     drawLeader(text, tip, tail) {
-      const [x, y] = toSheet(tail);
-      sheet.drawPath([toSheet(tip), [x, y], [x + 8, y]], FINE);
-      drawArrowhead(sheet, toSheet(tip), [x, y]);
+      const [x, y] = toSheetPoint(tail);
+      sheet.drawPath([toSheetPoint(tip), [x, y], [x + 8, y]], FINE_LINE);
+      drawArrowhead(sheet, toSheetPoint(tip), [x, y]);
       sheet.drawText(text, [x + 11, y - 3], { size: 8 });
     },
   };

@@ -39,6 +39,6 @@ export async function startSmtpServer({ host, onMessage, onError }) {
   await once(socketServer, 'listening');
   return {
     url: `smtp://${host}:${socketServer.address().port}`,
-    stop: () => new Promise(resolve => smtpServer.close(resolve)),
+    stopServer: () => new Promise(resolve => smtpServer.close(resolve)),
   };
 }
