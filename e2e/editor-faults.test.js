@@ -1,5 +1,5 @@
 import { buildPdf } from '../test-utils/pdf-fixtures.js';
-import { openDrawing } from './support/panel-driver.js';
+import { openDrawing } from './support/drawing-setup.js';
 import { setUpTestApps } from './support/test-apps.js';
 
 const openApp = setUpTestApps();
@@ -27,7 +27,9 @@ test('a failed save is reported, keeps the mark and succeeds once storage is fre
 
   await editor.tapPoint([300, 400]);
 
-  await app.waitForText('Save failed, previous version kept');
+  expect(await app.waitForAlert('Save failed')).toBe(
+    'Save failed, previous version kept',
+  );
   await app.page.evaluate('isDiskFull = false');
   await app.waitForText('Sheet 1 of 1 · Saved');
   await editor.waitForMarkupCount(1);
@@ -46,5 +48,7 @@ test('a damaged last save opens the previous version and says so', async () => {
   await app.restartApp();
   await app.openDocument(TITLE);
 
-  await app.waitForText('Previous version opened');
+  expect(await app.page.getByRole('dialog').innerText()).toMatch(
+    'Previous version opened',
+  );
 });

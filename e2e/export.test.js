@@ -1,12 +1,10 @@
-import { createHash } from 'node:crypto';
 import { PDFDocument } from '@cantoo/pdf-lib';
+import { nodeCrypto } from '../dev/node/services.js';
 import { buildPdf } from '../test-utils/pdf-fixtures.js';
-import { openDrawing, openLargeExport } from './support/panel-driver.js';
+import { openDrawing, openLargeExport } from './support/drawing-setup.js';
 import { setUpTestApps } from './support/test-apps.js';
 
 const openApp = setUpTestApps();
-
-const hashBytes = bytes => createHash('sha256').update(bytes).digest('hex');
 
 async function countAnnotations(bytes) {
   const document = await PDFDocument.load(new Uint8Array(bytes));
@@ -34,7 +32,9 @@ test('a clean export has no annotations and matches the original hash', async ()
   const { originalBytes, exportedBytes } = await exportMarkedDrawing(/^Clean/);
 
   expect(await countAnnotations(exportedBytes)).toBe(0);
-  expect(hashBytes(exportedBytes)).toBe(hashBytes(originalBytes));
+  expect(await nodeCrypto.hashBytes(exportedBytes)).toBe(
+    await nodeCrypto.hashBytes(originalBytes),
+  );
 });
 
 test('an editable export holds a stroke that autosave has not yet written', async () => {

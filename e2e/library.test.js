@@ -5,6 +5,7 @@ import {
   removeTemporaryDirectories,
 } from '../test-utils/pdf-fixtures.js';
 import { rewriteWithQpdf } from '../test-utils/pdf-tools.js';
+import { createEditorDriver } from './support/editor-driver.js';
 import {
   chooseTileAction,
   injectRenderError,
@@ -23,7 +24,7 @@ const listTileLabels = app =>
     .getByRole('button', { name: /^Open / })
     .evaluateAll(tiles => tiles.map(tile => tile.ariaLabel));
 
-async function openLibraryWith(...titles) {
+async function openLibraryWithTitles(...titles) {
   const app = await openApp();
   const bytes = await buildThreeSheets();
   for (const title of titles) await app.importDocument({ title, bytes });
@@ -32,8 +33,11 @@ async function openLibraryWith(...titles) {
 
 async function drawPenStroke(app, title) {
   await app.openDocument(title);
-  await app.tapButton('Pen');
-  await app.touch.dragFingers([[500, 400]], [[650, 500]]);
+  const editor = await createEditorDriver(app.page);
+  await editor.waitForSheet();
+  await editor.selectTool('Pen');
+  await editor.dragPoint([200, 450], [380, 330]);
+  await editor.waitForMarkupCount(1);
 }
 
 async function readWorkingCopyText(app) {
@@ -42,7 +46,7 @@ async function readWorkingCopyText(app) {
 }
 
 test('lists an imported 3-page PDF as Uncalibrated', async () => {
-  const { app } = await openLibraryWith('Pantry uppers');
+  const { app } = await openLibraryWithTitles('Pantry uppers');
 
   expect(await app.getButton('Open Pantry uppers').innerText()).toMatch(
     /3 sheets[^]*Uncalibrated/,
@@ -50,7 +54,7 @@ test('lists an imported 3-page PDF as Uncalibrated', async () => {
 });
 
 test('keeps the hash of the original file after edits', async () => {
-  const { app, bytes } = await openLibraryWith('Pantry uppers');
+  const { app, bytes } = await openLibraryWithTitles('Pantry uppers');
   const [importedRecord] = await app.readRecords();
 
   await drawPenStroke(app, 'Pantry uppers');
@@ -115,7 +119,7 @@ test('imports a protected PDF once its password is right', async () => {
 });
 
 test('searches titles without regard to case and accents', async () => {
-  const { app } = await openLibraryWith('Café counter', 'Nurse station');
+  const { app } = await openLibraryWithTitles('Café counter', 'Nurse station');
 
   await app.page.getByLabel('Search drawings').fill(' CAFE ');
   await app.getButton('Open Nurse station').waitFor({ state: 'detached' });
@@ -124,7 +128,7 @@ test('searches titles without regard to case and accents', async () => {
 });
 
 test('keeps a new title after a restart', async () => {
-  const { app } = await openLibraryWith('Scan 0042');
+  const { app } = await openLibraryWithTitles('Scan 0042');
   await chooseTileAction(app, 'Scan 0042', 'Rename');
   await app.page.getByLabel('Title').fill('Reception desk');
   await app.tapButton('Rename');
@@ -139,7 +143,7 @@ test('keeps a new title after a restart', async () => {
 });
 
 test('deletes a drawing after confirmation', async () => {
-  const { app } = await openLibraryWith('Pantry uppers', 'Nurse station');
+  const { app } = await openLibraryWithTitles('Pantry uppers', 'Nurse station');
 
   await chooseTileAction(app, 'Pantry uppers', 'Delete');
   await app.tapButton('Delete');
@@ -149,7 +153,7 @@ test('deletes a drawing after confirmation', async () => {
 });
 
 test('saves pending marks before the recovery screen offers to continue', async () => {
-  const { app } = await openLibraryWith('Pantry uppers');
+  const { app } = await openLibraryWithTitles('Pantry uppers');
   await drawPenStroke(app, 'Pantry uppers');
 
   await injectRenderError(app);

@@ -1,33 +1,32 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { PDFDocument, PDFName } from '@cantoo/pdf-lib';
+import { getRectWidth } from '../src/geometry/rect.js';
 import { createMarkup } from '../src/markups/markup.js';
 import { startLibrary } from '../test-utils/library-fixtures.js';
 import {
   buildPdf,
-  buildTextContent,
   createForm,
   createStream,
   writeTemporaryFile,
 } from '../test-utils/pdf-fixtures.js';
 import { dumpPdf, renderPage } from '../test-utils/pdf-tools.js';
-import { openDrawing } from './support/panel-driver.js';
+import {
+  adoptScaleNote,
+  openDrawing,
+  SCALE_NOTE,
+} from './support/drawing-setup.js';
 import {
   isBlackPixel,
   isRedPixel,
-  waitForPixels,
+  isYellowPixel,
 } from './support/screen-pixels.js';
 import { setUpTestApps } from './support/test-apps.js';
 
 const openApp = setUpTestApps();
 
-async function openPdf(bytes) {
-  const app = await openApp();
-  return {
-    app,
-    ...(await openDrawing(app, { title: 'Nurse station', bytes })),
-  };
-}
+const openPdf = async bytes =>
+  openDrawing(await openApp(), { title: 'Nurse station', bytes });
 
 async function readSavedFile(app) {
   await app.waitForText('Sheet 1 of 1 · Saved');
@@ -37,11 +36,10 @@ async function readSavedFile(app) {
 
 test('offline, an area can be drawn, undone and redone, and autosave stores it', async () => {
   const { app, editor, panels } = await openPdf(
-    await buildPdf([buildTextContent(`1/4" = 1'-0"`, [250, 200])]),
+    await buildPdf([SCALE_NOTE.content]),
   );
   await app.setOffline(true);
-  await panels.openScalePanel();
-  await editor.tapPoint([275, 203]);
+  await adoptScaleNote({ app, editor, panels });
   await editor.selectTool('Area');
 
   await editor.tapPoints(
@@ -82,21 +80,19 @@ test('a second finger cancels a pen stroke', async () => {
 });
 
 test('a line stays black under the highlighter', async () => {
-  const { app, editor } = await openPdf(await buildPdf(['100 396 300 8 re f']));
+  const { editor } = await openPdf(await buildPdf(['100 396 300 8 re f']));
   await editor.selectTool('Highlight');
 
-  await editor.dragPoint([150, 400], [350, 400]);
-
+  await editor.dragPoint([150, 400], [500, 400]);
   await editor.waitForMarkupCount(1);
-  await waitForPixels(
-    app.page,
-    await editor.getWindowPoint([250, 400]),
-    2,
-    isBlackPixel,
-  );
+  await editor.waitForPixelsAt([450, 400], 2, isYellowPixel);
+
+  const blackRect = await editor.waitForPixelsAt([250, 400], 2, isBlackPixel);
+  // All four columns of the sample are black.
+  expect(getRectWidth(blackRect)).toBe(3);
 });
 
-async function buildPdfWithInkOf(author) {
+async function buildPdfWithAuthorInk(author) {
   const { library, importPdf } = await startLibrary(undefined, author);
   const { id } = await importPdf(await buildPdf());
   const session = await library.openDocument(id);
@@ -123,19 +119,16 @@ test("trying to move another author's ink shows an info toast and selects nothin
     initials: 'PL',
   };
   const { app, editor, panels } = await openPdf(
-    await buildPdfWithInkOf(author),
+    await buildPdfWithAuthorInk(author),
   );
 
   await editor.tapPoint([300, 400]);
-  await app.waitForText('This ink is locked. Only Project Lead can change it.');
+  await app.waitForAlert(
+    'This ink is locked. Only Project Lead can change it.',
+  );
   await editor.dragPoint([300, 400], [300, 430]);
 
-  await waitForPixels(
-    app.page,
-    await editor.getWindowPoint([300, 400]),
-    3,
-    isRedPixel,
-  );
+  await editor.waitForPixelsAt([300, 400], 3, isRedPixel);
   expect(await panels.getPanel('Pen').count()).toBe(0);
   expect(await app.getButton('Undo').isDisabled()).toBe(true);
 });
@@ -192,18 +185,8 @@ test('a transparent desktop picture stays transparent and keeps its bytes when m
   await editor.tapPoint([150, 550]);
   await editor.dragPoint([150, 550], [150, 350]);
 
-  await waitForPixels(
-    app.page,
-    await editor.getWindowPoint([125, 350]),
-    2,
-    isRedPixel,
-  );
-  await waitForPixels(
-    app.page,
-    await editor.getWindowPoint([275, 350]),
-    2,
-    isBlackPixel,
-  );
+  await editor.waitForPixelsAt([125, 350], 2, isRedPixel);
+  await editor.waitForPixelsAt([275, 350], 2, isBlackPixel);
   const savedBytes = await readSavedFile(app);
   const { width, height, data } = renderPage(writeTemporaryFile(savedBytes));
   const getSavedPixel = (x, y) => [

@@ -1,12 +1,12 @@
 import { waitUntil } from '../dev/backend/wait-until.js';
 import { getDistance } from '../src/geometry/point.js';
 import { getRectCenter } from '../src/geometry/rect.js';
+import { buildPdf, createStream } from '../test-utils/pdf-fixtures.js';
 import {
-  buildPdf,
-  buildTextContent,
-  createStream,
-} from '../test-utils/pdf-fixtures.js';
-import { openDrawing } from './support/panel-driver.js';
+  adoptScaleNote,
+  openDrawing,
+  SCALE_NOTE,
+} from './support/drawing-setup.js';
 import {
   isBlackPixel,
   isRedPixel,
@@ -20,20 +20,18 @@ const TITLE = 'Break room';
 // A horizontal line that three uprights cross at x = 100, 172 and 316.
 const LINEWORK =
   '60 400 m 400 400 l 100 340 m 100 460 l 172 340 m 172 460 l 316 340 m 316 460 l S';
-const NOTE = buildTextContent(`1/4" = 1'-0"`, [250, 200]);
 
 /** Opens a sheet, taps its scale note and draws a 72 pt dimension with both taps a little off. */
 async function drawFirstDimension() {
   const app = await openApp();
   const { editor, panels } = await openDrawing(app, {
     title: TITLE,
-    bytes: await buildPdf([`${LINEWORK} ${NOTE}`]),
+    bytes: await buildPdf([`${LINEWORK} ${SCALE_NOTE.content}`]),
   });
-  await panels.openScalePanel();
-  await editor.tapPoint([275, 203]);
-  await app.waitForText('From note');
+  await adoptScaleNote({ app, editor, panels });
   await editor.selectTool('Dimension');
   await editor.drawDimension([104, 403], [168, 396]);
+  await editor.waitForMarkupCount(1);
   return { app, editor, panels };
 }
 
@@ -57,7 +55,9 @@ test('a dragged end snaps to an intersection within 12 px and shows its indicato
   await app.waitForText('Intersection');
   await app.touch.releaseFingers();
 
-  await app.waitForText(`D1 changed from 4'-0" to 12'-0"`);
+  expect(await app.waitForAlert('D1 changed')).toMatch(
+    `D1 changed from 4'-0" to 12'-0"`,
+  );
 });
 
 test('leaving at once and restarting brings back the scale and the dimension', async () => {
@@ -114,15 +114,15 @@ test('a snapped mark is within a pixel of the linework at high zoom, on every ki
     { content, rotation: 270, userUnit: 2.5 },
   ];
   const app = await openApp();
-  const { editor, panels } = await openDrawing(app, {
+  const { editor } = await openDrawing(app, {
     title: TITLE,
     bytes: await buildPdf(pages),
   });
   await editor.selectTool('Shapes');
-  await panels.tapControl('menuitem', 'Region');
+  await app.tapMenuItem('Region');
 
   for (const pageIndex of pages.keys()) {
-    if (pageIndex > 0) await app.tapButton('Next sheet');
+    if (pageIndex > 0) await editor.goToNextSheet();
     await editor.zoomToRect([288, 388, 313, 413]);
     await editor.dragPoint([297.1, 397.4], [303.1, 403.4]);
 

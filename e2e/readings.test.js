@@ -1,4 +1,4 @@
-import { ELEVATION, openSampleElevation } from './support/panel-driver.js';
+import { ELEVATION, openSampleElevation } from './support/drawing-setup.js';
 import { setUpTestApps } from './support/test-apps.js';
 
 const openApp = setUpTestApps();
@@ -69,7 +69,7 @@ test('a larger reading governs once the user picks it', async () => {
   await panels.tapButtons('1', '2', '5', 'Next: Middle', '1', '2', '7', 'Done');
 
   await app.tapButton(/^Middle/);
-  await panels.tapControl('menuitem', 'Make this one govern');
+  await app.tapMenuItem('Make this one govern');
 
   await app.waitForText('1" over the printed value.');
   expect(await readReadingsTable(app)).toContain(

@@ -1,11 +1,12 @@
 import Papa from 'papaparse';
-import { ELEVATION, openSampleElevation } from './support/panel-driver.js';
+import { ELEVATION, openSampleElevation } from './support/drawing-setup.js';
 import { setUpTestApps } from './support/test-apps.js';
 
 const openApp = setUpTestApps();
 const { cabinetCorners } = ELEVATION;
 
-test('a new dimension after deleting D2 is D4, and tapping D3 in the schedule jumps to it', async () => {
+/** Draws D1, D2 and D3 along the wall cabinets. */
+async function drawThreeDimensions() {
   const app = await openApp();
   const { editor, panels } = await openSampleElevation(app);
   await editor.selectTool('Dimension');
@@ -15,6 +16,12 @@ test('a new dimension after deleting D2 is D4, and tapping D3 in the schedule ju
       cabinetCorners[index + 1],
     );
   }
+  return { app, editor, panels };
+}
+
+test('a new dimension after deleting D2 is D4', async () => {
+  const { app, editor, panels } = await drawThreeDimensions();
+
   await panels.tapCommand('Schedule');
   await app.tapButton(/^D2/);
   await app.tapButton(/^D2/);
@@ -22,13 +29,19 @@ test('a new dimension after deleting D2 is D4, and tapping D3 in the schedule ju
   await app.tapButton('Fit');
   await editor.selectTool('Dimension');
   await editor.drawDimension(cabinetCorners[0], cabinetCorners[4]);
-  await app.tapButton('Previous sheet');
   await panels.tapCommand('Schedule');
   expect(await panels.readScheduleRows()).toEqual([
     `D1 | 2'-0" | Sheet 2`,
     `D3 | 2'-6" | Sheet 2`,
     `D4 | 10'-0" | Sheet 2`,
   ]);
+});
+
+test('tapping D3 in the schedule opens its sheet and centres it', async () => {
+  const { app, editor, panels } = await drawThreeDimensions();
+  await app.tapButton('Previous sheet');
+  await app.waitForText(/^Sheet 1 of 4/);
+  await panels.tapCommand('Schedule');
 
   await app.tapButton(/^D3/);
 
@@ -48,11 +61,12 @@ test("the flagged filter lists a drafter's overridden dimension and no other", a
   const { editor, panels } = await openSampleElevation(app);
   await editor.selectTool('Capture');
   await editor.tapPoint(ELEVATION.overallWidthText);
+  await panels.getPanel('Dimension D1').waitFor();
   await editor.tapPoint(ELEVATION.overriddenWidthText);
   await app.waitForText('1/2" under the printed value.');
 
   await panels.tapCommand('Schedule');
-  await panels.tapControl('radio', 'Flagged 1');
+  await panels.selectOption('Flagged 1');
 
   expect(await panels.readScheduleRows()).toEqual([
     `D2 | 2'-6" | −1/2" | Sheet 2`,

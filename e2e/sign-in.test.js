@@ -36,10 +36,7 @@ async function requestCode(accountFields = { displayName: 'Field Lead' }) {
 async function signOut(app) {
   await app.openTab('Settings');
   await app.tapButton('Sign out');
-  await app.page
-    .getByRole('dialog')
-    .getByRole('button', { name: 'Sign out' })
-    .tap();
+  await app.tapDialogButton('Sign out');
 }
 
 test('a fresh install that is offline shows the connection message and no library', async () => {
@@ -53,6 +50,9 @@ test('a fresh install that is offline shows the connection message and no librar
 test('rejects an address outside the company before any call', async () => {
   const app = await openApp({ isSignedIn: false });
   await app.getButton('Continue').waitFor();
+  // The preview's own fonts and scripts must not be counted.
+  await app.page.evaluate('document.fonts.ready.then(() => null)');
+  await app.page.waitForLoadState('networkidle');
   const requestUrls = [];
   app.page.on('request', request => requestUrls.push(request.url()));
 
@@ -80,6 +80,7 @@ test('signs in through the link of the hosted page after a restart', async () =>
   const deepLink = await hostedPage
     .getByRole('link', { name: 'Open Storypole' })
     .getAttribute('href');
+  await hostedPage.close();
   await app.waitForText('Check your email');
   await app.restartApp();
   await app.waitForText('Check your email');
@@ -98,7 +99,7 @@ test('signs in with a new code after the first one expired', async () => {
   const newCode = await receiveCode(email, () =>
     app.tapButton('Send a new code'),
   );
-  await app.waitForText('New code sent');
+  await app.waitForAlert('New code sent');
   await typeCode(app, newCode);
 
   expect(await readProfileLabel(app)).toBe('Profile of Field Lead');

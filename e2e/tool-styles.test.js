@@ -1,5 +1,5 @@
 import { buildPdf } from '../test-utils/pdf-fixtures.js';
-import { openDrawing } from './support/panel-driver.js';
+import { openDrawing } from './support/drawing-setup.js';
 import { setUpTestApps } from './support/test-apps.js';
 
 const openApp = setUpTestApps();
@@ -16,9 +16,9 @@ test('each tool remembers its own colour across launches', async () => {
       .getByRole('radio', { checked: true })
       .getAttribute('aria-label');
   await panels.tapButtons('Pen', 'Pen');
-  await panels.tapControl('radio', 'Green');
+  await panels.selectOption('Green');
   await app.tapButton('Cloud');
-  await panels.tapControl('radio', 'Purple');
+  await panels.selectOption('Purple');
   await app.tapButton('Back');
 
   await app.restartApp();

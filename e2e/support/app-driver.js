@@ -1,4 +1,5 @@
 import { createTestAccount } from '../../dev/backend/testing/accounts.js';
+import { createAlertDriver } from './alert-driver.js';
 import { createDeviceDriver } from './device-driver.js';
 import { signIn } from './sign-in-driver.js';
 import { createTouchDriver } from './touch-driver.js';
@@ -79,12 +80,17 @@ async function createAppDriver(
 
   return {
     ...createDeviceDriver(page),
+    ...(await createAlertDriver(page)),
     page,
     consoleErrors,
     touch: await createTouchDriver(page),
     getButton,
     getText,
     tapButton: name => getButton(name).tap(),
+    tapDialogButton: name =>
+      page.getByRole('dialog').getByRole('button', { name, exact: true }).tap(),
+    tapMenuItem: name =>
+      page.getByRole('menuitem', { name, exact: true }).tap(),
     waitForText: text => getText(text).waitFor(),
     openTab: name => page.getByRole('tab', { name }).tap(),
     pickFile,

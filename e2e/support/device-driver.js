@@ -25,6 +25,14 @@ export function createDeviceDriver(page) {
     await context.setOffline(isOffline);
   }
 
+  // The preview does not buffer links, so the screen's effects must have subscribed first.
+  async function openDeepLink(url) {
+    await page.evaluate(
+      'new Promise(resolve => requestIdleCallback(() => resolve()))',
+    );
+    await page.evaluate(`location.hash = ${JSON.stringify(url)}`);
+  }
+
   const listStoredFiles = () =>
     page.evaluate('devServices.fileSystem.listAllFiles()');
 
@@ -46,8 +54,7 @@ export function createDeviceDriver(page) {
   return {
     setOffline,
     restartApp: () => page.goto(`${previewUrl}/?empty`),
-    openDeepLink: url =>
-      page.evaluate(`location.hash = ${JSON.stringify(url)}`),
+    openDeepLink,
     listStoredFiles,
     readStoredFile,
     readRecords,

@@ -9,9 +9,11 @@ import {
 import { createMemorySource } from '../../src/pdf/byte-source.js';
 import { openPdfSource } from '../../src/pdf/pdf-file.js';
 import { createDeviceDriver } from './device-driver.js';
+import { waitForPixels } from './screen-pixels.js';
 import { createTouchDriver } from './touch-driver.js';
 
-const STILL_FRAME_COUNT = 4;
+// Exceeds the frames between a panel's layout and the start of the sheet's animation.
+const STABLE_FRAME_COUNT = 8;
 const MAX_PINCH_RADIUS_PX = 120;
 const MAX_PINCH_FACTOR = 8;
 // Keeps a zoomed rectangle clear of the hint bar and the floating buttons.
@@ -21,11 +23,11 @@ const ZOOM_MARGIN_PX = 64;
  * Resolves once `element` has not moved for `frameCount` frames. It runs in the page, so it
  * avoids async syntax, which Babel would turn into a call to a helper.
  */
-function waitForStillElement(element, frameCount) {
+function waitForStableElement(element, frameCount) {
   return new Promise(resolve => {
-    function checkFrame(previousBox, stillCount) {
+    function checkFrame(previousBox, stableCount) {
       const box = JSON.stringify(element.getBoundingClientRect());
-      const count = box === previousBox ? stillCount + 1 : 0;
+      const count = box === previousBox ? stableCount + 1 : 0;
       if (count >= frameCount) resolve();
       else requestAnimationFrame(() => checkFrame(box, count));
     }
@@ -60,9 +62,9 @@ export async function createEditorDriver(page) {
     return Number(label.match(/\d+/)[0]) - 1;
   }
 
-  /** Waits until the sheet is at rest, and returns the matrix from user space to the window. */
+  /** Waits until the sheet is stationary, and returns the matrix from user space to the window. */
   async function getUserToWindowMatrix() {
-    await paper.evaluate(waitForStillElement, STILL_FRAME_COUNT);
+    await paper.evaluate(waitForStableElement, STABLE_FRAME_COUNT);
     pdfFile ??= await openShownDocument();
     const { width, height, userToDisplay } = getPageTransform(
       await pdfFile.getPage(await getSheetIndex()),
@@ -77,13 +79,22 @@ export async function createEditorDriver(page) {
   const getWindowPoint = async point =>
     transformPoint(await getUserToWindowMatrix(), point);
 
-  /** Waits until the sheet is at rest, rendered and analyzed. */
+  /** Waits until the sheet is stationary, rendered and analyzed. */
   async function waitForSheet() {
     await getUserToWindowMatrix();
     await canvas
       .and(page.locator('[aria-busy="false"]'))
       .filter({ hasNot: page.locator('[aria-busy="true"]') })
       .waitFor();
+  }
+
+  async function goToNextSheet() {
+    const nextIndex = (await getSheetIndex()) + 1;
+    await page.getByRole('button', { name: 'Next sheet' }).tap();
+    await page
+      .getByRole('img', { name: `Drawing sheet ${nextIndex + 1},` })
+      .waitFor();
+    await waitForSheet();
   }
 
   const tapPoint = async point => touch.tapPoint(await getWindowPoint(point));
@@ -154,8 +165,12 @@ export async function createEditorDriver(page) {
       page
         .getByRole('img', { name: new RegExp(`, ${count} markups?$`) })
         .waitFor(),
+    /** Waits for a pixel near `point` that satisfies `isMatch`. See `waitForPixels`. */
+    waitForPixelsAt: async (point, radiusPx, isMatch) =>
+      waitForPixels(page, await getWindowPoint(point), radiusPx, isMatch),
     getSheetIndex,
     getWindowPoint,
+    goToNextSheet,
     selectTool,
     tapPoint,
     tapPoints,

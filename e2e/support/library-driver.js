@@ -1,6 +1,6 @@
 export async function chooseTileAction(app, title, actionLabel) {
   await app.tapButton(`More for ${title}`);
-  await app.page.getByRole('menuitem', { name: actionLabel }).tap();
+  await app.tapMenuItem(actionLabel);
 }
 
 /** Hands a file to the app as the share sheet does. */

@@ -8,6 +8,9 @@ export const isBlackPixel = ([red, green, blue]) =>
 export const isRedPixel = ([red, green, blue]) =>
   red > 150 && Math.max(green, blue) < 100;
 
+export const isYellowPixel = ([red, green, blue]) =>
+  Math.min(red, green) > blue + 30;
+
 /**
  * Waits until a pixel within `radiusPx` of the window point `center` satisfies `isMatch`, and returns
  * the window rectangle around all that do.

@@ -1,7 +1,7 @@
 import {
   ELEVATION,
   openSampleElevation,
-} from '../../e2e/support/panel-driver.js';
+} from '../../e2e/support/drawing-setup.js';
 import { buildPdf } from '../../test-utils/pdf-fixtures.js';
 
 export const scenes = {
@@ -10,7 +10,7 @@ export const scenes = {
     const { editor, panels } = await openSampleElevation(app);
     await editor.zoomToRect(ELEVATION.viewRect);
     await editor.selectTool('Dimension');
-    await panels.tapControl('radio', 'Horizontal');
+    await panels.selectOption('Horizontal');
     await editor.drawDimension([126, 612], [693, 612]);
     await editor.tapPoint([247.5, 387]);
     await editor.pressPoint([500, 420]);
@@ -37,8 +37,8 @@ export const scenes = {
     const { editor, panels } = await openSampleElevation(app, {
       isCalibrated: false,
     });
-    await panels.tapButtons('Next sheet', 'Next sheet');
-    await editor.waitForSheet();
+    await editor.goToNextSheet();
+    await editor.goToNextSheet();
     await panels.openScalePanel();
     await editor.waitForSheet();
     await editor.tapPoint([270, 189]);

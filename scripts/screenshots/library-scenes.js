@@ -37,7 +37,7 @@ export const scenes = {
 
     await app.tapButton(`More for ${SAMPLE_SET_TITLE}`);
     await saveScreenshot(app, 'library-menu');
-    await app.page.getByRole('menuitem', { name: 'Rename' }).tap();
+    await app.tapMenuItem('Rename');
     await saveScreenshot(app, 'library-rename');
     await app.tapButton('Cancel');
     await chooseTileAction(app, SAMPLE_SET_TITLE, 'Delete');
@@ -65,10 +65,7 @@ export const scenes = {
     });
     await app.waitForText('This PDF needs a password');
     await saveScreenshot(app, 'library-import-password');
-    await app.page
-      .getByRole('dialog')
-      .getByRole('button', { name: 'Cancel' })
-      .tap();
+    await app.tapDialogButton('Cancel');
 
     await injectRenderError(app);
     await app.openDocument(SAMPLE_SET_TITLE);

@@ -4,7 +4,7 @@ import {
   openDrawing,
   openLargeExport,
   openSampleElevation,
-} from '../../e2e/support/panel-driver.js';
+} from '../../e2e/support/drawing-setup.js';
 import { buildPdf, buildTextContent } from '../../test-utils/pdf-fixtures.js';
 
 const { cabinetCorners } = ELEVATION;
@@ -55,7 +55,7 @@ export const scenes = {
     await saveScreenshot(app, 'scale-notes');
     await app.tapButton('Use these scales');
     await panels.openScalePanel();
-    await panels.tapControl('radio', 'Regions');
+    await panels.selectOption('Regions');
     await saveScreenshot(app, 'scale-regions');
     await app.tapButton(/^Region 1/);
     await saveScreenshot(app, 'scale-region-selected');
@@ -70,7 +70,7 @@ export const scenes = {
     await app.tapButton(/^Sheet 4/);
     await editor.waitForSheet();
     await panels.openScalePanel();
-    await panels.tapControl('radio', 'Printed note');
+    await panels.selectOption('Printed note');
     await saveScreenshot(app, 'scale-no-note');
     await app.tapButton('Calibrate from a known length');
     await saveScreenshot(app, 'scale-calibrate');
@@ -92,10 +92,7 @@ export const scenes = {
     await saveScreenshot(app, 'hint-dimension');
     await editor.tapPoint(SECTION_POINT);
     await saveScreenshot(app, 'scale-choice');
-    await app.page
-      .getByRole('dialog')
-      .getByRole('button', { name: 'Cancel' })
-      .tap();
+    await app.tapDialogButton('Cancel');
     await editor.selectTool('Capture');
     await editor.zoomToRect(ELEVATION.viewRect);
     await editor.tapPoint(ELEVATION.overallWidthText);
@@ -117,7 +114,7 @@ export const scenes = {
     await saveScreenshot(app, 'dimension-inspector');
     await app.tapButton(/^Bottom/);
     await saveScreenshot(app, 'reading-menu');
-    await panels.tapControl('menuitem', 'Rename');
+    await app.tapMenuItem('Rename');
     await app.page
       .getByLabel('Where it was taken')
       .fill('At counter height, behind the backsplash');
@@ -162,7 +159,7 @@ export const scenes = {
     await app.tapButton('Done');
     await app.tapButton('Shapes');
     await saveScreenshot(app, 'shape-menu');
-    await panels.tapControl('menuitem', 'Region');
+    await app.tapMenuItem('Region');
     await app.tapButton('Stamp');
     await saveScreenshot(app, 'stamp-chooser');
     await app.tapButton(/^Field Verified/i);
@@ -175,10 +172,10 @@ export const scenes = {
     await editor.selectTool('Select');
     await editor.longPressPoint([480, 330]);
     await saveScreenshot(app, 'markup-menu');
-    await panels.tapControl('menuitem', 'Edit');
+    await app.tapMenuItem('Edit');
     await saveScreenshot(app, 'count-inspector');
     await panels.tapCommand('Schedule');
-    await panels.tapControl('radio', 'Markups');
+    await panels.selectOption('Markups');
     await saveScreenshot(app, 'schedule-markups');
     await panels.tapButtons(/sq ft/, /sq ft/);
     await saveScreenshot(app, 'area-inspector');
