@@ -87,6 +87,40 @@ function addDimension(document, page, sheetScale) {
   document.addMarkup(createMarkup('dimension', { page, geometry, scale }));
 }
 
+function assertPageIndex(pageIndex, sheetCount) {
+  if (!(
+    Number.isInteger(pageIndex) &&
+    pageIndex >= 0 &&
+    pageIndex < sheetCount
+  )) {
+    throw new Error(`--page must be an integer from 1 to ${sheetCount}`);
+  }
+}
+
+function describeFindings({ linework, analysis, markups, probes }) {
+  const sheetScale = analysis.proposal?.sheetScale;
+  return {
+    noteRatios: analysis.notes.map(note => note.ratio),
+    sheetRatios: listScales(sheetScale).map(scale => scale.ratio),
+    printedDimensions: analysis.printedDimensions.map(
+      ({ text, printedLengthMm, start, end }) => ({
+        text,
+        printedLengthMm,
+        start,
+        end,
+      }),
+    ),
+    markups: markups.map(markup => ({
+      kind: markup.kind,
+      lengthMm: getMeasuredLengthMm(markup),
+    })),
+    probes: probes.map(point => ({
+      ratio: resolveScale(sheetScale, [point]).scale?.ratio ?? null,
+      snap: findSnap({ linework, point, tolerance: SNAP_TOLERANCE_PT }),
+    })),
+  };
+}
+
 async function inspectPage(services, options) {
   const { inputPath, pageIndex, probes, outputPath } = options;
   const { fileSystem } = services;
@@ -98,13 +132,7 @@ async function inspectPage(services, options) {
   const { id, sheetCount } = await library.importDocument({
     file: createIncomingFile(fileSystem, inputPath),
   });
-  if (!(
-    Number.isInteger(pageIndex) &&
-    pageIndex >= 0 &&
-    pageIndex < sheetCount
-  )) {
-    throw new Error(`--page must be an integer from 1 to ${sheetCount}`);
-  }
+  assertPageIndex(pageIndex, sheetCount);
 
   const startTimeMs = performance.now();
   const session = await library.openDocument(id);
@@ -137,24 +165,7 @@ async function inspectPage(services, options) {
       pageCount: sheetCount,
       segmentCount: linework?.segmentCount ?? 0,
       openDurationMs,
-      noteRatios: analysis.notes.map(note => note.ratio),
-      sheetRatios: listScales(sheetScale).map(scale => scale.ratio),
-      printedDimensions: analysis.printedDimensions.map(
-        ({ text, printedLengthMm, start, end }) => ({
-          text,
-          printedLengthMm,
-          start,
-          end,
-        }),
-      ),
-      markups: markups.map(markup => ({
-        kind: markup.kind,
-        lengthMm: getMeasuredLengthMm(markup),
-      })),
-      probes: probes.map(point => ({
-        ratio: resolveScale(sheetScale, [point]).scale?.ratio ?? null,
-        snap: findSnap({ linework, point, tolerance: SNAP_TOLERANCE_PT }),
-      })),
+      ...describeFindings({ linework, analysis, markups, probes }),
     };
   } finally {
     await session.close();
