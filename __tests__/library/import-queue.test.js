@@ -37,3 +37,13 @@ test('releases the source of a refused file', async () => {
 
   expect(releaseSource).toHaveBeenCalledTimes(1);
 });
+
+test('completes an import whose source cannot be released', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  const queue = createImportQueue({ importDocument: jest.fn() });
+  const releaseSource = jest.fn().mockRejectedValue(new Error('EACCES'));
+
+  const completion = queue.importFile({ name: 'plan.pdf', releaseSource });
+
+  await expect(completion).resolves.toBeUndefined();
+});

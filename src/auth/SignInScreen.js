@@ -5,11 +5,12 @@ import { CodeForm } from './CodeForm.js';
 import { EmailForm } from './EmailForm.js';
 import { NameForm } from './NameForm.js';
 import { SignInLayout } from './SignInLayout.js';
+import { useSignOut } from './use-sign-out.js';
 
 /** Email, then code, then the name if this is the account's first sign-in. */
 export function SignInScreen() {
-  const authSession = useAuthSession();
-  const { user, signInRequest } = useStore(authSession.store);
+  const signOut = useSignOut();
+  const { user, signInRequest } = useStore(useAuthSession().store);
 
   if (!user && !signInRequest) {
     return (
@@ -21,11 +22,7 @@ export function SignInScreen() {
   return (
     <SignInLayout>
       {user ? <NameForm /> : <CodeForm email={signInRequest.email} />}
-      <Button
-        label="Use a different email"
-        variant="ghost"
-        onPress={authSession.signOut}
-      />
+      <Button label="Use a different email" variant="ghost" onPress={signOut} />
     </SignInLayout>
   );
 }

@@ -2,6 +2,15 @@ import { createStore } from 'zustand/vanilla';
 import { createTaskQueue } from '../core/task-queue.js';
 import { throwIfAborted } from '../core/time-slicer.js';
 
+// The outcome of the import does not depend on this, so a failure is only logged.
+async function releaseSource(file) {
+  try {
+    await file.releaseSource?.();
+  } catch (error) {
+    console.warn(`releaseSource of file ${file.name} failed`, error);
+  }
+}
+
 /**
  * Imports files one at a time. A job is `{ id, fileName, progress, error, passwordPrompt }`.
  * It leaves the store when it succeeds or is removed; a failed job stays until it is removed.
@@ -44,7 +53,7 @@ export function createImportQueue(library) {
     } catch (error) {
       updateJob(id, { error });
     }
-    await file.releaseSource?.();
+    await releaseSource(file);
   }
 
   return {

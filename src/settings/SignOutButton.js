@@ -1,7 +1,7 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import { useStore } from 'zustand';
-import { useAuthSession } from '../auth/auth-context.js';
+import { useSignOut } from '../auth/use-sign-out.js';
 import { selectUnsentActionCount } from '../sync/selectors.js';
 import { ConfirmDialog } from '../ui/ConfirmDialog.js';
 import { formatCount } from '../ui/format-count.js';
@@ -13,11 +13,11 @@ import { useWorkspace } from '../ui/workspace-context.js';
 
 export function SignOutButton() {
   const { library, sync } = useWorkspace();
-  const authSession = useAuthSession();
+  const signOut = useSignOut();
   const unsentActionCount = useStore(sync.store, selectUnsentActionCount);
   const [isConfirming, setIsConfirming] = useState(false);
 
-  async function signOut() {
+  async function saveAndSignOut() {
     setIsConfirming(false);
     await library.saveOpenDocuments();
     // Edits whose save failed exist only in memory, so signing out would lose them.
@@ -28,7 +28,7 @@ export function SignOutButton() {
       );
       return;
     }
-    await authSession.signOut();
+    await signOut();
   }
 
   return (
@@ -48,7 +48,7 @@ export function SignOutButton() {
         title="Sign out?"
         message="Your drawings stay on this device, hidden from other people. Signing in again needs a connection."
         confirmLabel={unsentActionCount > 0 ? 'Sign out anyway' : 'Sign out'}
-        onConfirm={signOut}
+        onConfirm={saveAndSignOut}
         onClose={() => setIsConfirming(false)}
       >
         {unsentActionCount > 0 && (

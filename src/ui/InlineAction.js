@@ -16,8 +16,10 @@ export function InlineAction({ label, color, onPress }) {
 
 const styles = StyleSheet.create({
   action: {
+    alignItems: 'center',
     justifyContent: 'center',
     minHeight: TOUCH_TARGET_PX,
+    minWidth: TOUCH_TARGET_PX,
     paddingHorizontal: spacing.md,
   },
 });

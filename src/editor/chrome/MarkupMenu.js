@@ -51,9 +51,14 @@ export function MarkupMenu() {
       onPress: () => editor.deleteMarkup(prompt.markupId),
     },
   ];
+  // A measurement can arrive after the prompt has closed, and must not open the menu.
   return (
     <View ref={originRef} collapsable={false} style={styles.origin}>
-      <Menu anchor={anchor} items={items} onClose={editor.cancelPrompt} />
+      <Menu
+        anchor={prompt && anchor}
+        items={items}
+        onClose={editor.cancelPrompt}
+      />
     </View>
   );
 }
