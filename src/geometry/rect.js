@@ -1,5 +1,6 @@
 // A rectangle is [minX, minY, maxX, maxY].
 import { transformPoint } from './matrix.js';
+import { getCrossProduct, subtractPoints } from './point.js';
 
 export const UNIT_SQUARE = Object.freeze([0, 0, 1, 1]);
 
@@ -72,6 +73,16 @@ export const isPointInRect = (point, rect) =>
 
 export const areRectsDisjoint = (a, b) =>
   a[0] > b[2] || a[2] < b[0] || a[1] > b[3] || a[3] < b[1];
+
+export function doesSegmentCrossRect(segment, rect) {
+  if (areRectsDisjoint(getBoundingRect(segment), rect)) return false;
+  const [start, end] = segment;
+  const direction = subtractPoints(end, start);
+  const sides = getRectCorners(rect).map(corner =>
+    getCrossProduct(direction, subtractPoints(corner, start)),
+  );
+  return Math.min(...sides) <= 0 && Math.max(...sides) >= 0;
+}
 
 export const isRectInRect = (inner, outer) =>
   inner[0] >= outer[0] &&

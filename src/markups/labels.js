@@ -35,6 +35,12 @@ export function measureLabel(label) {
   );
 }
 
+export function getLabelRect(label, [x, y]) {
+  const halfWidth = measureLabel(label) / 2;
+  const halfHeight = (LABEL_HEIGHT_EM * label.fontSize) / 2;
+  return [x - halfWidth, y - halfHeight, x + halfWidth, y + halfHeight];
+}
+
 const createBoxCommands = (frame, width, heightEm, fontSize) =>
   transformCommands(
     frame,

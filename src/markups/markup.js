@@ -38,7 +38,8 @@ export function createMarkup(kind, fields) {
 const getContextKey = ({ page, units }) =>
   `${page.rotation}/${getUnitsKey(units)}`;
 
-const buildKindDisplayList = memoizeByMarkup(
+/** Returns the items that Storypole draws for `markup`, even if it has a desktop appearance. */
+export const buildKindDisplayList = memoizeByMarkup(
   (markup, context) => KINDS[markup.kind].buildDisplayList(markup, context),
   getContextKey,
 );

@@ -11,12 +11,27 @@ function listScalesAt(layout, point) {
 }
 
 const describeLabel = (
-  { id, text, bounds, center, tags, lengthMm, bareNumber },
+  {
+    id,
+    text,
+    bounds,
+    center,
+    direction,
+    width,
+    fontSize,
+    tags,
+    lengthMm,
+    bareNumber,
+  },
   layout,
 ) => ({
   id,
   text,
   bounds,
+  center,
+  direction,
+  width,
+  fontSize,
   tags: [...new Set(tags)],
   printedLengthMm: lengthMm,
   ...(bareNumber && {

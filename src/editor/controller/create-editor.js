@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { selectPageMarkups } from '../../documents/store/document-store.js';
 import { TOOLS } from '../tools/tool-registry.js';
 import { publishDerivedState } from './derived-state.js';
+import { createDimensionActions } from './dimension-actions.js';
 import { INITIAL_STATE } from './editor-state.js';
 import { createHistoryActions } from './history-actions.js';
 import { createMeasurementActions } from './measurement-actions.js';
@@ -16,6 +17,7 @@ import { createToolActions } from './tool-actions.js';
 import { createViewActions } from './view-actions.js';
 
 const ACTION_FACTORIES = [
+  createDimensionActions,
   createHistoryActions,
   createMeasurementActions,
   createPageActions,

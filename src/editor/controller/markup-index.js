@@ -1,5 +1,6 @@
 import { expandRect, getRectArea } from '../../geometry/rect.js';
 import { createRectTree, searchRectTree } from '../../linework/rect-tree.js';
+import { hitTestLabel } from '../../markups/label-placement.js';
 import { getMarkupBounds, hitTestMarkup } from '../../markups/markup.js';
 
 const HIT_TOLERANCE_PX = 12;
@@ -40,4 +41,9 @@ export function findMarkupAt(editor, { point, pixelsPerPoint }) {
 export function isPointerOnMarkup(editor, { point, pixelsPerPoint }, markup) {
   const tolerance = HIT_TOLERANCE_PX / pixelsPerPoint;
   return hitTestMarkup(markup, point, tolerance, editor.getMarkupContext());
+}
+
+export function isPointerOnLabel(editor, { point, pixelsPerPoint }, markup) {
+  const tolerance = HIT_TOLERANCE_PX / pixelsPerPoint;
+  return hitTestLabel(markup, point, tolerance, editor.getMarkupContext());
 }

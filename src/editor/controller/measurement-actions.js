@@ -37,9 +37,10 @@ export function createMeasurementActions(editor) {
 
   function storeMarkup(markup, { original, onCommit }) {
     editor.resetTool();
+    const placedMarkup = editor.placeLabel(markup);
     const storedMarkup = markup.id
-      ? updateMarkup(markup, original)
-      : document.addMarkup(markup);
+      ? updateMarkup(placedMarkup, original)
+      : document.addMarkup(placedMarkup);
     onCommit?.(storedMarkup);
     if (needsTypedReading(storedMarkup)) {
       setState({ selectedMarkupId: storedMarkup.id, panel: 'keypad' });

@@ -3,6 +3,7 @@ import { getContainmentShift } from '../../canvas/viewport.js';
 import { addPoints } from '../../geometry/point.js';
 import { getBoundingRect } from '../../geometry/rect.js';
 import { replacePoint } from '../../markups/handles.js';
+import { dragLabel } from '../../markups/label-placement.js';
 import { getMarkupBounds, translateMarkup } from '../../markups/markup.js';
 import { getTextBox } from '../../markups/text-box.js';
 
@@ -16,6 +17,16 @@ export function moveOntoPage(editor, markup) {
   const bounds = getMarkupBounds(markup, context);
   const shift = getContainmentShift(bounds, context.page.cropBox);
   return shift.some(Boolean) ? translateMarkup(markup, shift) : markup;
+}
+
+export function dragLabelWithinPage(editor, dimension, startPoint, endPoint) {
+  const context = editor.getMarkupContext();
+  const dragged = dragLabel(dimension, startPoint, endPoint, context);
+  const shift = getContainmentShift(
+    getMarkupBounds(dragged, context),
+    context.page.cropBox,
+  );
+  return dragLabel(dimension, startPoint, addPoints(endPoint, shift), context);
 }
 
 /** Moves only the box of a text or callout, so that a callout keeps its tip. */

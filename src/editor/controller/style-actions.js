@@ -23,10 +23,10 @@ export function createStyleActions(editor) {
   let lastEdit = { time: 0, seriesIndex: 0 };
 
   /** Returns the user-space size of one pixel of a tool's style. */
-  function getSizeFactor() {
+  function getSizeFactor(maxFactor = Infinity) {
     const { viewport, page } = getState();
     return Math.max(
-      1 / viewport.scale,
+      Math.min(1 / viewport.scale, maxFactor),
       MIN_PAPER_POINTS_PER_PIXEL / page.userUnit,
     );
   }
@@ -41,7 +41,8 @@ export function createStyleActions(editor) {
     return applyInkColor({ ...DEFAULT_STYLES[kind], ...savedStyle });
   }
 
-  const getDraftStyle = kind => scaleSizes(getToolStyle(kind), getSizeFactor());
+  const getDraftStyle = (kind, maxSizeFactor) =>
+    scaleSizes(getToolStyle(kind), getSizeFactor(maxSizeFactor));
 
   /** Returns a new markup on the current page in the style of the tool `kind`. */
   function createDraft(kind, geometry, fields) {

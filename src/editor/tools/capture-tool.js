@@ -1,4 +1,4 @@
-import { getDistance } from '../../geometry/point.js';
+import { getDistance, offsetPoint } from '../../geometry/point.js';
 import { moveHandle } from '../../markups/markup.js';
 import { resolvePrintedLength } from '../../scale/printed-length.js';
 import { findMarkupAt, searchMarkups } from '../controller/markup-index.js';
@@ -9,12 +9,24 @@ import { findLabelAt } from './touch-targets.js';
 
 // Covers the rounding of coordinates in the saved file.
 const SAME_POINT_TOLERANCE_PT = 0.01;
+// A capture is sized for a zoom at which the printed text is at least this large, so that it fits among its neighbours.
+const MIN_PRINTED_FONT_SIZE_PX = 13;
 
 function listPrintedDimensions(editor) {
   const { analysis } = editor.getState();
   return analysis
     ? [...analysis.printedDimensions, ...analysis.unclearDimensions]
     : [];
+}
+
+function describePrintedText({ bounds, center, direction, width }, { points }) {
+  return {
+    bounds,
+    centerline: [-width / 2, width / 2].map(distance =>
+      offsetPoint(center, direction, distance),
+    ),
+    witnessPoints: points,
+  };
 }
 
 function commitCapture(editor, printed, dimension) {
@@ -28,6 +40,7 @@ function commitCapture(editor, printed, dimension) {
     lengthMm,
     source: 'captured',
     createdAt: Date.now(),
+    printedText: describePrintedText(printed, dimension.geometry),
   };
   const [startLeg, endLeg] = dimension.legs;
   const legs = [startLeg, { ...endLeg, tags: printed.tags }];
@@ -57,10 +70,17 @@ function capturePrintedSpan(editor, printed) {
     editor.selectMarkup(existingCapture.id);
     return;
   }
-  const draft = editor.createDraft('dimension', {
-    points: printed.witnessPoints,
-    orientation: 'aligned',
-  });
+  const draft = editor.createDraft(
+    'dimension',
+    { points: printed.witnessPoints, orientation: 'aligned' },
+    {
+      dNumber: editor.document.store.getState().nextDNumber,
+      style: editor.getDraftStyle(
+        'dimension',
+        printed.fontSize / MIN_PRINTED_FONT_SIZE_PX,
+      ),
+    },
+  );
   const dimension = moveHandle(draft, 'offset', printed.start);
   commitCapture(editor, printed, applyPreviewScale(editor, dimension));
 }

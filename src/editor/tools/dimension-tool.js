@@ -94,7 +94,10 @@ export const dimensionTool = {
   hasSnap: true,
   hasOrientation: true,
   getHint: getTwoPointHint,
-  startDrag: editor => startDimensionPlacement(editor, editor.commitMarkup),
+  startDrag: editor =>
+    startDimensionPlacement(editor, dimension =>
+      editor.commitMarkup(editor.placeLine(dimension)),
+    ),
   findMenuTarget: findPointToolMenuTarget,
   getOverlay: getDraftPointOverlay,
   getActiveScale: getPlacementScale,

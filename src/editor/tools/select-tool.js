@@ -4,10 +4,18 @@ import {
   moveHandle,
   translateMarkup,
 } from '../../markups/markup.js';
-import { findMarkupAt, isPointerOnMarkup } from '../controller/markup-index.js';
+import {
+  findMarkupAt,
+  isPointerOnLabel,
+  isPointerOnMarkup,
+} from '../controller/markup-index.js';
 import { getMarkupName } from '../controller/markup-messages.js';
 import { applyPreviewScale } from '../controller/measurement-scale.js';
-import { clampToPage, moveOntoPage } from '../controller/page-bounds.js';
+import {
+  clampToPage,
+  dragLabelWithinPage,
+  moveOntoPage,
+} from '../controller/page-bounds.js';
 import { findMeasurementOverPhoto } from '../controller/photo-markups.js';
 import { applyGrabOffset, findCursor } from './cursor.js';
 import { findHandleAt } from './touch-targets.js';
@@ -53,6 +61,8 @@ function startDrag(editor, startPointer) {
     return null;
   }
 
+  const isLabelDrag = isPointerOnLabel(editor, startPointer, original);
+
   function dragMarkup(pointer) {
     if (handle) {
       const handlePointer = applyGrabOffset(
@@ -61,6 +71,16 @@ function startDrag(editor, startPointer) {
         handle.point,
       );
       return reshapeMarkup(editor, original, handle, handlePointer);
+    }
+    if (isLabelDrag) {
+      return {
+        markup: dragLabelWithinPage(
+          editor,
+          original,
+          startPointer.point,
+          pointer.point,
+        ),
+      };
     }
     const movement = subtractPoints(pointer.point, startPointer.point);
     return {

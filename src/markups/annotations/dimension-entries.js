@@ -7,8 +7,8 @@ import {
   subtractPoints,
 } from '../../geometry/point.js';
 import { getDict, getNumber } from '../../pdf/pdf-objects.js';
-import { LEG_EXTENSION_EM } from '../dimension-drawing.js';
 import { getDimensionLine, getOffsetOfPoint } from '../dimension-geometry.js';
+import { LEG_EXTENSION_EM } from '../dimension-layout.js';
 import { formatCaption, summarizeDimension } from '../dimension-summary.js';
 import { getLineEnding } from '../line-caps.js';
 import {
@@ -120,6 +120,7 @@ export function writeDimension(markup, { units }) {
     privateData: {
       scale,
       projection,
+      labelPosition: markup.geometry.labelPosition,
       dNumber,
       previousDNumber,
       legs,
@@ -175,9 +176,13 @@ export function readDimension(annotation, page) {
     privateData.kind === 'dimension' ||
     (scale && !hasAdjustedValue(dict) && !contradictsLength(dict, measuredMm));
   if (!isLive) return null;
+  const { labelPosition } = privateData;
   const { startCapStyle, ...style } = readCappedLineStyle(dict);
   return {
-    geometry: readGeometry(annotation, page),
+    geometry: {
+      ...readGeometry(annotation, page),
+      ...(labelPosition?.offset && { labelPosition }),
+    },
     style,
     scale,
     isOverPhoto: privateData.isOverPhoto ?? false,

@@ -133,6 +133,7 @@ const SCHEMA = createDictType({
   dNumber: NUMBER,
   previousDNumber: NUMBER,
   projection: createDictType({ axis: POINT, endOffset: NUMBER }),
+  labelPosition: createDictType({ offset: POINT, isPinned: BOOLEAN }),
   legs: createArrayType(
     createDictType({ trim: NUMBER, tags: createArrayType(TEXT) }),
   ),
@@ -144,6 +145,11 @@ const SCHEMA = createDictType({
       source: TEXT,
       createdAt: NUMBER,
       updatedAt: NUMBER,
+      printedText: createDictType({
+        bounds: RECT,
+        centerline: createArrayType(POINT),
+        witnessPoints: createArrayType(POINT),
+      }),
     }),
   ),
   governingReadingId: TEXT,

@@ -20,12 +20,12 @@ const TAG_MEANINGS = new Map([
 const mergeTags = (tags, otherTags) => [...new Set([...tags, ...otherTags])];
 
 export function EndTagsPanel({ dimension, legIndex, onBack }) {
-  const { document } = useEditor();
+  const { updateDimension } = useEditor();
   const [isAddingCustomTag, setIsAddingCustomTag] = useState(false);
   const { tags } = dimension.legs[legIndex];
 
   function setTags(nextTags) {
-    document.updateMarkup(dimension.id, draft => {
+    updateDimension(dimension.id, draft => {
       draft.legs[legIndex].tags = nextTags;
     });
   }

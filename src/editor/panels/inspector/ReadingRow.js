@@ -21,7 +21,7 @@ const SOURCE_NAMES = {
 
 /** A row of the readings table. A stored reading opens a menu; the measured one is derived and has none. */
 export function ReadingRow({ dimension, reading, isFlagged, onRetype }) {
-  const { document, showUndoToast } = useEditor();
+  const { updateDimension, showUndoToast } = useEditor();
   const menu = useMenu();
   const [isRenaming, setIsRenaming] = useState(false);
   const isTyped = reading.source === 'typed';
@@ -31,9 +31,7 @@ export function ReadingRow({ dimension, reading, isFlagged, onRetype }) {
   const valueText = formatReading(reading, useUnits());
 
   function deleteReading() {
-    document.updateMarkup(dimension.id, draft =>
-      removeReading(draft, reading.id),
-    );
+    updateDimension(dimension.id, draft => removeReading(draft, reading.id));
     showUndoToast('Reading deleted.');
   }
 
@@ -46,7 +44,7 @@ export function ReadingRow({ dimension, reading, isFlagged, onRetype }) {
   const typedItems = [
     { label: 'Retype value', icon: Pencil, onPress: onRetype },
     { label: 'Rename', icon: Tag, onPress: () => setIsRenaming(true) },
-    createGoverningItem(document, dimension, reading.id),
+    createGoverningItem(updateDimension, dimension, reading.id),
     deleteItem,
   ];
 
@@ -85,7 +83,7 @@ export function ReadingRow({ dimension, reading, isFlagged, onRetype }) {
         isVisible={isRenaming}
         initialValue={reading.label}
         onSubmit={label =>
-          document.updateMarkup(dimension.id, draft =>
+          updateDimension(dimension.id, draft =>
             renameReading(draft, reading.id, label),
           )
         }
@@ -95,13 +93,13 @@ export function ReadingRow({ dimension, reading, isFlagged, onRetype }) {
   );
 }
 
-function createGoverningItem(document, dimension, readingId) {
+function createGoverningItem(updateDimension, dimension, readingId) {
   const isChosen = dimension.governingReadingId === readingId;
   return {
     label: isChosen ? 'Let the smallest govern' : 'Make this one govern',
     icon: isChosen ? ArrowDownToLine : Check,
     onPress: () =>
-      document.updateMarkup(dimension.id, draft => {
+      updateDimension(dimension.id, draft => {
         draft.governingReadingId = isChosen ? null : readingId;
       }),
   };

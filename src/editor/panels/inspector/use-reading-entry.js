@@ -38,7 +38,7 @@ export function useReadingEntry(dimension, initialReading) {
   );
 
   function writeLength(lengthMm) {
-    editor.document.updateMarkup(
+    editor.updateDimension(
       dimension.id,
       draft => applyTypedLength(draft, target, lengthMm, Date.now()),
       {

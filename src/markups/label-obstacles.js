@@ -1,0 +1,59 @@
+// What a dimension's label must not cover. `sheet` is { context, markups, linework, printedDimensions }.
+import { invertMatrix, transformPoint } from '../geometry/matrix.js';
+import { getPolylineEdges } from '../geometry/polygon.js';
+import {
+  areRectsDisjoint,
+  doesSegmentCrossRect,
+  transformRect,
+} from '../geometry/rect.js';
+import { getDisplayListBounds } from './display-list.js';
+import { buildKindDisplayList, getMarkupBounds } from './markup.js';
+import { getCommandPoints } from './path-commands.js';
+
+const listTextRects = items =>
+  items
+    .filter(({ type }) => type === 'text')
+    .map(item => getDisplayListBounds([item], []));
+
+const listStrokedSegments = items =>
+  items
+    .filter(({ stroke }) => stroke)
+    .flatMap(({ commands }) => getPolylineEdges(getCommandPoints(commands)));
+
+// A later capture draws over these lines.
+const listPrintedSegments = ({ start, end, witnessPoints }) =>
+  getPolylineEdges([witnessPoints[0], start, end, witnessPoints[1]]);
+
+/**
+ * Returns the `textRects` and the `segments` of other dimensions near `localRect`, printed or drawn.
+ * `localRect` and the result are in the coordinates of `frame`.
+ */
+export function findObstacles(dimension, sheet, frame, localRect) {
+  const { context, markups, linework, printedDimensions } = sheet;
+  const searchRect = transformRect(frame, localRect);
+  const userToLocal = invertMatrix(frame);
+  const isNear = rect => !areRectsDisjoint(rect, searchRect);
+  const neighbors = markups.filter(
+    markup =>
+      markup.id !== dimension.id && isNear(getMarkupBounds(markup, context)),
+  );
+  const buildItems = markup => buildKindDisplayList(markup, context);
+  const textRects = [
+    ...(linework?.textRuns ?? []).map(({ bounds }) => bounds),
+    ...listTextRects(neighbors.flatMap(buildItems)),
+  ];
+  const segments = [
+    ...printedDimensions.flatMap(listPrintedSegments),
+    ...listStrokedSegments(
+      neighbors.filter(({ kind }) => kind === 'dimension').flatMap(buildItems),
+    ),
+  ];
+  return {
+    textRects: textRects
+      .filter(isNear)
+      .map(rect => transformRect(userToLocal, rect)),
+    segments: segments
+      .filter(segment => doesSegmentCrossRect(segment, searchRect))
+      .map(segment => segment.map(point => transformPoint(userToLocal, point))),
+  };
+}
