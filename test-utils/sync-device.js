@@ -20,14 +20,12 @@ export const WORK_ORDERS = [
 ];
 
 /** Resolves to new accounts in route order: Project Lead, Field Lead, Shop Foreman. */
-export async function createRouteAccounts(inkColors = []) {
-  const accounts = [];
-  for (const displayName of ['Project Lead', 'Field Lead', 'Shop Foreman']) {
-    const inkColor = inkColors[accounts.length];
-    accounts.push(await createTestAccount({ displayName, inkColor }));
-  }
-  return accounts;
-}
+export const createRouteAccounts = () =>
+  Promise.all(
+    ['Project Lead', 'Field Lead', 'Shop Foreman'].map(displayName =>
+      createTestAccount({ displayName }),
+    ),
+  );
 
 /** Returns a draft of `kind` on the first page. */
 export function createDraft(

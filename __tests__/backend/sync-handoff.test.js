@@ -67,6 +67,32 @@ test('sends the dimensions of both devices, with the later one renumbered', asyn
   ]);
 });
 
+test('sends the markers that both devices added to one count', async () => {
+  const { tablet, phone, id, waitForDraft, returnToOwner } =
+    await startReviewOnTwoDevices();
+  const count = await tablet.editCheckSet(id, document =>
+    document.addMarkup(createDraft('count', { points: [[100, 100]] })),
+  );
+  const addMarker = x => document =>
+    document.updateMarkup(count.id, draft => {
+      draft.geometry.points.push([x, 100]);
+    });
+  await waitForDraft(phone);
+  [tablet, phone].forEach(device => device.setOnline(false));
+  await phone.editCheckSet(id, addMarker(300));
+  await tablet.editCheckSet(id, addMarker(200));
+
+  [tablet, phone].forEach(device => device.setOnline(true));
+  await waitUntil(
+    async () =>
+      (await tablet.readContent(id)).markups[0].geometry.points.length > 2,
+    "the phone's marker",
+  );
+
+  const [{ geometry }] = await returnToOwner(tablet);
+  expect(geometry.points.map(([x]) => Math.round(x))).toEqual([100, 200, 300]);
+});
+
 test('carries a photo through the other device to the next person', async () => {
   const { owner, tablet, phone, id, waitForDraft, returnToOwner } =
     await startReviewOnTwoDevices();

@@ -200,6 +200,41 @@ describe('readings', () => {
   });
 });
 
+describe('count markers', () => {
+  const createGeometry = xs => ({ points: xs.map(x => [x, 0]) });
+
+  test.each([
+    ['each device adds one', [1, 2, 3], [1, 2, 4], [[1, 2, 3, 4]]],
+    ['one adds and the other removes', [1, 2, 3], [2], [[2, 3]]],
+    ['one moves and the other adds', [7, 2], [1, 2, 3], [[7, 2, 3]]],
+    ['both move the whole count', [11, 12], [21, 22], [[21, 22]]],
+    ['both add one at the same point', [1, 2, 3], [1, 2, 3], [[1, 2, 3]]],
+    ['each removes a different one of two', [1], [2], []],
+  ])('merges when %s', (_, tabletXs, phoneXs, expectedCounts) => {
+    const [tablet, phone] = createDevices();
+    const { id } = tablet.addMarkup({
+      kind: 'count',
+      pageIndex: 0,
+      geometry: createGeometry([1, 2]),
+    });
+    phone.mergeFrom(tablet);
+    const setMarkers = (device, xs) =>
+      device.updateMarkup(id, count => ({
+        ...count,
+        geometry: createGeometry(xs),
+      }));
+    setMarkers(tablet, tabletXs);
+    setMarkers(phone, phoneXs);
+
+    tablet.mergeFrom(phone);
+    tablet.mergeFrom(phone);
+
+    expect(tablet.listMarkups().map(({ geometry }) => geometry)).toEqual(
+      expectedCounts.map(createGeometry),
+    );
+  });
+});
+
 describe('scales', () => {
   const createSheetScale = ratio => ({ scale: { ratio }, regions: [] });
 

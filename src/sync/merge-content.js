@@ -1,5 +1,7 @@
 import isDeepEqual from 'fast-deep-equal';
 import { produce } from 'immer';
+import { listMarkers } from '../documents/store/count-markers.js';
+import { mergeCounts } from './merge-counts.js';
 
 function mergeTimes(localTimes, remoteTimes) {
   const times = { ...localTimes };
@@ -121,15 +123,23 @@ function mergeSheetScales(local, remote) {
  * absent from one copy is kept, and copies can be merged repeatedly in any order.
  */
 export function mergeContent({ local, remote, userId }) {
+  const deletedAtById = mergeTimes(
+    local.syncState.deletedAtById,
+    remote.syncState.deletedAtById,
+  );
+  const { markups, markersByCountId } = mergeCounts({
+    markups: mergeMarkups(local.markups, remote.markups, deletedAtById),
+    local,
+    remote,
+    deletedAtById,
+  });
   const syncState = {
     checkSetRevision: Math.max(
       local.syncState.checkSetRevision,
       remote.syncState.checkSetRevision,
     ),
-    deletedAtById: mergeTimes(
-      local.syncState.deletedAtById,
-      remote.syncState.deletedAtById,
-    ),
+    deletedAtById,
+    markersByCountId,
     scaleUpdatedAtByPage: mergeTimes(
       local.syncState.scaleUpdatedAtByPage,
       remote.syncState.scaleUpdatedAtByPage,
@@ -137,7 +147,7 @@ export function mergeContent({ local, remote, userId }) {
   };
   return {
     ...renumberDuplicates(
-      mergeMarkups(local.markups, remote.markups, syncState.deletedAtById),
+      markups,
       Math.max(local.nextDNumber, remote.nextDNumber),
       userId,
     ),
@@ -147,16 +157,18 @@ export function mergeContent({ local, remote, userId }) {
 }
 
 function listVersions({ markups, nextDNumber, syncState }) {
+  const listParts = markup =>
+    markup.kind === 'count'
+      ? listMarkers(markup, syncState)
+      : (markup.readings ?? []);
+  const formatVersion = ({ id, updatedAt = 0 }) => `${id}@${updatedAt}`;
   return [
     nextDNumber,
     markups
-      .map(({ id, updatedAt, dNumber, readings }) => [
-        id,
-        updatedAt,
-        dNumber,
-        readings
-          ?.map(reading => `${reading.id}@${reading.updatedAt ?? 0}`)
-          .sort(),
+      .map(markup => [
+        formatVersion(markup),
+        markup.dNumber,
+        listParts(markup).map(formatVersion).sort(),
       ])
       .sort(),
     Object.entries(syncState.deletedAtById).sort(),

@@ -1,12 +1,18 @@
 import { produce } from 'immer';
+import { listMarkers, stampMarkers } from './count-markers.js';
 
 /**
  * Returns the `syncState` of a document that has just become a check set. It is
  * saved in the PDF with the markups, so the two cannot disagree after a crash.
- * `deletedAtById` holds the ids of markups and of typed readings.
+ * `deletedAtById` holds the ids of markups, typed readings and count markers.
  */
 export function createSyncState() {
-  return { checkSetRevision: 0, deletedAtById: {}, scaleUpdatedAtByPage: {} };
+  return {
+    checkSetRevision: 0,
+    deletedAtById: {},
+    scaleUpdatedAtByPage: {},
+    markersByCountId: {},
+  };
 }
 
 /** Returns `time`, or the next millisecond if the clock is not past `previousTime`. */
@@ -71,6 +77,17 @@ export function stampChanges({ content, previousContent, patches, time }) {
           deletedAtById: draft.syncState.deletedAtById,
           changedAt,
         });
+        if (previousContent.markups[key]?.kind === 'count') {
+          stampMarkers({
+            count: content.markups[key],
+            previousMarkers: listMarkers(
+              previousContent.markups[key],
+              content.syncState,
+            ),
+            syncState: draft.syncState,
+            changedAt,
+          });
+        }
       } else {
         draft.syncState.deletedAtById[key] = changedAt;
       }
