@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { hasUnsentMarks } from '../../sync/check-set-documents.js';
 import { Button } from '../../ui/Button.js';
 import { Notice } from '../../ui/Notice.js';
-import { spacing } from '../../ui/theme.js';
+import { colors, spacing } from '../../ui/theme.js';
 import { useLayout } from '../../ui/use-layout.js';
 import { useWorkspace } from '../../ui/workspace-context.js';
 import { RouteDialog } from '../RouteDialog.js';
@@ -77,7 +77,7 @@ function LoadedDetail({ checkSet, onRemoved }) {
         <RouteHistory checkSet={checkSet} />
       </ScrollView>
       {items.length > 0 && (
-        <View style={[styles.actions, { padding }]}>
+        <View style={[styles.actions, isCompact && styles.compactActions]}>
           {items.map(item => (
             <Button
               key={item.label}
@@ -100,7 +100,15 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     gap: spacing.md,
     justifyContent: 'flex-end',
+    padding: spacing.xl,
     paddingTop: spacing.md,
+  },
+  compactActions: {
+    borderTopColor: colors.border,
+    borderTopWidth: 1,
+    gap: spacing.sm,
+    paddingBottom: spacing.md,
+    paddingHorizontal: spacing.lg,
   },
   action: { maxWidth: '100%' },
   stretched: { flexGrow: 1 },

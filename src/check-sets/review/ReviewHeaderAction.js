@@ -8,6 +8,8 @@ import { RouteDialog } from '../RouteDialog.js';
 import { useCheckSet } from '../sync-hooks.js';
 import { useRouteActions } from '../use-route-actions.js';
 
+const MIN_INLINE_LABEL_WIDTH_PX = 820;
+
 /** Send on, Return and Complete in the editor's header. */
 export function ReviewHeaderAction({ checkSetId, onQueued }) {
   const checkSet = useCheckSet(checkSetId);
@@ -19,7 +21,9 @@ export function ReviewHeaderAction({ checkSetId, onQueued }) {
 function RouteMenu({ checkSet, onQueued }) {
   const editor = useEditor();
   const menu = useMenu();
-  const { isWide } = useLayout();
+  const { width, isCompact } = useLayout();
+  // The compact header gives this button a row of its own.
+  const hasLabel = isCompact || width >= MIN_INLINE_LABEL_WIDTH_PX;
   const { items, dialogProps } = useRouteActions(checkSet);
 
   function openMenu() {
@@ -37,7 +41,7 @@ function RouteMenu({ checkSet, onQueued }) {
   return (
     <>
       {items.length > 0 &&
-        (isWide ? (
+        (hasLabel ? (
           <Button variant="brand" {...buttonProps} />
         ) : (
           <IconButton color="brand" {...buttonProps} />
