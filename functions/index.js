@@ -1,4 +1,7 @@
-import { onDocumentCreated } from 'firebase-functions/firestore';
+import {
+  onDocumentCreated,
+  onDocumentUpdated,
+} from 'firebase-functions/firestore';
 import { HttpsError, onCall, onRequest } from 'firebase-functions/https';
 import { beforeUserCreated } from 'firebase-functions/identity';
 import * as logger from 'firebase-functions/logger';
@@ -9,6 +12,7 @@ import { authenticateCaller } from './accounts/authenticate-caller.js';
 import * as directory from './accounts/directory.js';
 import { handleCreateCheckSet } from './check-sets/create-check-set.js';
 import { deleteUnpublishedFiles } from './check-sets/delete-unpublished-files.js';
+import { updateCheckSetsOfUser } from './check-sets/disabled-users.js';
 import { notifyRecipient } from './check-sets/notify-recipient.js';
 import { handleRouteCheckSet } from './check-sets/route-check-set.js';
 import { serveHostedPage } from './mail/hosted-page.js';
@@ -68,6 +72,15 @@ export const setDisplayName = onEmployeeCall(directory.handleSetDisplayName);
 export const createCheckSet = onEmployeeCall(handleCreateCheckSet);
 
 export const routeCheckSet = onEmployeeCall(handleRouteCheckSet);
+
+export const processAccountChange = onDocumentUpdated(
+  { document: 'users/{userId}', retry: true },
+  async ({ data: { before, after } }) => {
+    if (before.get('isDisabled') !== after.get('isDisabled')) {
+      await updateCheckSetsOfUser(after.id);
+    }
+  },
+);
 
 export const processRouteEvent = onDocumentCreated(
   {

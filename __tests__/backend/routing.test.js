@@ -288,7 +288,7 @@ describe('a refused action', () => {
     await expectRefusal('NOT_YOUR_TURN', fieldLead, checkSet, 'returned');
   });
 
-  test('toward a disabled account changes nothing', async () => {
+  test('toward a disabled account does not move the set', async () => {
     const user = await createTestAccount();
     const checkSet = await createTestCheckSet(projectLead, [
       projectLead,
@@ -296,7 +296,10 @@ describe('a refused action', () => {
     ]);
     await setAccountDisabled(user.id, true);
 
-    await expectRefusal('RECIPIENT_DISABLED', projectLead, checkSet, 'sent');
+    expect(await getResultCode(postAction(projectLead, checkSet, 'sent'))).toBe(
+      'RECIPIENT_DISABLED',
+    );
+    expect(await readRouteEvents(projectLead, checkSet)).toEqual([]);
   });
 
   test("that names another participant's unpublished file changes nothing", async () => {

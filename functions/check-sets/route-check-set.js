@@ -6,8 +6,8 @@ import { createFileKey, parseFileKey } from '../shared/file-key.js';
 import { MAX_NOTE_LENGTH } from '../shared/limits.js';
 import { applyRouteAction, getAllowedActions } from '../shared/routing.js';
 import {
-  addInboxKeys,
   assertActiveRecipient,
+  commitRouteEvent,
   getCheckSetRef,
 } from './check-set-document.js';
 
@@ -48,8 +48,10 @@ function assertActionAllowed(checkSet, command, actorId) {
     );
   }
   if (!getAllowedActions(checkSet, actorId).includes(command.action)) {
+    const isRecipientDisabled =
+      command.action !== 'completed' && checkSet.disabledUserIds?.length > 0;
     throw createRefusal(
-      'ACTION_NOT_ALLOWED',
+      isRecipientDisabled ? 'RECIPIENT_DISABLED' : 'ACTION_NOT_ALLOWED',
       `action ${command.action} is not allowed at stepIndex ${checkSet.stepIndex}`,
     );
   }
@@ -70,28 +72,13 @@ function assertFilesPublishable(checkSet, revision, uploaderId) {
 
 function advanceCheckSet(checkSet, { action, revision }) {
   const fileKeys = listRevisionFiles(revision).map(file => file.key);
-  return addInboxKeys({
+  return {
     ...checkSet,
     ...applyRouteAction(checkSet, action),
-    revisionNumber: checkSet.revisionNumber + 1,
     revision,
     publishedFileKeys: [
       ...new Set([...checkSet.publishedFileKeys, ...fileKeys]),
     ],
-    updatedAt: Date.now(),
-  });
-}
-
-function buildRouteEvent(checkSet, { actionId, action, note }, actorId) {
-  return {
-    id: actionId,
-    checkSetId: checkSet.id,
-    actorId,
-    recipientId: checkSet.assigneeId,
-    action,
-    note,
-    at: checkSet.updatedAt,
-    revisionNumber: checkSet.revisionNumber,
   };
 }
 
@@ -121,18 +108,11 @@ async function runCommand(transaction, command, actorId) {
   assertFilesPublishable(storedCheckSet, command.revision, actorId);
 
   const checkSet = advanceCheckSet(storedCheckSet, command);
-  const stepUserId = checkSet.route[checkSet.stepIndex];
-  await assertActiveRecipient(stepUserId);
-  const workOrders = await transaction.get(
-    checkSetRef.collection('workOrders'),
-  );
-  const routeEvent = buildRouteEvent(checkSet, command, actorId);
-  transaction.set(checkSetRef, checkSet);
-  transaction.create(eventRef, routeEvent);
-  for (const workOrder of workOrders.docs) {
-    transaction.update(workOrder.ref, { assigneeId: stepUserId });
+  if (checkSet.assigneeId) {
+    await assertActiveRecipient(checkSet.assigneeId);
   }
-  return { routeEvent, checkSet };
+  const { actionId: id, action, note } = command;
+  return commitRouteEvent(transaction, checkSet, { id, actorId, action, note });
 }
 
 /**

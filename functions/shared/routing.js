@@ -7,25 +7,40 @@ export function getInitialRouteState({ ownerId, route }) {
   };
 }
 
+/** Returns the index of the nearest step with another, active user in the direction of `action`, or -1. */
+function findRecipientIndex(checkSet, action) {
+  const { route, stepIndex, assigneeId, disabledUserIds = [] } = checkSet;
+  const canReceive = userId =>
+    userId !== assigneeId && !disabledUserIds.includes(userId);
+  return action === 'sent'
+    ? route.findIndex((id, index) => index > stepIndex && canReceive(id))
+    : route.findLastIndex((id, index) => index < stepIndex && canReceive(id));
+}
+
 /** Returns the route actions that `userId` can take on the check set now. */
-export function getAllowedActions({ route, stepIndex, assigneeId }, userId) {
-  if (assigneeId !== userId) {
+export function getAllowedActions(checkSet, userId) {
+  if (checkSet.assigneeId !== userId) {
     return [];
   }
-  const forwardAction = stepIndex === route.length - 1 ? 'completed' : 'sent';
-  return stepIndex > 0 ? ['returned', forwardAction] : [forwardAction];
+  const hasRecipient = action => findRecipientIndex(checkSet, action) >= 0;
+  const forwardAction = hasRecipient('sent') ? 'sent' : 'completed';
+  return hasRecipient('returned')
+    ? ['returned', forwardAction]
+    : [forwardAction];
 }
 
 /** Returns the route state after an allowed `action`. */
-export function applyRouteAction({ route, stepIndex }, action) {
+export function applyRouteAction(checkSet, action) {
+  const { route, assigneeId } = checkSet;
   if (action === 'completed') {
+    const stepIndex = route.lastIndexOf(assigneeId);
     return { stepIndex, status: 'complete', assigneeId: null };
   }
-  const nextStepIndex = action === 'sent' ? stepIndex + 1 : stepIndex - 1;
+  const stepIndex = findRecipientIndex(checkSet, action);
   return {
-    stepIndex: nextStepIndex,
+    stepIndex,
     status: action === 'sent' ? 'inReview' : 'returned',
-    assigneeId: route[nextStepIndex],
+    assigneeId: route[stepIndex],
   };
 }
 

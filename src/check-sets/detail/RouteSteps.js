@@ -8,7 +8,10 @@ import { useUserLookup } from '../sync-hooks.js';
 
 const MIN_STEP_WIDTH_PX = 116;
 
-function getStepCaption({ status, stepIndex }, index) {
+function getStepCaption({ status, stepIndex, route, disabledUserIds }, index) {
+  if (disabledUserIds?.includes(route[index])) {
+    return 'Account disabled';
+  }
   if (index < stepIndex) {
     return 'Sent on';
   }
