@@ -118,6 +118,19 @@ test('ignores a late delivery of an older revision', async () => {
   ]);
 });
 
+test('accepts a later change to the same revision', async () => {
+  const inbox = await startTestInbox();
+  inbox.deliverPage('waiting', [createCheckSet('a')]);
+
+  inbox.deliverPage('waiting', [
+    createCheckSet('a', { updatedAt: 200, disabledUserIds: ['shop-foreman'] }),
+  ]);
+
+  expect(inbox.store.getState().checkSets.a.disabledUserIds).toEqual([
+    'shop-foreman',
+  ]);
+});
+
 test('fetches a cached check set that its group no longer lists', async () => {
   const inbox = await startTestInbox({
     getCheckSet: async (_, id) =>

@@ -72,7 +72,8 @@ export function getReadOnlyReason(checkSet, action, getUser) {
   if (!assignee.isSelf) {
     return `View only: this check set is with ${assignee.displayName}.`;
   }
-  return isUnsent(action)
+  // The base is already compacted, so a markup deleted before the first upload would be sent in it.
+  return isUnsent(action) || !checkSet.revision
     ? 'View only: this check set is waiting to be sent.'
     : null;
 }

@@ -1,3 +1,4 @@
+import { CodedError } from '../core/coded-error.js';
 import { getInboxGroup, INBOX_GROUPS } from './selectors.js';
 
 // The first page of 'waiting' is large enough for the count on the tab.
@@ -19,6 +20,15 @@ export const INITIAL_INBOX_STATE = {
   routeEvents: {},
 };
 
+/** Until its first Send on succeeds, a check set exists only as that action, which the user can discard. */
+const isPublished = ({ revisionNumber }) => revisionNumber > 0;
+
+/** Listeners and call results arrive in any order. A change of `disabledUserIds` raises only `updatedAt`. */
+const isNewer = (checkSet, knownCheckSet) =>
+  !knownCheckSet ||
+  (checkSet.revisionNumber - knownCheckSet.revisionNumber ||
+    checkSet.updatedAt - knownCheckSet.updatedAt) > 0;
+
 /** Keeps `store`'s check sets, their details and the directory live, and cached in `storage`. */
 export function createInbox({ store, storage, backend, userId }) {
   const unsubscribeByName = new Map();
@@ -36,13 +46,13 @@ export function createInbox({ store, storage, backend, userId }) {
 
   const reportError = error => store.setState({ inboxErrorCode: error.code });
 
-  /** Listeners and call results arrive in any order, so only a higher revisionNumber replaces a check set. */
   function addCheckSets(checkSets) {
     const knownCheckSets = store.getState().checkSets;
     const newEntries = checkSets
       .filter(
-        ({ id, revisionNumber }) =>
-          revisionNumber > (knownCheckSets[id]?.revisionNumber ?? -1),
+        checkSet =>
+          isPublished(checkSet) &&
+          isNewer(checkSet, knownCheckSets[checkSet.id]),
       )
       .map(checkSet => [checkSet.id, checkSet]);
     if (newEntries.length > 0) {
@@ -57,7 +67,14 @@ export function createInbox({ store, storage, backend, userId }) {
 
   async function refreshCheckSet(checkSetId) {
     try {
-      addCheckSets([await backend.getCheckSet(userId, checkSetId)]);
+      const checkSet = await backend.getCheckSet(userId, checkSetId);
+      if (!isPublished(checkSet)) {
+        throw new CodedError(
+          'CHECK_SET_NOT_FOUND',
+          `check set ${checkSetId} has no revision`,
+        );
+      }
+      addCheckSets([checkSet]);
     } catch (error) {
       if (error.code === 'CHECK_SET_NOT_FOUND') {
         const { [checkSetId]: removed, ...checkSets } =

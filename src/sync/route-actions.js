@@ -43,7 +43,7 @@ export function createRouteActions({
       route,
       workOrders: newWorkOrders,
     };
-    inbox.addCheckSets([await backend.createCheckSet(userId, request)]);
+    await backend.createCheckSet(userId, request);
   }
 
   /** The server checks this too, but only after the upload, which a completed set refuses for a less useful reason. */
@@ -80,16 +80,29 @@ export function createRouteActions({
     return { ...upload, documentId };
   }
 
-  async function sendAction(action, saveProgress) {
-    let { upload } = action;
-    if (!upload) {
-      if (action.newWorkOrders) {
-        await createOnServer(action);
-      }
-      upload = await uploadMarks(action.checkSet);
-      // After a lost reply the set may have moved on, so a retry must repeat only the same call.
-      await saveProgress({ upload });
+  /** Each attempt uploads again, since another device can have added marks after the last one. */
+  async function prepareUpload(action, saveProgress) {
+    if (action.upload && !action.checkSet.revision) {
+      return action.upload;
     }
+    if (action.newWorkOrders) {
+      await createOnServer(action);
+    }
+    try {
+      const upload = await uploadMarks(action.checkSet);
+      await saveProgress({ upload });
+      return upload;
+    } catch (error) {
+      // An earlier attempt can have moved the set and lost the reply. Repeating its call finds out.
+      if (error.code === 'STALE_REVISION' && action.upload) {
+        return action.upload;
+      }
+      throw error;
+    }
+  }
+
+  async function sendAction(action, saveProgress) {
+    const upload = await prepareUpload(action, saveProgress);
     const { checkSet, routeEvent } = await backend.routeCheckSet(userId, {
       checkSetId: action.checkSet.id,
       actionId: action.id,
@@ -98,7 +111,9 @@ export function createRouteActions({
       baseRevisionNumber: action.checkSet.revisionNumber,
       revision: upload.revision,
     });
-    if (library.getRecord(upload.documentId)) {
+    const isUploadCurrent =
+      checkSet.revision.update?.hash === upload.revision.update?.hash;
+    if (isUploadCurrent && library.getRecord(upload.documentId)) {
       await library.updateRecord(upload.documentId, {
         checkSetRevision: routeEvent.revisionNumber,
         comparedRevision: routeEvent.revisionNumber,
@@ -190,16 +205,28 @@ export function createRouteActions({
     return isDiscarded;
   }
 
-  return {
-    async loadActions() {
-      await queue.loadActions();
-      // The app may have stopped between queueing a new set and linking its document.
-      for (const { checkSet, newWorkOrders } of store.getState().actions) {
-        if (newWorkOrders) {
-          await documents.linkDocument(checkSet);
-        }
+  /** Call once the inbox cache is loaded. The app can have stopped between a change to the queue and the document's link. */
+  async function loadActions() {
+    await queue.loadActions();
+    for (const { checkSet, newWorkOrders } of store.getState().actions) {
+      if (newWorkOrders) {
+        await documents.linkDocument(checkSet);
       }
-    },
+    }
+    for (const { checkSetId, checkSetRevision } of library.store.getState()
+      .records) {
+      if (
+        checkSetId &&
+        checkSetRevision === 0 &&
+        !selectCheckSet(store.getState(), checkSetId)
+      ) {
+        await documents.unlinkDocument(checkSetId);
+      }
+    }
+  }
+
+  return {
+    loadActions,
     createCheckSet: request => enqueueTask(() => createCheckSet(request)),
     routeCheckSet: request => enqueueTask(() => routeCheckSet(request)),
     retryAction: ({ id }) => queue.retryAction(id),

@@ -79,11 +79,8 @@ export function createSync({ services, user, library }) {
     // Without its records, the library would appear to lack every set's document.
     await waitForState(library.store, ({ status }) => status === 'ready');
     await transfer.removeTemporaryFiles();
-    await Promise.all([
-      inbox.loadCache(),
-      handoff.loadDeviceState(),
-      loadActions(),
-    ]);
+    await Promise.all([inbox.loadCache(), handoff.loadDeviceState()]);
+    await loadActions();
   }
 
   function setOnline(isOnline) {
@@ -143,10 +140,15 @@ export function createSync({ services, user, library }) {
     if (!record.checkSetId) {
       return null;
     }
-    if (isUnsent(selectAction(store.getState(), record.checkSetId))) {
+    const action = selectAction(store.getState(), record.checkSetId);
+    // After a refused creation, the document is the drawing's only copy.
+    if (isUnsent(action) || action?.newWorkOrders) {
       return 'queued-action';
     }
-    return hasUnsentMarks(record) ? 'unsent-marks' : null;
+    const hasUnsavedEdits = library.store
+      .getState()
+      .failedSaveIds.includes(record.id);
+    return hasUnsavedEdits || hasUnsentMarks(record) ? 'unsent-marks' : null;
   }
 
   return {
