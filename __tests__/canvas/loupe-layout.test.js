@@ -16,11 +16,11 @@ describe.each([
     fc.integer({ min: area[0], max: area[2] }),
     fc.integer({ min: area[1], max: area[3] }),
   );
-  const assertEverywhere = predicate =>
+  const assertForAllFingerPoints = predicate =>
     fc.assert(fc.property(fingerPoints, predicate), { seed: 1, numRuns: 2000 });
 
   test('the loupe is never under the finger', () => {
-    assertEverywhere(
+    assertForAllFingerPoints(
       point =>
         getDistance(getLoupeCenter(point, area), point) >
         LOUPE_RADIUS_PX + FINGER_RADIUS_PX,
@@ -28,7 +28,7 @@ describe.each([
   });
 
   test('the loupe stays inside the uncovered area', () => {
-    assertEverywhere(point =>
+    assertForAllFingerPoints(point =>
       isPointInRect(
         getLoupeCenter(point, area),
         expandRect(area, 1 - LOUPE_RADIUS_PX),

@@ -60,7 +60,7 @@ function createTouchScreen(options) {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-test('one finger goes to the tool and leaves the sheet still', () => {
+test('one finger goes to the tool and does not change the viewport', () => {
   const screen = createTouchScreen();
 
   screen.pressTouch(0, [100, 100]);
@@ -147,7 +147,7 @@ test('with Stylus only, one finger pans and reaches no tool', () => {
   expect(screen.getViewport().x).toBe(30);
 });
 
-test('the sheet cannot be panned out of sight', () => {
+test('the sheet cannot be panned off the canvas', () => {
   const screen = createTouchScreen({ isStylusOnly: true });
   screen.pressTouch(0, [0, 0]);
 
@@ -175,10 +175,10 @@ test.each([
 // The device throws on such a call. The browser and Jest run worklets as ordinary functions.
 test('no worklet captures an ordinary function, or a callee that is not defined yet', () => {
   const callbacks = { flingViewport: () => {}, emitEvent: () => {} };
-  const listFaults = (value, path) => {
+  const listInvalidCaptures = (value, path) => {
     if (value?.__workletHash) {
       return (value.__closure ?? []).flatMap(captured =>
-        listFaults(captured, `${path} > ${captured?.name}`),
+        listInvalidCaptures(captured, `${path} > ${captured?.name}`),
       );
     }
     const isOrdinaryFunction =
@@ -197,7 +197,7 @@ test('no worklet captures an ordinary function, or a callee that is not defined 
 
   expect(
     Object.entries(handlers).flatMap(([name, handler]) =>
-      listFaults(handler, name),
+      listInvalidCaptures(handler, name),
     ),
   ).toEqual([]);
 });

@@ -57,7 +57,7 @@ describe('outlines', () => {
     },
   );
 
-  test('Undo takes back the last point of a draft', async () => {
+  test('Undo removes the last point of a draft', async () => {
     const editor = await openTool('polygon');
     editor.tapPoints(...SQUARE);
 
@@ -76,7 +76,7 @@ describe('outlines', () => {
     expect(editor.listKinds()).toEqual([]);
   });
 
-  test("the toast's Undo brings back a cancelled draft", async () => {
+  test("the toast's Undo restores a cancelled draft", async () => {
     const editor = await openTool('polygon');
     editor.tapPoints(...SQUARE);
     editor.cancelDraft();
@@ -291,7 +291,7 @@ describe('styles', () => {
     return editor.getPageMarkups().at(-1);
   }
 
-  test('each tool remembers its own', async () => {
+  test('each tool keeps its own style', async () => {
     const editor = await openTool('pen');
     editor.setStyle({ color: '#11704F' });
     editor.selectTool('highlighter');

@@ -62,7 +62,7 @@ test('a drag across an unselected dimension does not change it', async () => {
   ]);
 });
 
-test('a tap that wobbles on a handle does not move it', async () => {
+test('a press that stays within the tap slop does not move a handle', async () => {
   const { editor } = await openSelectedDimension();
 
   editor.dragPoint([244, 100], [249, 102]);
@@ -212,7 +212,7 @@ test('a long press opens the menu of the markup', async () => {
   });
 });
 
-test('hesitating before a drag still drags', async () => {
+test('a drag that starts after a long press still drags', async () => {
   const { editor } = await openSelectedDimension();
 
   longPressPoint(editor, [244, 100], [280, 100]);

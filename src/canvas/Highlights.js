@@ -64,16 +64,16 @@ function Dashes({ pixelSize }) {
 /** `variant` is a key of BOX_STYLES. */
 export function HighlightBox({ rect, variant, pixelSize }) {
   const { color = colors.accent, ...style } = BOX_STYLES[variant];
-  const shape = {
+  const rectProps = {
     ...toSkiaRect(expandRect(rect, style.paddingPx * pixelSize)),
     r: style.radiusPx * pixelSize,
     color,
   };
   return (
     <>
-      <RoundedRect {...shape} opacity={style.fillOpacity} />
+      <RoundedRect {...rectProps} opacity={style.fillOpacity} />
       <RoundedRect
-        {...shape}
+        {...rectProps}
         style="stroke"
         strokeWidth={style.widthPx * pixelSize}
       >
@@ -118,7 +118,7 @@ export function GuideLine({ points, color, pixelSize }) {
 export function Handles({ points, liveViewport }) {
   const diameter = useScreenLength(liveViewport, HANDLE_DIAMETER_PX);
   const coreDiameter = useScreenLength(liveViewport, HANDLE_CORE_DIAMETER_PX);
-  const dots = {
+  const pointProps = {
     points: points.map(toSkiaPoint),
     mode: 'points',
     style: 'stroke',
@@ -126,8 +126,12 @@ export function Handles({ points, liveViewport }) {
   };
   return (
     <>
-      <Points {...dots} color={colors.accent} strokeWidth={diameter} />
-      <Points {...dots} color={colors.surface} strokeWidth={coreDiameter} />
+      <Points {...pointProps} color={colors.accent} strokeWidth={diameter} />
+      <Points
+        {...pointProps}
+        color={colors.surface}
+        strokeWidth={coreDiameter}
+      />
     </>
   );
 }

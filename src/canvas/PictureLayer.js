@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SheetGroup } from './SheetGroup.js';
 
 /**
- * A canvas of its own for markups at rest, so that a drag does not redraw them. With `isMultiplied`
+ * A separate canvas for static markups, so that a drag does not redraw them. With `isMultiplied`
  * the whole view multiplies with the sheet, since Skia cannot blend with the native view below it.
  */
 export const PictureLayer = memo(function PictureLayer({

@@ -56,14 +56,14 @@ export const SheetLayers = memo(function SheetLayers({
     };
   }, [session, page, baseScale, viewport, canvasSize, appearanceKey]);
 
-  const base = useAsyncValue(loadBaseSource);
-  const detail = useAsyncValue(loadDetailSource);
+  const baseSource = useAsyncValue(loadBaseSource);
+  const detailSource = useAsyncValue(loadDetailSource);
 
   useEffect(() => {
-    if (base.status === 'failed') {
+    if (baseSource.status === 'failed') {
       onStatusChange('failed');
     }
-  }, [base.status, onStatusChange]);
+  }, [baseSource.status, onStatusChange]);
 
   const paperLayout = getLayerLayout(
     getDisplayRect(page, page.cropBox),
@@ -79,14 +79,14 @@ export const SheetLayers = memo(function SheetLayers({
         style={[styles.paper, { width, height }, paperStyle]}
       />
       <PdfLayer
-        source={base.value ?? null}
-        isSourceLoading={base.status === 'loading'}
+        source={baseSource.value ?? null}
+        isSourceLoading={baseSource.status === 'loading'}
         liveViewport={liveViewport}
         onSettle={onStatusChange}
       />
       <PdfLayer
-        source={detail.value ?? null}
-        isSourceLoading={detail.status === 'loading'}
+        source={detailSource.value ?? null}
+        isSourceLoading={detailSource.status === 'loading'}
         liveViewport={liveViewport}
       />
     </>

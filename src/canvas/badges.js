@@ -1,4 +1,5 @@
 // Display lists for labels that keep their screen size and are never saved.
+import { findMaxBy } from '../core/arrays.js';
 import { getDisplayAxes } from '../geometry/page-transform.js';
 import { getDotProduct, subtractPoints } from '../geometry/point.js';
 import { getRectCorners, isPointInRect } from '../geometry/rect.js';
@@ -20,6 +21,8 @@ import {
 } from '../markups/path-commands.js';
 import { formatScale } from '../scale/scale.js';
 import { colors, typography } from '../ui/theme.js';
+
+export const SCALE_CONFLICT_TEXT = 'Scale differs';
 
 const BADGE_HEIGHT_PX = 18;
 const BADGE_FONT_SIZE_PX = typography.toolLabel.fontSize;
@@ -60,9 +63,9 @@ function buildBadge({ text, corner, color, side }, { page, pixelSize }) {
 function getTopLeftCorner(rect, page) {
   const { right, up } = getDisplayAxes(page.rotation);
   const upLeft = subtractPoints(up, right);
-  return getRectCorners(rect).sort(
-    (a, b) => getDotProduct(b, upLeft) - getDotProduct(a, upLeft),
-  )[0];
+  return findMaxBy(getRectCorners(rect), corner =>
+    getDotProduct(corner, upLeft),
+  );
 }
 
 /** Returns the author's initials at each of `markups` that is near `visibleRect`. */
@@ -109,7 +112,12 @@ export function buildScaleConflictBadges({
     .filter(corner => isPointInRect(corner, visibleRect))
     .flatMap(corner =>
       buildBadge(
-        { text: 'Scale differs', corner, color: colors.warning, side: 'above' },
+        {
+          text: SCALE_CONFLICT_TEXT,
+          corner,
+          color: colors.warning,
+          side: 'above',
+        },
         { page, pixelSize },
       ),
     );

@@ -1,3 +1,4 @@
+import { clampNumber } from '../core/clamp.js';
 import { transformPoint } from '../geometry/matrix.js';
 import { getPageTransform } from '../geometry/page-transform.js';
 import { addPoints, getDistance } from '../geometry/point.js';
@@ -23,17 +24,17 @@ const MAX_SEGMENT_COUNT = 1500;
 export const getLoupeScale = viewport =>
   Math.max(MAGNIFICATION * viewport.scale, MIN_LOUPE_SCALE);
 
-/** Returns a position above the finger, or beside it near the top of `area`. Below it is the hand. */
+/** Returns a position above the finger, or beside it near the top of `area`. The hand would cover one below it. */
 export function getLoupeCenter([x, y], area) {
   const centerArea = expandRect(area, -LOUPE_RADIUS_PX);
   centerArea[1] += LOUPE_LABEL_HEIGHT_PX;
-  const rise = Math.min(FINGER_DISTANCE_PX, Math.max(y - centerArea[1], 0));
-  const sideDistance = Math.sqrt(FINGER_DISTANCE_PX ** 2 - rise ** 2);
-  const side =
+  const offsetY = clampNumber(y - centerArea[1], 0, FINGER_DISTANCE_PX);
+  const offsetX = Math.sqrt(FINGER_DISTANCE_PX ** 2 - offsetY ** 2);
+  const signX =
     x - FINGER_DISTANCE_PX >= centerArea[0] || x > getRectCenter(area)[0]
       ? -1
       : 1;
-  const center = [x + side * sideDistance, y - rise];
+  const center = [x + signX * offsetX, y - offsetY];
   return addPoints(
     center,
     getContainmentShift([...center, ...center], centerArea),
@@ -62,7 +63,7 @@ export function getLoupeLayout({ cursor, page, viewport, area }) {
   };
 }
 
-// In dense hatching the longest segments carry the shape.
+// Above MAX_SEGMENT_COUNT, as in dense hatching, the longest segments are selected.
 function selectSegments(linework, rect) {
   const indices = linework.searchSegments(rect);
   if (indices.length <= MAX_SEGMENT_COUNT) {
@@ -80,11 +81,9 @@ function selectSegments(linework, rect) {
 export function buildLineworkItems(linework, { rect, scale }) {
   const commandsByWidthPx = new Map();
   for (const index of selectSegments(linework, rect)) {
-    const widthPx = Math.min(
-      Math.max(
-        Math.round(linework.lineWidths[index] * scale),
-        MIN_LINE_WIDTH_PX,
-      ),
+    const widthPx = clampNumber(
+      Math.round(linework.lineWidths[index] * scale),
+      MIN_LINE_WIDTH_PX,
       MAX_LINE_WIDTH_PX,
     );
     if (!commandsByWidthPx.has(widthPx)) {

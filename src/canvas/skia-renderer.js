@@ -9,7 +9,7 @@ import {
   StrokeCap,
   StrokeJoin,
 } from '@shopify/react-native-skia';
-import { getRectHeight, getRectWidth } from '../geometry/rect.js';
+import { getRectHeight, getRectWidth, UNIT_SQUARE } from '../geometry/rect.js';
 import { getFontBytes } from '../markups/fonts/font.js';
 import { colors } from '../ui/theme.js';
 
@@ -114,7 +114,7 @@ function drawImage(canvas, item, imagesById) {
   canvas.concat(toSkiaMatrix(item.matrix));
   drawWithPaint({ color: colors.canvas, opacity: item.opacity }, paint => {
     if (!image) {
-      canvas.drawRect(toSkiaRect([0, 0, 1, 1]), paint);
+      canvas.drawRect(toSkiaRect(UNIT_SQUARE), paint);
       return;
     }
     canvas.concat(

@@ -8,7 +8,7 @@ const ERROR_MESSAGES = {
   DOCUMENT_DAMAGED:
     'Its working copy is damaged. The original is untouched: export it clean from the library, then import it again.',
 };
-const FALLBACK_ERROR_MESSAGE =
+const DEFAULT_ERROR_MESSAGE =
   'The file could not be read. Check that the device has free storage.';
 
 /** Shown while the document opens, or with `error` if it could not be opened. */
@@ -24,7 +24,7 @@ export function OpeningScreen({ documentId, error, onRetry, onClose }) {
           icon={TriangleAlert}
           tone="danger"
           title="This drawing can't be opened"
-          message={ERROR_MESSAGES[error.code] ?? FALLBACK_ERROR_MESSAGE}
+          message={ERROR_MESSAGES[error.code] ?? DEFAULT_ERROR_MESSAGE}
           action={{ label: 'Try again', onPress: onRetry }}
         />
       ) : (

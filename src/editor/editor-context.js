@@ -15,14 +15,3 @@ export function useEditorState(selector) {
 export function useDocumentState(selector) {
   return useStore(useEditor().document.store, selector);
 }
-
-/** Returns `editor.getStyleTarget()` and subscribes to every value that it depends on. */
-export function useStyleTarget() {
-  const editor = useEditor();
-  const selectedMarkupId = useEditorState(state => state.selectedMarkupId);
-  useEditorState(state => state.toolId);
-  useEditorState(state => state.inkColor);
-  useDocumentState(state => state.markups[selectedMarkupId]?.style);
-  useStore(editor.settings.store, state => state.toolStyles);
-  return editor.getStyleTarget();
-}

@@ -4,7 +4,7 @@ import {
 } from '../../../src/editor/panels/keypad/keypad-keys.js';
 import {
   completeEntry,
-  formatEcho,
+  formatAlternateUnit,
   parseEntry,
 } from '../../../src/editor/panels/keypad/length-entry.js';
 
@@ -111,7 +111,7 @@ describe('hardware keyboard text', () => {
     ["8'-75", 'After feet, type fewer than 12 inches.'],
     ['1035/8', 'Put a space before the fraction.'],
     ['10 6', `Mark feet with ' and inches with ".`],
-  ])('names the fault of "%s"', (text, errorMessage) => {
+  ])('returns the error message for "%s"', (text, errorMessage) => {
     expect(parseEntry({ text, isMetric: false })).toEqual({ errorMessage });
   });
 });
@@ -121,6 +121,6 @@ test.each([
   ["10'-5 5/8", '125 5/8"'],
   ['5 1/2', ''],
   ['abc', ''],
-])('echoes %s as "%s"', (text, expected) => {
-  expect(formatEcho({ text, isMetric: false })).toBe(expected);
+])('formats %s in the alternate unit as "%s"', (text, expected) => {
+  expect(formatAlternateUnit({ text, isMetric: false })).toBe(expected);
 });

@@ -3,7 +3,7 @@ import {
   describeProposal,
   describeTransfer,
   describeVerdict,
-  summarizeScaleInForce,
+  summarizeEffectiveScale,
 } from '../../../src/editor/panels/scale/scale-text.js';
 import { createScale, NOT_TO_SCALE } from '../../../src/scale/scale.js';
 import { createSheetScale } from '../../../src/scale/sheet-scale.js';
@@ -25,14 +25,14 @@ const TWO_SCALE_SHEET = {
   ],
 };
 
-describe('summarizeScaleInForce', () => {
+describe('summarizeEffectiveScale', () => {
   test.each([
     ['Uncalibrated', null, undefined],
     ['Not to scale', null, createSheetScale(NOT_TO_SCALE)],
     [`1/4" = 1'-0"`, 'From note', createSheetScale(createNoteScale(48))],
     ['2 scales', 'From note', TWO_SCALE_SHEET],
   ])('shows %s', (title, detail, sheetScale) => {
-    expect(summarizeScaleInForce(sheetScale, null)).toMatchObject({
+    expect(summarizeEffectiveScale(sheetScale, null)).toMatchObject({
       title,
       detail,
     });
@@ -40,7 +40,7 @@ describe('summarizeScaleInForce', () => {
 
   test('shows the scale at the point being measured', () => {
     expect(
-      summarizeScaleInForce(TWO_SCALE_SHEET, createNoteScale(12)).title,
+      summarizeEffectiveScale(TWO_SCALE_SHEET, createNoteScale(12)).title,
     ).toBe(`1" = 1'-0"`);
   });
 });

@@ -23,7 +23,7 @@ export const IDLE_GESTURE = { mode: 'idle', touches: [], pressId: 0 };
  * isStylusOnly }), and `pannablePressId`, which the JavaScript thread sets to the id of a press
  * that its tool does not drag with.
  * Worklets: `flingViewport(viewport)` and `emitEvent(event)`. The event types are 'down', 'move',
- * 'up', 'cancel', 'pan' (the press became a pan) and 'settle' (the sheet came to rest).
+ * 'up', 'cancel', 'pan' (the press became a pan) and 'settle' (the pan or pinch ended).
  */
 export function createTouchHandlers({
   gesture,
@@ -124,7 +124,7 @@ export function createTouchHandlers({
     if (mode === 'press') {
       emitPressEvent('cancel');
     }
-    // Assigning a value stops a running animation, so the sheet holds still under the touch.
+    // Assigning a value stops a running animation, so a touch ends a fling.
     const { scale, x, y } = viewport.get();
     viewport.set({ scale, x, y });
     const isOnlyFinger = event.touchCount === 1 && !options.get().isStylusOnly;

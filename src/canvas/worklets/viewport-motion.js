@@ -55,7 +55,7 @@ export function getPinchViewport(startViewport, startSpan, span, limits) {
   return clampViewport({ scale, x, y }, limits);
 }
 
-/** Returns where the sheet comes to rest after a pan through `samples` (`{ x, y, time }`), or null if it was not flung. */
+/** Returns the final viewport after a pan through `samples` (`{ x, y, time }`), or null if it was not flung. */
 export function getFlingViewport(viewport, samples, releaseTime, limits) {
   'worklet';
   const first = samples[0];

@@ -6,7 +6,7 @@ import { Text } from '../../ui/Text.js';
 import { spacing, TOUCH_TARGET_PX } from '../../ui/theme.js';
 import { Touchable } from '../../ui/Touchable.js';
 import { useEditor, useEditorState } from '../editor-context.js';
-import { useDocumentTitle } from '../panels/editor-hooks.js';
+import { useDocumentTitle } from '../editor-hooks.js';
 import { useScaleButton } from './use-scale-button.js';
 
 const SAVE_STATUS_TEXTS = {
@@ -35,14 +35,14 @@ export function HeaderTitle() {
       <Text role="heading" variant="heading" color="onHeader" numberOfLines={1}>
         {title}
       </Text>
-      <Subtitle needsAttention={saveStatus === 'failed'}>
+      <Subtitle isWarning={saveStatus === 'failed'}>
         {sheetPosition} · {SAVE_STATUS_TEXTS[saveStatus]}
       </Subtitle>
     </View>
   );
 }
 
-/** Takes the place of the scale pill where there is no room for one. */
+/** Replaces the scale pill in the compact layout. */
 export function CompactHeaderTitle() {
   const title = useDocumentTitle();
   const sheetPosition = useSheetPosition();
@@ -60,7 +60,7 @@ export function CompactHeaderTitle() {
       </Text>
       <View style={styles.subtitleRow}>
         <Subtitle
-          needsAttention={hasSaveFailed || summary.status === 'uncalibrated'}
+          isWarning={hasSaveFailed || summary.status === 'uncalibrated'}
         >
           {hasSaveFailed ? SAVE_STATUS_TEXTS.failed : sheetPosition} ·{' '}
           {summary.title}
@@ -71,11 +71,11 @@ export function CompactHeaderTitle() {
   );
 }
 
-function Subtitle({ needsAttention, children }) {
+function Subtitle({ isWarning, children }) {
   return (
     <Text
       variant="secondary"
-      color={needsAttention ? 'brand' : 'onHeaderMuted'}
+      color={isWarning ? 'brand' : 'onHeaderMuted'}
       numberOfLines={1}
       style={styles.subtitle}
     >

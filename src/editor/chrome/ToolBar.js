@@ -1,11 +1,8 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../ui/theme.js';
 import { useLayout } from '../../ui/use-layout.js';
-import {
-  useEditor,
-  useEditorState,
-  useStyleTarget,
-} from '../editor-context.js';
+import { useEditor, useEditorState } from '../editor-context.js';
+import { useStyleTarget } from '../editor-hooks.js';
 import { ColorDot } from '../panels/style/ColorDot.js';
 import { PhotoButton } from './PhotoButton.js';
 import { ShapesButton } from './ShapesButton.js';

@@ -6,7 +6,7 @@ import { Touchable } from '../../ui/Touchable.js';
 import { useLayout } from '../../ui/use-layout.js';
 
 // Below this window width a tablet gets narrower buttons, so that every tool fits in portrait.
-const MIN_SPACIOUS_WIDTH_PX = 1100;
+const DENSE_BREAKPOINT_PX = 1100;
 
 /** An unavailable button is greyed but still takes a tap, which explains what the tool needs. */
 export function ToolBarButton({
@@ -18,7 +18,7 @@ export function ToolBarButton({
   ...touchableProps
 }) {
   const { width, isCompact } = useLayout();
-  const isDense = !isCompact && width < MIN_SPACIOUS_WIDTH_PX;
+  const isDense = !isCompact && width < DENSE_BREAKPOINT_PX;
   const inactiveColor = isAvailable ? 'icon' : 'textDisabled';
   const color = isActive ? 'accent' : inactiveColor;
   return (

@@ -1,5 +1,5 @@
 import { useEditor, useEditorState } from '../editor-context.js';
-import { useSheetScale } from '../panels/editor-hooks.js';
+import { useSheetScale } from '../editor-hooks.js';
 import { TOOL_ICONS, TOOL_LABELS } from './tool-bar-items.js';
 import { ToolBarButton } from './ToolBarButton.js';
 

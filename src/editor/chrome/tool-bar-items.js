@@ -2,7 +2,7 @@ import MousePointer2 from 'lucide-react-native/icons/mouse-pointer-2';
 import PanelLeft from 'lucide-react-native/icons/panel-left';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import Table2 from 'lucide-react-native/icons/table-2';
-import { KIND_ICONS } from '../panels/kind-icons.js';
+import { KIND_ICONS } from '../kind-icons.js';
 
 export const TOOL_ICONS = {
   ...KIND_ICONS,

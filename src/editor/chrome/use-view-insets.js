@@ -8,21 +8,24 @@ import { useEditor } from '../editor-context.js';
  */
 export function useViewInsets() {
   const editor = useEditor();
-  const [canvas, onCanvasLayout] = useMeasuredLayout();
-  const [bar, onBarLayout] = useMeasuredLayout();
-  const [uncovered, onUncoveredLayout] = useMeasuredLayout();
+  const [canvasLayout, onCanvasLayout] = useMeasuredLayout();
+  const [barLayout, onBarLayout] = useMeasuredLayout();
+  const [uncoveredLayout, onUncoveredLayout] = useMeasuredLayout();
 
   useEffect(() => {
-    if (!canvas || !uncovered) {
+    if (!canvasLayout || !uncoveredLayout) {
       return undefined;
     }
-    const top = bar?.height ?? 0;
-    const right = Math.max(0, canvas.width - uncovered.width);
-    const bottom = Math.max(0, canvas.height - top - uncovered.height);
+    const top = barLayout?.height ?? 0;
+    const right = Math.max(0, canvasLayout.width - uncoveredLayout.width);
+    const bottom = Math.max(
+      0,
+      canvasLayout.height - top - uncoveredLayout.height,
+    );
     editor.setViewInsets({ top, right, bottom });
     setToastInset(bottom);
     return () => setToastInset(0);
-  }, [editor, canvas, bar, uncovered]);
+  }, [editor, canvasLayout, barLayout, uncoveredLayout]);
 
   return { onCanvasLayout, onBarLayout, onUncoveredLayout };
 }

@@ -1,28 +1,32 @@
 import { createStore } from 'zustand/vanilla';
 import { selectPageMarkups } from '../../documents/store/document-store.js';
 import { TOOLS } from '../tools/tool-registry.js';
+import { createDimensionActions } from './actions/dimension-actions.js';
+import { createHistoryActions } from './actions/history-actions.js';
+import { createLayoutActions } from './actions/layout-actions.js';
+import { createMeasurementActions } from './actions/measurement-actions.js';
+import { createPageActions } from './actions/page-actions.js';
+import { createPanelActions } from './actions/panel-actions.js';
+import { createPointerActions } from './actions/pointer-actions.js';
+import { createRegionActions } from './actions/region-actions.js';
+import { createScaleActions } from './actions/scale-actions.js';
+import { createSelectionActions } from './actions/selection-actions.js';
+import { createStyleActions } from './actions/style-actions.js';
+import { createTextActions } from './actions/text-actions.js';
+import { createToolActions } from './actions/tool-actions.js';
+import { createViewActions } from './actions/view-actions.js';
 import { publishDerivedState } from './derived-state.js';
-import { createDimensionActions } from './dimension-actions.js';
 import { INITIAL_STATE } from './editor-state.js';
-import { createHistoryActions } from './history-actions.js';
-import { createMeasurementActions } from './measurement-actions.js';
-import { createPageActions } from './page-actions.js';
-import { createPanelActions } from './panel-actions.js';
-import { createPointerActions } from './pointer-actions.js';
-import { createScaleActions } from './scale-actions.js';
-import { createSelectionActions } from './selection-actions.js';
-import { createStyleActions } from './style-actions.js';
-import { createTextActions } from './text-actions.js';
-import { createToolActions } from './tool-actions.js';
-import { createViewActions } from './view-actions.js';
 
 const ACTION_FACTORIES = [
   createDimensionActions,
   createHistoryActions,
+  createLayoutActions,
   createMeasurementActions,
   createPageActions,
   createPanelActions,
   createPointerActions,
+  createRegionActions,
   createScaleActions,
   createSelectionActions,
   createStyleActions,
@@ -32,7 +36,7 @@ const ACTION_FACTORIES = [
 ];
 
 /** Undo, redo and a merge can remove what the editor's state refers to. */
-function dropStaleReferences(editor) {
+function clearStaleReferences(editor) {
   const { selectedMarkupId, selectedRegionId, activeCount, toolId } =
     editor.getState();
   if (selectedMarkupId && !editor.getMarkup(selectedMarkupId)) {
@@ -92,7 +96,7 @@ export function createEditor({ session, settings, user, showToast }) {
         editor.handlePointerCancel();
       }
       if (state.revision !== previousState.revision) {
-        dropStaleReferences(editor);
+        clearStaleReferences(editor);
       }
       publishDerivedState(editor);
     },

@@ -3,7 +3,7 @@ export const EMPTY_TOOL_STATE = {
   draftPoints: [],
   // What the drag in progress would commit: { markup?, cursor?, points?, region? }.
   preview: null,
-  // { type: 'scale-choice' | 'markup-menu' | 'text', ... }: a question that chrome/ shows.
+  // { type: 'scale-choice' | 'markup-menu' | 'text', ... }: the input request that chrome/ shows.
   prompt: null,
   // A printed dimension whose two ends the user is placing.
   unclearDimension: null,
@@ -26,7 +26,7 @@ export const EMPTY_PAGE_STATE = {
   lineworkStatus: 'loading',
   analysis: null,
   analysisStatus: 'loading',
-  // The viewport at rest. During a gesture only the canvas knows the current one.
+  // The viewport after the last gesture. During a gesture only the canvas knows the current one.
   viewport: null,
   // The last viewport that the controller chose. The canvas animates to it.
   requestedViewport: null,
@@ -35,13 +35,15 @@ export const EMPTY_PAGE_STATE = {
   flash: null,
 };
 
+export const NO_VIEW_INSETS = { top: 0, right: 0, bottom: 0 };
+
 export const INITIAL_STATE = {
   ...EMPTY_TOOL_STATE,
   ...EMPTY_REGION_SELECTION,
   ...EMPTY_PAGE_STATE,
   pageIndex: 0,
   canvasSize: null,
-  viewInsets: { top: 0, right: 0, bottom: 0, left: 0 },
+  viewInsets: NO_VIEW_INSETS,
   keyboardHeight: 0,
   toolId: 'select',
   orientation: 'aligned',
@@ -52,7 +54,7 @@ export const INITIAL_STATE = {
   selectedMarkupId: null,
   // The locked markup that the last toast was about.
   lockNoticeMarkupId: null,
-  stampType: null,
+  stampId: null,
   photo: null,
   inkColor: null,
   readOnlyReason: null,

@@ -1,5 +1,6 @@
 // Whatever lies outside the CropBox is missing from every print and export.
 import { getContainmentShift } from '../../canvas/viewport.js';
+import { clampNumber } from '../../core/clamp.js';
 import { addPoints } from '../../geometry/point.js';
 import { getBoundingRect } from '../../geometry/rect.js';
 import { replacePoint } from '../../markups/handles.js';
@@ -9,7 +10,7 @@ import { getTextBox } from '../../markups/text-box.js';
 
 export function clampToPage(editor, [x, y]) {
   const [minX, minY, maxX, maxY] = editor.getState().page.cropBox;
-  return [Math.min(Math.max(x, minX), maxX), Math.min(Math.max(y, minY), maxY)];
+  return [clampNumber(x, minX, maxX), clampNumber(y, minY, maxY)];
 }
 
 export function moveOntoPage(editor, markup) {

@@ -13,8 +13,8 @@ function listMarkupsAbove(editor, original) {
 }
 
 /**
- * Returns the user's markups that were drawn on `original`, moved to the same spots on `photo`.
- * Left behind, a field reading would point at the wrong thing.
+ * Returns the user's markups that were drawn on `original`, mapped to the same relative positions on `photo`.
+ * Otherwise a field reading would point at another part of the photo.
  */
 export function movePhotoMarkups(editor, original, photo) {
   const matrix = getRectMapping(getBoxRect(original), getBoxRect(photo));

@@ -6,6 +6,11 @@ import {
 import { listScales } from '../../scale/sheet-scale.js';
 import { formatCount } from '../../ui/format-count.js';
 
+export const POINTS_TOO_CLOSE_TEXT = 'Pick two points farther apart.';
+
+export const describeChangedMeasurements = count =>
+  `${formatCount(count, 'measurement')} changed.`;
+
 export const formatDimensionCount = count =>
   formatCount(count, 'printed dimension');
 

@@ -1,6 +1,7 @@
-// Functions of the editor's state that say where on the canvas the sheet can go.
+// Selectors for the canvas area and the scale range that are available to the sheet.
 import { fitRect, getDisplayRect, getFitScale } from '../../canvas/viewport.js';
 import { expandRect } from '../../geometry/rect.js';
+import { NO_VIEW_INSETS } from './editor-state.js';
 
 const MAX_ZOOM = 30;
 const MIN_ZOOM = 0.75;
@@ -15,7 +16,7 @@ const getPageRect = page => getDisplayRect(page, page.cropBox);
 export function getUncoveredArea({ canvasSize, viewInsets, keyboardHeight }) {
   const [left, top, right, bottom] = expandRect(
     [
-      viewInsets.left,
+      0,
       Math.max(viewInsets.top, HINT_BAR_INSET_PX),
       canvasSize.width - viewInsets.right,
       canvasSize.height - Math.max(viewInsets.bottom, keyboardHeight),
@@ -38,7 +39,7 @@ export function getFitViewport(state) {
 export function getWholeSheetScale({ page, canvasSize }) {
   const area = getUncoveredArea({
     canvasSize,
-    viewInsets: { top: 0, right: 0, bottom: 0, left: 0 },
+    viewInsets: NO_VIEW_INSETS,
     keyboardHeight: 0,
   });
   return getFitScale(getPageRect(page), area);

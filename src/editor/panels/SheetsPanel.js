@@ -13,7 +13,7 @@ import {
   useEditorState,
 } from '../editor-context.js';
 import { Panel } from './Panel.js';
-import { summarizeScaleInForce } from './scale/scale-text.js';
+import { summarizeEffectiveScale } from './scale/scale-text.js';
 
 const ROW_HEIGHT_PX = 164;
 const MIN_COLUMN_COUNT = 2;
@@ -97,7 +97,7 @@ const SheetTile = memo(function SheetTile({
     [editor, pageIndex],
   );
   const title = `Sheet ${pageIndex + 1}`;
-  const scaleText = summarizeScaleInForce(sheetScale).title;
+  const scaleText = summarizeEffectiveScale(sheetScale).title;
   return (
     <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
       <Touchable

@@ -11,11 +11,8 @@ import { useMarkupPictures } from '../../canvas/use-markup-pictures.js';
 import { usePhotoImages } from '../../canvas/use-photo-images.js';
 import { getVisibleRect } from '../../canvas/viewport.js';
 import { expandRect } from '../../geometry/rect.js';
-import {
-  useDocumentState,
-  useEditor,
-  useEditorState,
-} from '../editor-context.js';
+import { useEditor, useEditorState } from '../editor-context.js';
+import { useSheetScale } from '../editor-hooks.js';
 import { ToolLayer } from './ToolLayer.js';
 
 const selectEditedMarkupId = ({ preview, prompt }) =>
@@ -26,9 +23,7 @@ function useBadgePicture(markups, context) {
   const userId = useEditor().user.id;
   const viewport = useEditorState(state => state.viewport);
   const canvasSize = useEditorState(state => state.canvasSize);
-  const sheetScale = useDocumentState(
-    state => state.sheetScales[context.page.pageIndex],
-  );
+  const sheetScale = useSheetScale();
   return useMemo(() => {
     const lockedMarkups = markups.filter(
       ({ authorId, authorInitials }) =>
@@ -49,7 +44,7 @@ function useBadgePicture(markups, context) {
   }, [markups, sheetScale, context, userId, viewport, canvasSize]);
 }
 
-/** From the bottom up: the markups at rest, highlighter strokes (which a photo must not hide), and the active tool. */
+/** From the bottom up: the static markups, highlighter strokes (which a photo must not hide), and the active tool. */
 export const MarkupLayers = memo(function MarkupLayers({
   markups,
   liveViewport,
@@ -63,13 +58,13 @@ export const MarkupLayers = memo(function MarkupLayers({
   const { units } = useStore(editor.settings.store);
 
   const context = useMemo(() => ({ page, units }), [page, units]);
-  const restingMarkups = useMemo(
+  const staticMarkups = useMemo(
     () => markups.filter(({ id }) => id !== editedMarkupId),
     [markups, editedMarkupId],
   );
   const imagesById = usePhotoImages(editor.session, markups);
   const { normalPicture, multipliedPicture } = useMarkupPictures({
-    markups: restingMarkups,
+    markups: staticMarkups,
     context,
     imagesById,
   });

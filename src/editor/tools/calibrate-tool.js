@@ -1,5 +1,6 @@
 import { getDistance } from '../../geometry/point.js';
 import { MIN_CALIBRATION_DISTANCE_PT } from '../../scale/scale.js';
+import { POINTS_TOO_CLOSE_TEXT } from '../controller/scale-messages.js';
 import { applyGrabOffset, findCursor } from './cursor.js';
 import { getTwoPointHint, startPointPlacement } from './point-placement.js';
 import { listRegions } from './scale-region-tool.js';
@@ -10,7 +11,7 @@ function commitPoints(editor, points) {
     points.length === 2 &&
     getDistance(...points) < MIN_CALIBRATION_DISTANCE_PT
   ) {
-    editor.showToast('Pick two points farther apart.', { tone: 'danger' });
+    editor.showToast(POINTS_TOO_CLOSE_TEXT, { tone: 'danger' });
   } else {
     editor.setState({ draftPoints: points });
   }

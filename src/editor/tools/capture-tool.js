@@ -9,7 +9,7 @@ import { findLabelAt } from './touch-targets.js';
 
 // Covers the rounding of coordinates in the saved file.
 const SAME_POINT_TOLERANCE_PT = 0.01;
-// A capture is sized for a zoom at which the printed text is at least this large, so that it fits among its neighbours.
+// A capture is sized for a zoom at which the printedDimension text is at least this large, so that it fits among its neighbours.
 const MIN_PRINTED_FONT_SIZE_PX = 13;
 
 function listPrintedDimensions(editor) {
@@ -29,8 +29,8 @@ function describePrintedText({ bounds, center, direction, width }, { points }) {
   };
 }
 
-function commitCapture(editor, printed, dimension) {
-  const lengthMm = resolvePrintedLength(printed, {
+function commitCapture(editor, printedDimension, dimension) {
+  const lengthMm = resolvePrintedLength(printedDimension, {
     scale: dimension.scale,
     points: dimension.geometry.points,
   });
@@ -40,10 +40,10 @@ function commitCapture(editor, printed, dimension) {
     lengthMm,
     source: 'captured',
     createdAt: Date.now(),
-    printedText: describePrintedText(printed, dimension.geometry),
+    printedText: describePrintedText(printedDimension, dimension.geometry),
   };
   const [startLeg, endLeg] = dimension.legs;
-  const legs = [startLeg, { ...endLeg, tags: printed.tags }];
+  const legs = [startLeg, { ...endLeg, tags: printedDimension.tags }];
   editor.commitMarkup(
     { ...dimension, readings: [reading], legs },
     { onCommit: ({ id }) => editor.selectMarkup(id) },
@@ -64,34 +64,34 @@ function findExistingCapture(editor, { witnessPoints }) {
     );
 }
 
-function capturePrintedSpan(editor, printed) {
-  const existingCapture = findExistingCapture(editor, printed);
+function capturePrintedSpan(editor, printedDimension) {
+  const existingCapture = findExistingCapture(editor, printedDimension);
   if (existingCapture) {
     editor.selectMarkup(existingCapture.id);
     return;
   }
   const draft = editor.createDraft(
     'dimension',
-    { points: printed.witnessPoints, orientation: 'aligned' },
+    { points: printedDimension.witnessPoints, orientation: 'aligned' },
     {
       dNumber: editor.document.store.getState().nextDNumber,
       style: editor.getDraftStyle(
         'dimension',
-        printed.fontSize / MIN_PRINTED_FONT_SIZE_PX,
+        printedDimension.fontSize / MIN_PRINTED_FONT_SIZE_PX,
       ),
     },
   );
-  const dimension = moveHandle(draft, 'offset', printed.start);
-  commitCapture(editor, printed, applyPreviewScale(editor, dimension));
+  const dimension = moveHandle(draft, 'offset', printedDimension.start);
+  commitCapture(editor, printedDimension, applyPreviewScale(editor, dimension));
 }
 
 function handleTap(editor, pointer) {
-  const printed = findLabelAt(listPrintedDimensions(editor), pointer);
-  if (printed?.witnessPoints) {
-    capturePrintedSpan(editor, printed);
+  const printedDimension = findLabelAt(listPrintedDimensions(editor), pointer);
+  if (printedDimension?.witnessPoints) {
+    capturePrintedSpan(editor, printedDimension);
   } else {
     editor.selectMarkup(null);
-    editor.setState({ unclearDimension: printed ?? null });
+    editor.setState({ unclearDimension: printedDimension ?? null });
   }
 }
 
@@ -124,8 +124,9 @@ function getOverlay(editor) {
   const dimensions = unclearDimension
     ? [unclearDimension]
     : listPrintedDimensions(editor).filter(
-        printed =>
-          !printed.witnessPoints || !findExistingCapture(editor, printed),
+        printedDimension =>
+          !printedDimension.witnessPoints ||
+          !findExistingCapture(editor, printedDimension),
       );
   return {
     handlePoints: draftPoints,

@@ -6,21 +6,21 @@ import { findOwnKindAt } from './touch-targets.js';
 
 const MARKER_RADIUS_PX = 10;
 
-const getCount = editor =>
+const getCountMarkup = editor =>
   editor.getMarkup(editor.getState().activeCount?.markupId);
 
-const getMarkerPoints = editor => getCount(editor)?.geometry.points ?? [];
+const getMarkerPoints = editor => getCountMarkup(editor)?.geometry.points ?? [];
 
 function setMarkerPoints(editor, points) {
-  const count = getCount(editor);
-  if (!count) {
+  const countMarkup = getCountMarkup(editor);
+  if (!countMarkup) {
     const draft = editor.createDraft('count', { points });
     const markupId = editor.document.addMarkup(draft).id;
     editor.setState({ activeCount: { markupId, initialPoints: [] } });
   } else if (points.length === 0) {
-    editor.document.deleteMarkup(count.id);
+    editor.document.deleteMarkup(countMarkup.id);
   } else {
-    editor.document.updateMarkup(count.id, draft => {
+    editor.document.updateMarkup(countMarkup.id, draft => {
       draft.geometry.points = points;
     });
   }
@@ -43,14 +43,14 @@ function toggleMarker(editor, point, pixelsPerPoint) {
 }
 
 function getHint(editor) {
-  const count = getCount(editor);
-  return count
-    ? `${describeMarkup(count, editor.getUnits()).text}. Tap to add a marker, or tap one to remove it`
+  const countMarkup = getCountMarkup(editor);
+  return countMarkup
+    ? `${describeMarkup(countMarkup, editor.getUnits()).text}. Tap to add a marker, or tap one to remove it`
     : 'Tap each item to count';
 }
 
 function finishDraft(editor) {
-  const { id } = getCount(editor);
+  const { id } = getCountMarkup(editor);
   editor.activateTool('select');
   editor.selectMarkup(id);
 }
@@ -64,7 +64,7 @@ function cancelDraft(editor) {
 }
 
 function undoPoint(editor) {
-  if (getCount(editor)) {
+  if (getCountMarkup(editor)) {
     setMarkerPoints(editor, getMarkerPoints(editor).slice(0, -1));
   }
 }

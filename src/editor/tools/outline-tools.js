@@ -22,7 +22,7 @@ function isClosingPoint(editor, points) {
   return points.length > MIN_POLYGON_POINT_COUNT && gapPx <= CLOSE_TOLERANCE_PX;
 }
 
-function explainMissingArea(editor, { kind, scale, geometry }) {
+function showMissingAreaToast(editor, { kind, scale, geometry }) {
   if (kind !== 'area') {
     return;
   }
@@ -48,12 +48,12 @@ function createOutlineTool(kind, { isClosed }) {
 
   function finishDraft(editor) {
     editor.commitMarkup(buildMarkup(editor, editor.getState().draftPoints), {
-      onCommit: markup => explainMissingArea(editor, markup),
+      onCommit: markup => showMissingAreaToast(editor, markup),
     });
   }
 
   // An outline that cannot be finished without more input is kept as a polyline.
-  function keepDraft(editor, points) {
+  function commitUnfinishedDraft(editor, points) {
     if (points.length < MIN_LINE_POINT_COUNT) {
       return;
     }
@@ -116,7 +116,7 @@ function createOutlineTool(kind, { isClosed }) {
     getHint,
     startDrag,
     finishDraft,
-    keepDraft,
+    commitUnfinishedDraft,
     findMenuTarget: findPointToolMenuTarget,
     getOverlay,
   };

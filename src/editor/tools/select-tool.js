@@ -145,7 +145,7 @@ function getOverlay(editor) {
   return { handlePoints: handles.map(({ point }) => point) };
 }
 
-export const selectTool = {
+export const selectionTool = {
   getHint: () => null,
   startDrag,
   handleTap,

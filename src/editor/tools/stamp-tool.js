@@ -5,12 +5,12 @@ import { placeMarkup } from './tap-placement.js';
 const STAMP_HEIGHT_PX = 56;
 
 function handleTap(editor, pointer) {
-  const { page, stampType } = editor.getState();
+  const { page, stampId } = editor.getState();
   const draft = createStamp({
     page,
     center: pointer.point,
     height: STAMP_HEIGHT_PX * editor.getSizeFactor(),
-    stampId: stampType,
+    stampId,
     authorName: editor.user.displayName,
     time: Date.now(),
   });

@@ -14,7 +14,7 @@ import { photoTool } from './photo-tool.js';
 import { regionTool } from './region-tool.js';
 import { scaleNoteTool } from './scale-note-tool.js';
 import { scaleRegionTool } from './scale-region-tool.js';
-import { selectTool } from './select-tool.js';
+import { selectionTool } from './select-tool.js';
 import { stampTool } from './stamp-tool.js';
 import { textTool } from './text-tool.js';
 
@@ -31,12 +31,12 @@ import { textTool } from './text-tool.js';
  * getOverlay(editor)               { markup, handlePoints, guidePoints, highlightRects, regions } to draw
  * getActiveScale(editor)           the scale at the points being placed
  * finishDraft(editor)              Done, enabled from `minPointCount` points
- * keepDraft(editor, points)        stores unfinished work when the tool is left
+ * commitUnfinishedDraft(editor, points)  stores `points` when the tool is deactivated
  * countPoints, undoPoint, cancelDraft   for a tool whose points are not in `draftPoints`
  * needsScale, isScaleTool, isInkTool, hasSnap, hasOrientation   flags
  */
 export const TOOLS = {
-  select: selectTool,
+  select: selectionTool,
   dimension: dimensionTool,
   capture: captureTool,
   area: areaTool,

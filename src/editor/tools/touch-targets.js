@@ -7,21 +7,24 @@ const getTouchRadius = pointer => TOUCH_TARGET_PX / 2 / pointer.pixelsPerPoint;
 
 /** Returns the nearest of `handles` (`{ point }`) within a finger's radius, or undefined. */
 export function findHandleAt(handles, pointer) {
-  const getGap = ({ point }) => getDistance(point, pointer.point);
+  const getPointerDistance = ({ point }) => getDistance(point, pointer.point);
   return handles
-    .filter(handle => getGap(handle) <= getTouchRadius(pointer))
-    .sort((a, b) => getGap(a) - getGap(b))[0];
+    .filter(handle => getPointerDistance(handle) <= getTouchRadius(pointer))
+    .sort((a, b) => getPointerDistance(a) - getPointerDistance(b))[0];
 }
 
 /** Returns the nearest of `labels` (`{ bounds }`) within a finger's radius, or undefined. */
 export function findLabelAt(labels, pointer) {
-  const getGap = ({ bounds }) => getDistanceToRect(pointer.point, bounds);
-  const getCenterGap = ({ bounds }) =>
+  const getPointerDistance = ({ bounds }) =>
+    getDistanceToRect(pointer.point, bounds);
+  const getCenterDistance = ({ bounds }) =>
     getDistance(pointer.point, getRectCenter(bounds));
   return labels
-    .filter(label => getGap(label) <= getTouchRadius(pointer))
+    .filter(label => getPointerDistance(label) <= getTouchRadius(pointer))
     .sort(
-      (a, b) => getGap(a) - getGap(b) || getCenterGap(a) - getCenterGap(b),
+      (a, b) =>
+        getPointerDistance(a) - getPointerDistance(b) ||
+        getCenterDistance(a) - getCenterDistance(b),
     )[0];
 }
 

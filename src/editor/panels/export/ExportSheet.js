@@ -10,7 +10,7 @@ import { Notice } from '../../../ui/Notice.js';
 import { useServices } from '../../../ui/services-context.js';
 import { useCancellableTask } from '../../../ui/use-cancellable-task.js';
 import { useWorkspace } from '../../../ui/workspace-context.js';
-import { useDocumentRecord } from '../editor-hooks.js';
+import { useDocumentRecord } from '../../editor-hooks.js';
 import { TaskProgress } from '../TaskProgress.js';
 import { listExportModes } from './export-modes.js';
 

@@ -4,7 +4,7 @@ import { Badge } from '../../../ui/Badge.js';
 import { Notice } from '../../../ui/Notice.js';
 import { Text } from '../../../ui/Text.js';
 import { spacing, tones } from '../../../ui/theme.js';
-import { useUnits } from '../editor-hooks.js';
+import { useUnits } from '../../editor-hooks.js';
 import { describeDeviation, formatReadingByline } from './dimension-text.js';
 
 /** The value that the shop builds to, and how far it is from the drawing's. */

@@ -9,7 +9,7 @@ import { Panel } from '../Panel.js';
 import { NameDialog } from './NameDialog.js';
 
 const MAX_TAG_LENGTH = 24;
-const TAG_MEANINGS = new Map([
+const TAG_DESCRIPTIONS = new Map([
   ['VIF', 'Verify in field'],
   ['AFF', 'Above finished floor'],
   ['CL', 'Centre line'],
@@ -40,7 +40,7 @@ export function EndTagsPanel({ dimension, legIndex, onBack }) {
           <CheckboxRow
             key={tag}
             title={tag}
-            detail={TAG_MEANINGS.get(tag)}
+            detail={TAG_DESCRIPTIONS.get(tag)}
             isChecked={tags.includes(tag)}
             onPress={() => setTags(toggleValue(tags, tag))}
           />

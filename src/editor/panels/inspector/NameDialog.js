@@ -1,5 +1,7 @@
 import { PromptDialog } from '../../../ui/PromptDialog.js';
 
+const MAX_NAME_LENGTH = 40;
+
 /** Asks for a short name, then closes and hands the trimmed text to `onSubmit`. */
 export function NameDialog({ onSubmit, onClose, ...promptProps }) {
   function submitName(text) {
@@ -8,7 +10,7 @@ export function NameDialog({ onSubmit, onClose, ...promptProps }) {
   }
   return (
     <PromptDialog
-      maxLength={40}
+      maxLength={MAX_NAME_LENGTH}
       onSubmit={submitName}
       onClose={onClose}
       {...promptProps}

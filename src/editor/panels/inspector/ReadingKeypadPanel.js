@@ -5,7 +5,7 @@ import { Button } from '../../../ui/Button.js';
 import { SegmentedControl } from '../../../ui/SegmentedControl.js';
 import { spacing } from '../../../ui/theme.js';
 import { useEditor } from '../../editor-context.js';
-import { useUnits } from '../editor-hooks.js';
+import { useUnits } from '../../editor-hooks.js';
 import { LengthKeypad } from '../keypad/LengthKeypad.js';
 import { UnitButton } from '../keypad/UnitButton.js';
 import { Panel } from '../Panel.js';
@@ -23,10 +23,24 @@ export function ReadingKeypadPanel({ dimension, initialReading }) {
     dimension,
     initialReading,
   );
-  const [isAskingForLabel, setIsAskingForLabel] = useState(false);
+  const [isLabelDialogVisible, setIsLabelDialogVisible] = useState(false);
   const positions = getPositionLabels(dimension);
   const nextLabel = getNextLabel(dimension, target.label);
   const isPosition = positions.includes(target.label);
+
+  function finishEntry() {
+    if (confirmEntry()) {
+      editor.closePanel();
+    }
+  }
+
+  function selectLabel(label) {
+    if (label !== OTHER_LABEL) {
+      moveToLabel(label);
+    } else if (confirmEntry()) {
+      setIsLabelDialogVisible(true);
+    }
+  }
 
   const footer = (
     <View style={styles.footer}>
@@ -34,7 +48,7 @@ export function ReadingKeypadPanel({ dimension, initialReading }) {
         label="Done"
         variant="secondary"
         style={styles.footerButton}
-        onPress={() => confirmEntry() && editor.closePanel()}
+        onPress={finishEntry}
       />
       <Button
         label={`Next: ${nextLabel}`}
@@ -56,11 +70,7 @@ export function ReadingKeypadPanel({ dimension, initialReading }) {
           value: label,
         }))}
         value={isPosition ? target.label : OTHER_LABEL}
-        onChange={label =>
-          label === OTHER_LABEL
-            ? setIsAskingForLabel(confirmEntry())
-            : moveToLabel(label)
-        }
+        onChange={selectLabel}
       />
       <LengthKeypad
         key={target.coalesceKey}
@@ -74,9 +84,9 @@ export function ReadingKeypadPanel({ dimension, initialReading }) {
         onSubmit={() => moveToLabel(nextLabel)}
       />
       <ReadingLabelDialog
-        isVisible={isAskingForLabel}
+        isVisible={isLabelDialogVisible}
         onSubmit={moveToLabel}
-        onClose={() => setIsAskingForLabel(false)}
+        onClose={() => setIsLabelDialogVisible(false)}
       />
     </Panel>
   );

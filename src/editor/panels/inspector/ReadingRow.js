@@ -9,7 +9,7 @@ import { ListRow } from '../../../ui/ListRow.js';
 import { Menu, useMenu } from '../../../ui/Menu.js';
 import { Text } from '../../../ui/Text.js';
 import { useEditor } from '../../editor-context.js';
-import { useUnits } from '../editor-hooks.js';
+import { useUnits } from '../../editor-hooks.js';
 import { removeReading, renameReading } from './reading-rules.js';
 import { ReadingLabelDialog } from './ReadingLabelDialog.js';
 

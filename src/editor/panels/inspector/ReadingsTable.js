@@ -8,7 +8,7 @@ import {
   formatDifference,
   formatExactLength,
 } from '../../../units/format-length.js';
-import { useUnits } from '../editor-hooks.js';
+import { useUnits } from '../../editor-hooks.js';
 import { ReadingRow } from './ReadingRow.js';
 
 /** `onRetype` receives a reading's id. With `onAdd`, the table ends in an "Add reading" row. */
@@ -46,14 +46,14 @@ export function ReadingsTable({ dimension, summary, onRetype, onAdd }) {
 
 function ReadingRange({ summary }) {
   const units = useUnits();
-  const figures = {
+  const valueTextsByLabel = {
     Smallest: formatExactLength(summary.smallestMm, units),
     Largest: formatExactLength(summary.largestMm, units),
     Spread: formatDifference(summary.spreadMm, units),
   };
   return (
     <View style={styles.range}>
-      {Object.entries(figures).map(([label, value]) => (
+      {Object.entries(valueTextsByLabel).map(([label, value]) => (
         <View key={label} accessible aria-label={`${label} ${value}`}>
           <Text variant="toolLabel" color="textMuted">
             {label}

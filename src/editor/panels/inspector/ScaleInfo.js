@@ -3,7 +3,7 @@ import { hasScaleConflict } from '../../../markups/markup.js';
 import { formatScale, isMeasurable } from '../../../scale/scale.js';
 import { Notice } from '../../../ui/Notice.js';
 import { StatusLine } from '../../../ui/StatusLine.js';
-import { useSheetScale } from '../editor-hooks.js';
+import { useSheetScale } from '../../editor-hooks.js';
 
 /** Names the scale of a measurement, and warns if the sheet has another one at its points. */
 export function ScaleInfo({ markup }) {

@@ -4,7 +4,7 @@ import { getEndNames } from '../../../markups/dimension-summary.js';
 const WIDTH_POSITIONS = ['Bottom', 'Middle', 'Top'];
 const HEIGHT_POSITIONS = ['Left', 'Middle', 'Right'];
 
-/** An opening's width is taped at three heights, and its height at three places across. */
+/** An opening's width is measured at three heights, and its height at three horizontal positions. */
 export function getPositionLabels(dimension) {
   return getEndNames(dimension).includes('Left')
     ? WIDTH_POSITIONS
@@ -29,11 +29,11 @@ export function getNextLabel(dimension, currentLabel) {
   if (position) {
     return position;
   }
-  let number = positions.length + 1;
-  while (!isUnused(`Reading ${number}`)) {
-    number += 1;
+  let readingNumber = positions.length + 1;
+  while (!isUnused(`Reading ${readingNumber}`)) {
+    readingNumber += 1;
   }
-  return `Reading ${number}`;
+  return `Reading ${readingNumber}`;
 }
 
 /** Adds `reading`, or replaces the one that has its id. */

@@ -1,10 +1,10 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Text } from '../../../ui/Text.js';
 import { colors, radii, spacing } from '../../../ui/theme.js';
-import { completeEntry, formatEcho } from './length-entry.js';
+import { completeEntry, formatAlternateUnit } from './length-entry.js';
 
 /**
- * Shows the typed length with its unit, and its other form. An invisible TextInput holds the
+ * Shows the typed length with its unit, and in the alternate unit. An invisible TextInput holds the
  * focus, without the system keyboard, so that a hardware keyboard edits the same text.
  */
 export function LengthDisplay({ ref, entry, label, placeholder, onSubmit }) {
@@ -21,7 +21,7 @@ export function LengthDisplay({ ref, entry, label, placeholder, onSubmit }) {
         </Text>
       )}
       <Text color="textMuted" isTabular>
-        {formatEcho(entry)}
+        {formatAlternateUnit(entry)}
       </Text>
       <TextInput
         ref={ref}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { FieldError } from '../../../ui/FieldError.js';
 import { spacing } from '../../../ui/theme.js';
 import { useLayout } from '../../../ui/use-layout.js';
-import { useUnits } from '../editor-hooks.js';
+import { useUnits } from '../../editor-hooks.js';
 import { KeyGrid } from './KeyGrid.js';
 import { getDigitKeys, getFractionKeys } from './keypad-keys.js';
 import { LengthDisplay } from './LengthDisplay.js';

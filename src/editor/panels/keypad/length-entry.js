@@ -142,15 +142,15 @@ export function parseEntry(entry) {
   }
 }
 
-/** Returns the entry in its other form (10'-5 5/8" for 125 5/8"), or '' if it has none. */
-export function formatEcho(entry) {
+/** Returns the entry in the alternate unit (10'-5 5/8" for 125 5/8"), or '' if it has none. */
+export function formatAlternateUnit(entry) {
   const { lengthMm } = parseEntry(entry);
   if (!lengthMm) {
     return '';
   }
   const imperialUnit = /['’′]|ft/i.test(entry.text) ? 'in' : 'ft-in';
-  const echo = formatExactLength(lengthMm, {
+  const alternateText = formatExactLength(lengthMm, {
     unit: entry.isMetric ? 'mm' : imperialUnit,
   });
-  return echo === completeEntry(entry) ? '' : echo;
+  return alternateText === completeEntry(entry) ? '' : alternateText;
 }

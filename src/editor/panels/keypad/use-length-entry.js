@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useUnits } from '../editor-hooks.js';
+import { useUnits } from '../../editor-hooks.js';
 import { parseEntry } from './length-entry.js';
 
 /**

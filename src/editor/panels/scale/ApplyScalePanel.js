@@ -12,13 +12,13 @@ import {
   useEditor,
   useEditorState,
 } from '../../editor-context.js';
+import { useUnits } from '../../editor-hooks.js';
 import { CardList } from '../CardList.js';
 import { CheckboxRow, toggleValue } from '../CheckboxRow.js';
-import { useUnits } from '../editor-hooks.js';
 import { Panel } from '../Panel.js';
 import { TaskProgress } from '../TaskProgress.js';
 import { applyScaleToSheets } from './apply-scale-to-sheets.js';
-import { describeTransfer, summarizeScaleInForce } from './scale-text.js';
+import { describeTransfer, summarizeEffectiveScale } from './scale-text.js';
 
 export function ApplyScalePanel({ scale, onBack }) {
   const { session } = useEditor();
@@ -67,7 +67,7 @@ function SheetCheckbox({ pageIndex, ...rowProps }) {
   return (
     <CheckboxRow
       title={`Sheet ${pageIndex + 1}`}
-      detail={summarizeScaleInForce(sheetScale).title}
+      detail={summarizeEffectiveScale(sheetScale).title}
       {...rowProps}
     />
   );

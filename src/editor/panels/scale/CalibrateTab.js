@@ -9,8 +9,8 @@ import { ListRow } from '../../../ui/ListRow.js';
 import { Notice } from '../../../ui/Notice.js';
 import { describeCalibration } from '../../controller/scale-messages.js';
 import { useEditor, useEditorState } from '../../editor-context.js';
-import { useSheetScale } from '../editor-hooks.js';
-import { KIND_ICONS } from '../kind-icons.js';
+import { useSheetScale } from '../../editor-hooks.js';
+import { KIND_ICONS } from '../../kind-icons.js';
 import { useScaleRegions } from './use-scale-regions.js';
 
 const VERDICT_TONES = {

@@ -1,4 +1,5 @@
 import { Button } from '../../../ui/Button.js';
+import { POINTS_TOO_CLOSE_TEXT } from '../../controller/scale-messages.js';
 import { useEditor } from '../../editor-context.js';
 import { LengthKeypad } from '../keypad/LengthKeypad.js';
 import { UnitButton } from '../keypad/UnitButton.js';
@@ -23,7 +24,7 @@ export function CalibrationKeypadPanel() {
       if (error.code !== 'POINTS_TOO_CLOSE') {
         throw error;
       }
-      entry.showError('Pick two points farther apart.');
+      entry.showError(POINTS_TOO_CLOSE_TEXT);
     }
   }
 

@@ -15,7 +15,7 @@ import { Text } from '../../../ui/Text.js';
 import { spacing } from '../../../ui/theme.js';
 import { Touchable } from '../../../ui/Touchable.js';
 import { useEditor, useEditorState } from '../../editor-context.js';
-import { useSheetScale } from '../editor-hooks.js';
+import { useSheetScale } from '../../editor-hooks.js';
 import {
   describeClaimSource,
   describeProposal,

@@ -7,7 +7,7 @@ import { ListRow } from '../../../ui/ListRow.js';
 import { Notice } from '../../../ui/Notice.js';
 import { Text } from '../../../ui/Text.js';
 import { useEditor } from '../../editor-context.js';
-import { useSheetScale } from '../editor-hooks.js';
+import { useSheetScale } from '../../editor-hooks.js';
 import { useScaleRegions } from './use-scale-regions.js';
 
 export function RegionsTab() {
@@ -26,7 +26,7 @@ export function RegionsTab() {
   );
 }
 
-/** Lists the scales in force. Without `onSelectRegion`, the list is read-only. */
+/** Lists the scale of each region and of the sheet. Without `onSelectRegion`, the list is read-only. */
 export function RegionList({ onSelectRegion }) {
   const sheetOwnScale = useSheetScale()?.scale;
   const { regions } = useScaleRegions();

@@ -6,7 +6,7 @@ import { Notice } from '../../../ui/Notice.js';
 import { SegmentedControl } from '../../../ui/SegmentedControl.js';
 import { useLayout } from '../../../ui/use-layout.js';
 import { useEditor, useEditorState } from '../../editor-context.js';
-import { useSheetScale } from '../editor-hooks.js';
+import { useSheetScale } from '../../editor-hooks.js';
 import { Panel } from '../Panel.js';
 import { ApplyScalePanel } from './ApplyScalePanel.js';
 import { CalibrateTab } from './CalibrateTab.js';

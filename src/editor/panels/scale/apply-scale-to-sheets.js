@@ -1,8 +1,8 @@
 import { throwIfAborted } from '../../../core/time-slicer.js';
 import { isPdfContentError } from '../../../pdf/pdf-errors.js';
 import { analyzeSheet } from '../../../scale/analyze-sheet.js';
-import { isSameScale } from '../../../scale/scale.js';
 import { transferScale } from '../../../scale/transfer-scale.js';
+import { storeSheetScales } from '../../controller/store-sheet-scales.js';
 
 async function transferToSheet(
   pageIndex,
@@ -28,15 +28,6 @@ async function transferToSheet(
     }
     throw error;
   }
-}
-
-/** Stores `sheetScales` and returns the number of measurements whose value that changed. */
-function storeSheetScales(document, sheetScales) {
-  const previousMarkups = document.store.getState().markups;
-  document.setSheetScales(sheetScales);
-  return Object.values(document.store.getState().markups).filter(
-    ({ id, scale }) => !isSameScale(scale, previousMarkups[id].scale),
-  ).length;
 }
 
 /**

@@ -7,6 +7,7 @@ import {
 import { getScaleStatus, listScales } from '../../../scale/sheet-scale.js';
 import { formatCount } from '../../../ui/format-count.js';
 import {
+  describeChangedMeasurements,
   describePrintCorrection,
   formatDimensionCount,
 } from '../../controller/scale-messages.js';
@@ -30,7 +31,7 @@ export function summarizeScale(scale) {
 }
 
 /** Summarizes `activeScale`, the scale at the point being measured, or else the whole sheet. */
-export function summarizeScaleInForce(sheetScale, activeScale) {
+export function summarizeEffectiveScale(sheetScale, activeScale) {
   const scales = activeScale ? [activeScale] : listScales(sheetScale);
   if (scales.length === 1) {
     return summarizeScale(scales[0]);
@@ -95,7 +96,7 @@ export function describeTransfer({ outcomeCounts, changedMeasurementCount }) {
     skipped &&
       `${formatCount(skipped, 'sheet')} could not take this scale and did not change.`,
     changedMeasurementCount &&
-      `${formatCount(changedMeasurementCount, 'measurement')} changed.`,
+      describeChangedMeasurements(changedMeasurementCount),
   ];
   return sentences.filter(Boolean).join(' ');
 }

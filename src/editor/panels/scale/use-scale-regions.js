@@ -1,5 +1,5 @@
 import { useEditorState } from '../../editor-context.js';
-import { useSheetScale } from '../editor-hooks.js';
+import { useSheetScale } from '../../editor-hooks.js';
 
 /** Returns the sheet's named regions, including one that awaits its scale, and the selected one. */
 export function useScaleRegions() {

@@ -6,7 +6,7 @@ import { useServices } from '../../../ui/services-context.js';
 import { useCancellableTask } from '../../../ui/use-cancellable-task.js';
 import { useWorkspace } from '../../../ui/workspace-context.js';
 import { useEditor } from '../../editor-context.js';
-import { useUnits } from '../editor-hooks.js';
+import { useUnits } from '../../editor-hooks.js';
 
 export function ExportScheduleButton() {
   const { session, document } = useEditor();

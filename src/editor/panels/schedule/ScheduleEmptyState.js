@@ -1,9 +1,9 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { EmptyState } from '../../../ui/EmptyState.js';
 import { useEditor, useEditorState } from '../../editor-context.js';
-import { KIND_ICONS } from '../kind-icons.js';
+import { KIND_ICONS } from '../../kind-icons.js';
 
-const FIRST_STEPS = {
+const EMPTY_STATES_BY_TAB = {
   dimensions: {
     toolId: 'dimension',
     message: 'Dimensions from every sheet are listed here.',
@@ -38,7 +38,7 @@ export function ScheduleEmptyState({ tab, isLoading, onShowAll }) {
     );
   }
 
-  const { toolId, message, label } = FIRST_STEPS[tab];
+  const { toolId, message, label } = EMPTY_STATES_BY_TAB[tab];
 
   function startDrawing() {
     editor.closePanel();

@@ -8,8 +8,8 @@ import {
 import { ProgressBar } from '../../../ui/ProgressBar.js';
 import { SegmentedControl } from '../../../ui/SegmentedControl.js';
 import { useDocumentState, useEditor } from '../../editor-context.js';
+import { useUnits } from '../../editor-hooks.js';
 import { CardList } from '../CardList.js';
-import { useUnits } from '../editor-hooks.js';
 import { Panel } from '../Panel.js';
 import { ExportScheduleButton } from './ExportScheduleButton.js';
 import { ScheduleEmptyState } from './ScheduleEmptyState.js';

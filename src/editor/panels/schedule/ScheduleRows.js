@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SCALE_CONFLICT_TEXT } from '../../../canvas/badges.js';
 import { hasScaleConflict } from '../../../markups/markup.js';
 import { Badge } from '../../../ui/Badge.js';
 import { Icon } from '../../../ui/Icon.js';
@@ -13,7 +14,7 @@ import {
   useEditor,
   useEditorState,
 } from '../../editor-context.js';
-import { KIND_ICONS } from '../kind-icons.js';
+import { KIND_ICONS } from '../../kind-icons.js';
 import { ColorDot } from '../style/ColorDot.js';
 
 export const DimensionRow = memo(function DimensionRow({ row }) {
@@ -102,7 +103,7 @@ function ScaleConflictBadge({ row }) {
     state => state.sheetScales[row.pageIndex],
   );
   return markup && hasScaleConflict(markup, sheetScale) ? (
-    <Badge label="Scale differs" tone="warning" icon={TriangleAlert} />
+    <Badge label={SCALE_CONFLICT_TEXT} tone="warning" icon={TriangleAlert} />
   ) : null;
 }
 

@@ -6,11 +6,8 @@ import { ListGroup } from '../../../ui/ListGroup.js';
 import { ListRow } from '../../../ui/ListRow.js';
 import { Slider } from '../../../ui/Slider.js';
 import { Text } from '../../../ui/Text.js';
-import {
-  useEditor,
-  useEditorState,
-  useStyleTarget,
-} from '../../editor-context.js';
+import { useEditor, useEditorState } from '../../editor-context.js';
+import { useStyleTarget } from '../../editor-hooks.js';
 import { PanelColumns } from '../Panel.js';
 import { CapControl } from './CapControl.js';
 import { ColorControl } from './ColorControl.js';

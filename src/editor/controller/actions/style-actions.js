@@ -1,7 +1,10 @@
 // A tool's width and fontSize are in screen pixels and a markup's are in user space,
 // so that a new markup is readable at the zoom that it was drawn at.
-import { DEFAULT_STYLES, getStyleFields } from '../../markups/kind-registry.js';
-import { createMarkup } from '../../markups/markup.js';
+import {
+  DEFAULT_STYLES,
+  getStyleFields,
+} from '../../../markups/kind-registry.js';
+import { createMarkup } from '../../../markups/markup.js';
 
 const SIZE_FIELDS = ['width', 'fontSize'];
 // Keeps a markup that was drawn at high zoom legible on paper.

@@ -1,8 +1,8 @@
-import { getDisplayAxes } from '../../geometry/page-transform.js';
-import { scaleVector, subtractPoints } from '../../geometry/point.js';
-import { copyMarkup } from '../../markups/markup.js';
-import { getMarkupName } from './markup-messages.js';
-import { moveOntoPage } from './page-bounds.js';
+import { getDisplayAxes } from '../../../geometry/page-transform.js';
+import { scaleVector, subtractPoints } from '../../../geometry/point.js';
+import { copyMarkup } from '../../../markups/markup.js';
+import { getMarkupName } from '../markup-messages.js';
+import { moveOntoPage } from '../page-bounds.js';
 
 const DUPLICATE_OFFSET_PX = 24;
 const SELECTION_PANELS = ['inspector', 'keypad'];

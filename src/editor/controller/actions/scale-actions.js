@@ -1,60 +1,41 @@
 import {
   adoptCalibration,
   checkCalibration,
-} from '../../scale/adopt-calibration.js';
+} from '../../../scale/adopt-calibration.js';
 import {
   adoptClaim as getClaimSheetScale,
   adoptNote as getNoteSheetScale,
   keepUserRegions,
-} from '../../scale/adopt-scale.js';
-import { calibrateScale, isSameScale } from '../../scale/scale.js';
+} from '../../../scale/adopt-scale.js';
+import { calibrateScale } from '../../../scale/scale.js';
 import {
   addRegion,
   createSheetScale,
   getScaleStatus,
-  removeRegion as omitRegion,
   updateRegion,
-} from '../../scale/sheet-scale.js';
-import { formatCount } from '../../ui/format-count.js';
-import { EMPTY_REGION_SELECTION } from './editor-state.js';
+} from '../../../scale/sheet-scale.js';
 import {
   describeCalibration,
+  describeChangedMeasurements,
   describeContradictedClaim,
   describeScales,
   describeSheetScale,
-} from './scale-messages.js';
+} from '../scale-messages.js';
+import { storeSheetScales } from '../store-sheet-scales.js';
 
 export function createScaleActions(editor) {
-  const { document, getState, setState } = editor;
-
-  function getSelectedRegion() {
-    const { pendingRegion, selectedRegionId } = getState();
-    return (
-      pendingRegion ??
-      editor.getSheetScale()?.regions.find(({ id }) => id === selectedRegionId)
-    );
-  }
-
-  function selectRegion(selectedRegionId) {
-    setState({ ...EMPTY_REGION_SELECTION, selectedRegionId });
-    const region = getSelectedRegion();
-    if (region && getState().viewport) {
-      editor.revealUserRect(region.rect);
-    }
-  }
+  const { document, getState } = editor;
 
   /** Stores `sheetScale` and reports it, with the number of measurements whose value it changed. */
-  function storeSheetScale(sheetScale, { message, tone }) {
+  function commitSheetScale(sheetScale, { message, tone }) {
     const isFirstScale =
       getScaleStatus(editor.getSheetScale()) === 'uncalibrated';
-    const previousMarkups = editor.getPageMarkups();
-    document.setSheetScales({ [getState().pageIndex]: sheetScale });
-    const changedCount = previousMarkups.filter(
-      ({ id, scale }) => !isSameScale(scale, editor.getMarkup(id).scale),
-    ).length;
+    const changedCount = storeSheetScales(document, {
+      [getState().pageIndex]: sheetScale,
+    });
     if (changedCount > 0) {
       editor.showUndoToast(
-        `${message} ${formatCount(changedCount, 'measurement')} changed.`,
+        `${message} ${describeChangedMeasurements(changedCount)}`,
         tone,
       );
     } else if (isFirstScale) {
@@ -66,7 +47,7 @@ export function createScaleActions(editor) {
   }
 
   function applyToSheet(sheetScale, notice) {
-    storeSheetScale(sheetScale, notice);
+    commitSheetScale(sheetScale, notice);
     if (getState().panel === 'scale') {
       editor.closePanel();
     }
@@ -75,19 +56,19 @@ export function createScaleActions(editor) {
   function applyToRegion(scale, notice) {
     const { pendingRegion, selectedRegionId } = getState();
     const sheetScale = editor.getSheetScale();
-    storeSheetScale(
+    commitSheetScale(
       pendingRegion
         ? addRegion(sheetScale, { rect: pendingRegion.rect, scale })
         : updateRegion(sheetScale, selectedRegionId, { scale }),
       notice,
     );
-    selectRegion(null);
+    editor.selectRegion(null);
     editor.activateTool('scale-region');
   }
 
   /** Gives `scale` to the selected region, or else `sheetScale` to the sheet. */
   function applyScale({ scale, sheetScale, notice }) {
-    if (getSelectedRegion()) {
+    if (editor.getSelectedRegion()) {
       applyToRegion(scale, notice ?? describeScales([scale]));
     } else {
       applyToSheet(sheetScale, notice ?? describeSheetScale(sheetScale));
@@ -153,26 +134,8 @@ export function createScaleActions(editor) {
     );
   }
 
-  function resizeRegion(regionId, rect) {
-    storeSheetScale(updateRegion(editor.getSheetScale(), regionId, { rect }), {
-      message: 'Scale region resized.',
-    });
-  }
-
-  function removeRegion(regionId) {
-    if (regionId !== getState().pendingRegion?.id) {
-      storeSheetScale(omitRegion(editor.getSheetScale(), regionId), {
-        message: 'Scale region removed.',
-      });
-    }
-    selectRegion(null);
-  }
-
   return {
-    getSelectedRegion,
-    selectRegion,
-    resizeRegion,
-    removeRegion,
+    commitSheetScale,
     adoptClaim,
     adoptNote,
     acceptProposal,

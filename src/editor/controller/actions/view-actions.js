@@ -5,26 +5,25 @@ import {
   getDisplayRect,
   getUserToScreenMatrix,
   revealRect,
-} from '../../canvas/viewport.js';
-import { invertMatrix, transformPoint } from '../../geometry/matrix.js';
-import { getPageTransform } from '../../geometry/page-transform.js';
+} from '../../../canvas/viewport.js';
+import { clampNumber } from '../../../core/clamp.js';
+import { invertMatrix, transformPoint } from '../../../geometry/matrix.js';
+import { getPageTransform } from '../../../geometry/page-transform.js';
 import {
   expandRect,
-  getBoundingRect,
   getRectCenter,
-  getRectHeight,
-  getRectWidth,
-} from '../../geometry/rect.js';
-import { getMarkupBounds } from '../../markups/markup.js';
+  getRectLongSide,
+} from '../../../geometry/rect.js';
+import { getMarkupBounds } from '../../../markups/markup.js';
 import {
   getFitViewport,
   getScaleLimits,
   getUncoveredArea,
   getWholeSheetScale,
-} from './view-layout.js';
+} from '../view-layout.js';
 
 const ZOOM_STEP = 2;
-// A jump shows this share of the markup's size around it, and at most this many pixels per point.
+// A jump shows this fraction of the markup's size around it, and at most this many pixels per point.
 const JUMP_MARGIN_RATIO = 0.25;
 const MAX_JUMP_SCALE = 3;
 
@@ -50,7 +49,7 @@ export function createViewActions(editor) {
       createViewport(
         transformPoint(userToDisplay, userPoint),
         screenPoint,
-        Math.min(Math.max(scale, minScale), maxScale),
+        clampNumber(scale, minScale, maxScale),
       ),
     );
   }
@@ -75,8 +74,7 @@ export function createViewActions(editor) {
     const state = getState();
     const rect = getMarkupBounds(markup, editor.getMarkupContext());
     const bounds = getDisplayRect(state.page, rect);
-    const margin =
-      JUMP_MARGIN_RATIO * Math.max(getRectWidth(bounds), getRectHeight(bounds));
+    const margin = JUMP_MARGIN_RATIO * getRectLongSide(bounds);
     const maxScale = Math.max(MAX_JUMP_SCALE, getWholeSheetScale(state));
     requestViewport(
       fitRect(expandRect(bounds, margin), getUncoveredArea(state), maxScale),
@@ -86,20 +84,24 @@ export function createViewActions(editor) {
     editor.selectMarkup(isEditable ? markup.id : null);
   }
 
-  function initializeViewport(view) {
-    initialView = view;
+  function applyInitialView() {
     const state = getState();
     if (!state.canvasSize || !state.page) {
       return;
     }
     requestViewport(getFitViewport(state), true);
-    const markup = editor.getMarkup(view.markupId);
+    const markup = editor.getMarkup(initialView.markupId);
     if (markup) {
       focusMarkup(markup);
-    } else if (view.center) {
-      const scale = view.zoom * getWholeSheetScale(state);
-      showPoint(view.center, getAreaCenter(), scale);
+    } else if (initialView.center) {
+      const scale = initialView.zoom * getWholeSheetScale(state);
+      showPoint(initialView.center, getAreaCenter(), scale);
     }
+  }
+
+  function initializeViewport(view) {
+    initialView = view;
+    applyInitialView();
   }
 
   async function jumpToMarkup(markupId) {
@@ -111,16 +113,6 @@ export function createViewActions(editor) {
     } else {
       await editor.openView({ pageIndex: markup.pageIndex, markupId });
     }
-  }
-
-  /** Returns the bounds of what the user is working on, which no panel may cover, or null. */
-  function getActiveRect() {
-    const { prompt, selectedMarkupId, draftPoints } = getState();
-    const markup = prompt?.markup ?? editor.getMarkup(selectedMarkupId);
-    if (markup) {
-      return getMarkupBounds(markup, editor.getMarkupContext());
-    }
-    return draftPoints.length > 0 ? getBoundingRect(draftPoints) : null;
   }
 
   function revealUserRect(rect) {
@@ -136,33 +128,7 @@ export function createViewActions(editor) {
     }
   }
 
-  function updateLayout(layoutPatch) {
-    const previousState = getState();
-    setState(layoutPatch);
-    const state = getState();
-    if (!state.viewport) {
-      initializeViewport(initialView);
-      return;
-    }
-    if (editor.isPointerDown()) {
-      return;
-    }
-    const previousArea = getUncoveredArea(previousState);
-    const [hasLeftMoved, hasTopMoved, hasRightMoved, hasBottomMoved] =
-      getUncoveredArea(state).map(
-        (edge, index) => edge !== previousArea[index],
-      );
-    // The top edge is the hint bar's, which comes and goes with every change of tool.
-    const hasPanelMoved = hasLeftMoved || hasRightMoved || hasBottomMoved;
-    const activeRect = getActiveRect();
-    if (activeRect && (hasPanelMoved || (hasTopMoved && state.prompt))) {
-      revealUserRect(activeRect);
-    } else if (hasPanelMoved && state.isFitted) {
-      fitPage();
-    }
-  }
-
-  /** Records where a gesture left the sheet. */
+  /** Stores the viewport at the end of a gesture. */
   function settleViewport(viewport) {
     if (!shallow(viewport, getState().viewport)) {
       setState({ viewport, isFitted: false });
@@ -185,13 +151,10 @@ export function createViewActions(editor) {
     zoomIn: () => zoomBy(ZOOM_STEP),
     zoomOut: () => zoomBy(1 / ZOOM_STEP),
     initializeViewport,
+    applyInitialView,
     jumpToMarkup,
     revealUserRect,
     settleViewport,
     getView,
-    setCanvasSize: canvasSize => updateLayout({ canvasSize }),
-    setKeyboardHeight: keyboardHeight => updateLayout({ keyboardHeight }),
-    setViewInsets: patch =>
-      updateLayout({ viewInsets: { ...getState().viewInsets, ...patch } }),
   };
 }

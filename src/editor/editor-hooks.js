@@ -1,10 +1,10 @@
 import { useStore } from 'zustand';
-import { useWorkspace } from '../../ui/workspace-context.js';
+import { useWorkspace } from '../ui/workspace-context.js';
 import {
   useDocumentState,
   useEditor,
   useEditorState,
-} from '../editor-context.js';
+} from './editor-context.js';
 
 export function useUnits() {
   return useStore(useEditor().settings.store, state => state.units);
@@ -25,4 +25,15 @@ export function useDocumentRecord(documentId) {
 
 export function useDocumentTitle() {
   return useDocumentRecord(useEditor().session.documentId)?.title;
+}
+
+/** Returns `editor.getStyleTarget()` and subscribes to every value that it depends on. */
+export function useStyleTarget() {
+  const editor = useEditor();
+  const selectedMarkupId = useEditorState(state => state.selectedMarkupId);
+  useEditorState(state => state.toolId);
+  useEditorState(state => state.inkColor);
+  useDocumentState(state => state.markups[selectedMarkupId]?.style);
+  useStore(editor.settings.store, state => state.toolStyles);
+  return editor.getStyleTarget();
 }

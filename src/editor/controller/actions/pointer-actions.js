@@ -1,7 +1,7 @@
 // A pointer is { point (user space), screenPoint, pixelsPerPoint, isStylus }.
 // On release it also has `trail`, every point since the press.
-import { TAP_SLOP_PX } from '../../canvas/worklets/touch-handlers.js';
-import { getDistance } from '../../geometry/point.js';
+import { TAP_SLOP_PX } from '../../../canvas/worklets/touch-handlers.js';
+import { getDistance } from '../../../geometry/point.js';
 
 const LONG_PRESS_DURATION_MS = 550;
 // A finger drifts while it is held, and that must not close the menu.

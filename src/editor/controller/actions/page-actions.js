@@ -1,5 +1,6 @@
-import { analyzeSheet } from '../../scale/analyze-sheet.js';
-import { EMPTY_PAGE_STATE, EMPTY_REGION_SELECTION } from './editor-state.js';
+import { clampNumber } from '../../../core/clamp.js';
+import { analyzeSheet } from '../../../scale/analyze-sheet.js';
+import { EMPTY_PAGE_STATE, EMPTY_REGION_SELECTION } from '../editor-state.js';
 
 function getLoadStatus(name, value) {
   if (!value) {
@@ -57,10 +58,7 @@ export function createPageActions(editor) {
 
   /** Shows `{ pageIndex, zoom?, center? }`. Resolves when the sheet is analyzed. */
   function openView(view) {
-    const pageIndex = Math.min(
-      Math.max(view.pageIndex, 0),
-      session.pageCount - 1,
-    );
+    const pageIndex = clampNumber(view.pageIndex, 0, session.pageCount - 1);
     editor.commitPendingWork();
     editor.selectMarkup(null);
     abortPageLoad();

@@ -1,6 +1,6 @@
-import { getScaleStatus } from '../../scale/sheet-scale.js';
-import { TOOLS } from '../tools/tool-registry.js';
-import { EMPTY_REGION_SELECTION, EMPTY_TOOL_STATE } from './editor-state.js';
+import { getScaleStatus } from '../../../scale/sheet-scale.js';
+import { TOOLS } from '../../tools/tool-registry.js';
+import { EMPTY_REGION_SELECTION, EMPTY_TOOL_STATE } from '../editor-state.js';
 
 export function createToolActions(editor) {
   const { getState, setState } = editor;
@@ -23,7 +23,7 @@ export function createToolActions(editor) {
     editor.submitText();
     const { draftPoints } = getState();
     resetTool();
-    editor.getTool().keepDraft?.(editor, draftPoints);
+    editor.getTool().commitUnfinishedDraft?.(editor, draftPoints);
   }
 
   function activateTool(toolId) {
@@ -75,7 +75,7 @@ export function createToolActions(editor) {
   function cancelDraft() {
     editor.handlePointerCancel();
     const tool = editor.getTool();
-    if (tool.keepDraft && getState().draftPoints.length > 1) {
+    if (tool.commitUnfinishedDraft && getState().draftPoints.length > 1) {
       editor.showDiscardToast('Outline discarded.');
     }
     tool.cancelDraft?.(editor);
@@ -88,7 +88,7 @@ export function createToolActions(editor) {
     }
   }
 
-  /** `inkColor` locks the colour of new markups. `readOnlyReason` is shown in place of any edit. */
+  /** `inkColor` locks the colour of new markups. `readOnlyReason` is shown when an edit is refused. */
   function setReview({ inkColor = null, readOnlyReason = null }) {
     if (readOnlyReason) {
       activateTool('select');
@@ -108,7 +108,7 @@ export function createToolActions(editor) {
     cancelDraft,
     finishDraft,
     setReview,
-    selectStamp: stampType => activatePlacementTool('stamp', { stampType }),
+    selectStamp: stampId => activatePlacementTool('stamp', { stampId }),
     selectPhoto: photo => activatePlacementTool('photo', { photo }),
     setOrientation: orientation => setState({ orientation }),
     setSnapEnabled: isSnapEnabled => setState({ isSnapEnabled }),

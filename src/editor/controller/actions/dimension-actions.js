@@ -1,6 +1,6 @@
 import { produce } from 'immer';
-import { placeLabel } from '../../markups/label-placement.js';
-import { placeLine } from '../../markups/line-placement.js';
+import { placeLabel } from '../../../markups/label-placement.js';
+import { placeLine } from '../../../markups/line-placement.js';
 
 export function createDimensionActions(editor) {
   function getSheet() {

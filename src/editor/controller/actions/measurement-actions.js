@@ -1,10 +1,10 @@
-import { isMeasurable } from '../../scale/scale.js';
+import { isMeasurable } from '../../../scale/scale.js';
 import {
   describeMeasurementChange,
   getMeasuredText,
-} from './markup-messages.js';
-import { getScaleFields, resolveMarkupScale } from './measurement-scale.js';
-import { movePhotoMarkups } from './photo-markups.js';
+} from '../markup-messages.js';
+import { getScaleFields, resolveMarkupScale } from '../measurement-scale.js';
+import { movePhotoMarkups } from '../photo-markups.js';
 
 const needsTypedReading = markup =>
   markup.kind === 'dimension' &&

@@ -1,4 +1,4 @@
-import { moveTextBoxOntoPage } from './page-bounds.js';
+import { moveTextBoxOntoPage } from '../page-bounds.js';
 
 export function createTextActions(editor) {
   const { document, getState, setState } = editor;
@@ -10,7 +10,7 @@ export function createTextActions(editor) {
         type: 'text',
         kind: markup.kind,
         text: markup.text,
-        isNew: !markup.id,
+
         markup,
       },
     });
