@@ -4,16 +4,14 @@ import { createMarkupFile } from '../markups/annotations/markup-file.js';
 import { isMarkupAnnotation } from '../markups/annotations/markup-annotation.js';
 import { PRIVATE_KEY } from '../markups/annotations/private-data.js';
 import { listRawElements } from '../pdf/page-content.js';
-import { createMalformedError, ignoreContentError } from '../pdf/pdf-errors.js';
+import { createMalformedError } from '../pdf/pdf-errors.js';
 import { asArray, asDict, getRawEntry } from '../pdf/pdf-objects.js';
 import { summarizeScales } from './scale-summary.js';
 
 async function hasMarkups(pdfFile, pageIndex, slicer) {
   const page = await pdfFile.getPage(pageIndex);
   for (const element of await listRawElements(pdfFile, page.dict, 'Annots')) {
-    const dict = asDict(
-      await pdfFile.resolveObject(element).catch(ignoreContentError),
-    );
+    const dict = asDict(await pdfFile.resolveIntactObject(element));
     if (dict && isMarkupAnnotation(dict)) {
       return true;
     }

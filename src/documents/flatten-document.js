@@ -9,7 +9,6 @@ import {
   loadAppearance,
 } from '../pdf/flatten-annotations.js';
 import { listRawElements } from '../pdf/page-content.js';
-import { ignoreContentError } from '../pdf/pdf-errors.js';
 import {
   asArray,
   asDict,
@@ -23,13 +22,11 @@ const removePrivateData = dict =>
   patchDict(dict, { [PRIVATE_KEY.decodeText()]: undefined });
 
 /** Returns { element, dict } for each annotation of `page`, with its appearance loaded. */
-export async function loadAnnotations(pdfFile, page) {
+export async function loadAnnotationAppearances(pdfFile, page) {
   const slicer = createTimeSlicer();
   const annotations = [];
   for (const element of await listRawElements(pdfFile, page.dict, 'Annots')) {
-    const dict = asDict(
-      await pdfFile.resolveObject(element).catch(ignoreContentError),
-    );
+    const dict = asDict(await pdfFile.resolveIntactObject(element));
     if (dict) {
       await loadAppearance(pdfFile, dict);
       annotations.push({ element, dict });
@@ -63,7 +60,10 @@ async function flattenPage({
 }) {
   const keptElements = [];
   const annotations = [];
-  for (const { element, dict } of await loadAnnotations(pdfFile, page)) {
+  for (const { element, dict } of await loadAnnotationAppearances(
+    pdfFile,
+    page,
+  )) {
     const keptDict = shouldKeepAnnotation(dict, shouldOmitMarkups)
       ? removePrivateData(dict)
       : null;

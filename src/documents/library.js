@@ -4,7 +4,7 @@ import { createTaskQueue } from '../core/task-queue.js';
 import { isMarkupAnnotation } from '../markups/annotations/markup-annotation.js';
 import { createDocumentCaches } from './document-caches.js';
 import { createExporter } from './export-document.js';
-import { loadAnnotations } from './flatten-document.js';
+import { loadAnnotationAppearances } from './flatten-document.js';
 import { importDocument } from './import-document.js';
 import { createRecordStore } from './record-store.js';
 import { createRevisionStorage } from './revisions.js';
@@ -41,7 +41,7 @@ function getCoverPath({ records, workingCopies, renderer }, id, signal) {
     const pdfFile = await workingCopies.openBase(records.requireRecord(id));
     const page = await pdfFile.getPage(0);
     const listAnnotations = async () =>
-      (await loadAnnotations(pdfFile, page))
+      (await loadAnnotationAppearances(pdfFile, page))
         .map(({ dict }) => dict)
         .filter(isMarkupAnnotation);
     return { name, pdfFile, page, listAnnotations };

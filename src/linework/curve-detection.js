@@ -24,16 +24,17 @@ const BATCH_SEGMENT_COUNT = 2048;
  * they could be consecutive chords of a curve.
  */
 function getSmoothTurn({ coordinates, flags }, firstIndex, secondIndex) {
-  const first = firstIndex * 4;
-  const second = secondIndex * 4;
-  const x = coordinates[second];
-  const y = coordinates[second + 1];
-  if (x !== coordinates[first + 2] || y !== coordinates[first + 3]) return null;
+  const firstOffset = firstIndex * 4;
+  const secondOffset = secondIndex * 4;
+  const x = coordinates[secondOffset];
+  const y = coordinates[secondOffset + 1];
+  if (x !== coordinates[firstOffset + 2] || y !== coordinates[firstOffset + 3])
+    return null;
 
-  const firstX = x - coordinates[first];
-  const firstY = y - coordinates[first + 1];
-  const secondX = coordinates[second + 2] - x;
-  const secondY = coordinates[second + 3] - y;
+  const firstX = x - coordinates[firstOffset];
+  const firstY = y - coordinates[firstOffset + 1];
+  const secondX = coordinates[secondOffset + 2] - x;
+  const secondY = coordinates[secondOffset + 3] - y;
   const dotProduct = firstX * secondX + firstY * secondY;
   if (dotProduct <= 0) return null;
   const firstLength = Math.sqrt(firstX * firstX + firstY * firstY);

@@ -17,9 +17,13 @@ export function createLinework({
   function searchSegments(rect) {
     const [minX, minY, maxX, maxY] = rect;
     const indices = [];
-    for (const group of searchGroups(groupTrees, rect)) {
-      const endIndex = groupStartIndices[group + 1];
-      for (let index = groupStartIndices[group]; index < endIndex; index++) {
+    for (const groupIndex of searchGroups(groupTrees, rect)) {
+      const endIndex = groupStartIndices[groupIndex + 1];
+      for (
+        let index = groupStartIndices[groupIndex];
+        index < endIndex;
+        index++
+      ) {
         const offset = index * 4;
         const x1 = coordinates[offset];
         const x2 = coordinates[offset + 2];

@@ -16,12 +16,12 @@ export async function readLinework({ pdfFile, page, signal }) {
   const scene = await interpretPage({ pdfFile, page, signal, slicer });
   await markCurves(scene.segments, slicer);
   const groups = await groupSegments(scene.segments, slicer);
-  const visible = await removeHiddenContent(scene, groups, slicer);
+  const visibleContent = await removeHiddenContent(scene, groups, slicer);
   const shxRuns = await readShxRuns({ pdfFile, page, slicer });
   return createLinework({
-    segmentArrays: visible.segments.getArrays(),
+    segmentArrays: visibleContent.segments.getArrays(),
     groupTrees: groups.trees,
-    groupStartIndices: visible.startIndices,
-    textRuns: visible.textRuns.concat(shxRuns),
+    groupStartIndices: visibleContent.startIndices,
+    textRuns: visibleContent.textRuns.concat(shxRuns),
   });
 }

@@ -9,6 +9,8 @@ export const INK_COLORS = {
   purple: '#6B3FC4',
   yellow: '#FFD60A',
   gray: '#566476',
+  orange: '#E8710A',
+  black: '#000000',
   white: '#FFFFFF',
 };
 

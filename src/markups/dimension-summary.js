@@ -30,18 +30,18 @@ function getToleranceMm(scale, readings) {
   return isMetric ? METRIC_TOLERANCE_MM : IMPERIAL_TOLERANCE_MM;
 }
 
-function getDeviation(leading, reference, scale) {
-  if (!leading || !reference) return null;
-  const deltaMm = leading.lengthMm - reference.lengthMm;
+function getDeviation(leadingReading, reference, scale) {
+  if (!leadingReading || !reference) return null;
+  const deltaMm = leadingReading.lengthMm - reference.lengthMm;
   if (
     Math.abs(deltaMm) <=
-    getToleranceMm(scale, [leading, reference]) + FLOAT_TOLERANCE_MM
+    getToleranceMm(scale, [leadingReading, reference]) + FLOAT_TOLERANCE_MM
   ) {
     return null;
   }
   // Plot accuracy excuses the sheet's own geometry, never a difference from the tape.
   const isWithinPlotAccuracy =
-    leading.source === 'measured' &&
+    leadingReading.source === 'measured' &&
     Math.abs(deltaMm) < PLOT_ACCURACY_PT * MM_PER_POINT * scale.ratio;
   return {
     deltaMm,
@@ -55,31 +55,40 @@ function getDeviation(leading, reference, scale) {
  * one (the smallest, unless the user picked another), else the measured one, else the printed one.
  */
 export function summarizeDimension(markup) {
-  const captured = markup.readings.filter(
+  const capturedReadings = markup.readings.filter(
     ({ source }) => source === 'captured',
   );
-  const typed = markup.readings.filter(({ source }) => source === 'typed');
-  const measured = createMeasuredReading(markup);
-  const ascending = [...typed].sort((a, b) => a.lengthMm - b.lengthMm);
-  const governing =
-    typed.find(({ id }) => id === markup.governingReadingId) ?? ascending[0];
-  const leadingReading = governing ?? measured ?? captured[0] ?? null;
-  const drawingReading = captured[0] ?? measured;
-  const smallestMm = ascending[0]?.lengthMm ?? null;
-  const largestMm = ascending.at(-1)?.lengthMm ?? null;
+  const typedReadings = markup.readings.filter(
+    ({ source }) => source === 'typed',
+  );
+  const measuredReading = createMeasuredReading(markup);
+  const sortedReadings = [...typedReadings].sort(
+    (a, b) => a.lengthMm - b.lengthMm,
+  );
+  const governingReading =
+    typedReadings.find(({ id }) => id === markup.governingReadingId) ??
+    sortedReadings[0];
+  const leadingReading =
+    governingReading ?? measuredReading ?? capturedReadings[0] ?? null;
+  const drawingReading = capturedReadings[0] ?? measuredReading;
+  const smallestMm = sortedReadings[0]?.lengthMm ?? null;
+  const largestMm = sortedReadings.at(-1)?.lengthMm ?? null;
   return {
     lengthMm: leadingReading?.lengthMm ?? null,
-    isField: Boolean(governing),
-    measuredMm: measured?.lengthMm ?? null,
-    printedMm: captured[0]?.lengthMm ?? null,
+    isField: Boolean(governingReading),
+    measuredMm: measuredReading?.lengthMm ?? null,
+    printedMm: capturedReadings[0]?.lengthMm ?? null,
     leadingReading,
     drawingReading,
-    readings: [...captured, measured, ...typed]
+    readings: [...capturedReadings, measuredReading, ...typedReadings]
       .filter(Boolean)
-      .map(reading => ({ ...reading, isGoverning: reading === governing })),
+      .map(reading => ({
+        ...reading,
+        isGoverning: reading === governingReading,
+      })),
     smallestMm,
     largestMm,
-    spreadMm: governing ? largestMm - smallestMm : null,
+    spreadMm: governingReading ? largestMm - smallestMm : null,
     deviation: getDeviation(leadingReading, drawingReading, markup.scale),
   };
 }

@@ -64,6 +64,6 @@ export function extendSource(source, suffixBytes) {
   };
 }
 
-export async function readText(source, offset, byteCount) {
+export async function readLatin1Text(source, offset, byteCount) {
   return decodeLatin1(await source.readBytes(offset, byteCount));
 }

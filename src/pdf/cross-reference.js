@@ -2,7 +2,7 @@
 // object stream, or FREE_ENTRY. Rows are decoded on lookup, so opening a file does no
 // work per object.
 import { PDFDict } from '@cantoo/pdf-lib';
-import { readText } from './byte-source.js';
+import { readLatin1Text } from './byte-source.js';
 import { decodeLatin1 } from './bytes.js';
 import {
   FileStream,
@@ -55,7 +55,7 @@ function parseTableSection(parser) {
 
 function decodeStreamRow(row, fieldWidths) {
   let offset = 0;
-  const [type, second, third] = fieldWidths.map(width => {
+  const [type, offsetOrContainer, generationNumber] = fieldWidths.map(width => {
     let value = 0;
     for (let index = 0; index < width; index++) {
       value = value * 256 + row[offset++];
@@ -63,10 +63,10 @@ function decodeStreamRow(row, fieldWidths) {
     return value;
   });
   if (fieldWidths[0] === 0 || type === STREAM_ROW_TYPES.uncompressed) {
-    return { offset: second, generationNumber: third };
+    return { offset: offsetOrContainer, generationNumber };
   }
   return type === STREAM_ROW_TYPES.compressed
-    ? { containerNumber: second }
+    ? { containerNumber: offsetOrContainer }
     : FREE_ENTRY;
 }
 
@@ -173,7 +173,7 @@ function countObjects(section) {
 
 async function readStartOffset(source) {
   const tailOffset = Math.max(0, source.length - TAIL_BYTE_COUNT);
-  const tail = await readText(source, tailOffset, TAIL_BYTE_COUNT);
+  const tail = await readLatin1Text(source, tailOffset, TAIL_BYTE_COUNT);
   const match = /^startxref\s+(\d+)/.exec(
     tail.slice(tail.lastIndexOf('startxref')),
   );

@@ -1,5 +1,5 @@
 import { PDFDict, PDFStream } from '@cantoo/pdf-lib';
-import { readText } from './byte-source.js';
+import { readLatin1Text } from './byte-source.js';
 import { concatenateBytes, decodeLatin1, encodeLatin1 } from './bytes.js';
 import { parseAtOffset, parseBytes } from './object-parser.js';
 import { createMalformedError } from './pdf-errors.js';
@@ -47,14 +47,14 @@ export function readIndirectObject({ source, offset, context }) {
 export async function measureStream({ source, dataOffset, declaredLength }) {
   if (Number.isInteger(declaredLength) && declaredLength >= 0) {
     const endOffset = dataOffset + declaredLength;
-    const text = await readText(source, endOffset, END_PROBE_BYTE_COUNT);
+    const text = await readLatin1Text(source, endOffset, END_PROBE_BYTE_COUNT);
     if (text.trimStart().startsWith(END_KEYWORD)) {
       return declaredLength;
     }
   }
   const stride = SCAN_BYTE_COUNT - END_KEYWORD.length;
   for (let offset = dataOffset; offset < source.length; offset += stride) {
-    const text = await readText(source, offset, SCAN_BYTE_COUNT);
+    const text = await readLatin1Text(source, offset, SCAN_BYTE_COUNT);
     const keywordIndex = text.indexOf(END_KEYWORD);
     if (keywordIndex >= 0) {
       return offset + keywordIndex - dataOffset;

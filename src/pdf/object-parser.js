@@ -11,7 +11,7 @@ import {
   PDFRef,
   PDFString,
 } from '@cantoo/pdf-lib';
-import { decodeLatin1 } from './bytes.js';
+import { decodeLatin1, encodeLatin1 } from './bytes.js';
 import { assertWithinLimit, createMalformedError } from './pdf-errors.js';
 import { toPdfName } from './pdf-objects.js';
 
@@ -20,11 +20,10 @@ const MAX_OBJECT_BYTE_COUNT = 8 * 1024 * 1024;
 const INITIAL_WINDOW_BYTE_COUNT = 16 * 1024;
 const WINDOW_GROWTH_FACTOR = 8;
 
-const toByte = character => character.charCodeAt(0);
 const [LINE_FEED, CARRIAGE_RETURN, PERCENT, SLASH, BACKSLASH, ZERO, NINE] =
-  Array.from('\n\r%/\\09', toByte);
+  encodeLatin1('\n\r%/\\09');
 const [STRING_START, STRING_END, ARRAY_START, ARRAY_END, LESS, GREATER] =
-  Array.from('()[]<>', toByte);
+  encodeLatin1('()[]<>');
 
 const REGULAR = 0;
 const WHITESPACE = 1;

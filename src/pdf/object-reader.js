@@ -129,6 +129,7 @@ export function createObjectReader({
     return context.lookup(value);
   }
 
+  /** Like `resolveObject`, but a damaged object is undefined. */
   const resolveIntactObject = value =>
     resolveObject(value).catch(ignoreContentError);
 
@@ -185,6 +186,7 @@ export function createObjectReader({
     readObject,
     readObjectStream,
     resolveObject,
+    resolveIntactObject,
     resolveEntry: (container, key) =>
       resolveObject(getRawEntry(container, key)),
     loadObjectGraph,

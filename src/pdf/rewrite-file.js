@@ -1,6 +1,6 @@
 import { PDFContext, PDFRef } from '@cantoo/pdf-lib';
 import { createTimeSlicer } from '../core/time-slicer.js';
-import { readText } from './byte-source.js';
+import { readLatin1Text } from './byte-source.js';
 import { createDecryptor } from './decryption.js';
 import { writePdfFile } from './file-writer.js';
 import {
@@ -26,7 +26,7 @@ async function findMarker(source, startOffset, slicer) {
       await slicer.yieldToEventLoop();
     }
     const match = MARKER_PATTERN.exec(
-      await readText(source, offset, SCAN_BYTE_COUNT),
+      await readLatin1Text(source, offset, SCAN_BYTE_COUNT),
     );
     if (match) {
       return { offset: offset + match.index, text: match[0] };

@@ -16,11 +16,11 @@ function decodeUtf16(bytes, isLittleEndian) {
 
 /** Decodes a PDF text string: UTF-16 or UTF-8 after a byte order mark, and otherwise PDFDocEncoding. */
 export function decodeTextString(bytes) {
-  const mark = (bytes[0] << 8) | bytes[1];
-  if (mark === 0xfeff || mark === 0xfffe) {
-    return decodeUtf16(bytes, mark === 0xfffe);
+  const byteOrderMark = (bytes[0] << 8) | bytes[1];
+  if (byteOrderMark === 0xfeff || byteOrderMark === 0xfffe) {
+    return decodeUtf16(bytes, byteOrderMark === 0xfffe);
   }
-  if (mark === 0xefbb && bytes[2] === 0xbf) {
+  if (byteOrderMark === 0xefbb && bytes[2] === 0xbf) {
     return strFromU8(bytes.subarray(3));
   }
   let text = '';

@@ -22,19 +22,20 @@ export function addImageMask({ state, scene, path, hiddenDepth }) {
 }
 
 /** Reads the dictionary between BI and ID, whose keys have an abbreviated and a full form. */
-function readInlineImageHeader(tokens) {
-  const names = Array.from({ length: tokens.tokenCount }, (_, index) =>
-    tokens.getName(index),
+function readInlineImageHeader(tokenizer) {
+  const names = Array.from({ length: tokenizer.tokenCount }, (_, index) =>
+    tokenizer.getName(index),
   );
   const findKey = keys => names.findIndex(name => keys.includes(name));
-  const getNumber = keys =>
-    tokens.numbers[tokens.tokenNumberCounts[findKey(keys)]] ?? 1;
+  const getHeaderNumber = keys =>
+    tokenizer.numbers[tokenizer.tokenNumberCounts[findKey(keys)]] ?? 1;
   const colorSpace = names[findKey(['CS', 'ColorSpace']) + 1];
   const rowBitCount =
-    getNumber(['W', 'Width']) *
-    getNumber(['BPC', 'BitsPerComponent']) *
+    getHeaderNumber(['W', 'Width']) *
+    getHeaderNumber(['BPC', 'BitsPerComponent']) *
     getComponentCount(colorSpace);
-  const byteCount = Math.ceil(rowBitCount / 8) * getNumber(['H', 'Height']);
+  const byteCount =
+    Math.ceil(rowBitCount / 8) * getHeaderNumber(['H', 'Height']);
   const isFiltered = findKey(['F', 'Filter']) >= 0;
   return {
     isStencil: findKey(['CS', 'ColorSpace']) < 0,
@@ -45,20 +46,23 @@ function readInlineImageHeader(tokens) {
 function findEndMarker(bytes, startOffset) {
   let offset = bytes.indexOf(LETTER_E, startOffset);
   while (offset >= 0) {
-    const window = bytes.subarray(
+    const windowBytes = bytes.subarray(
       offset,
       offset + END_MARKER_WINDOW_BYTE_COUNT,
     );
-    if (END_MARKER_PATTERN.test(decodeLatin1(window))) return offset;
+    if (END_MARKER_PATTERN.test(decodeLatin1(windowBytes))) return offset;
     offset = bytes.indexOf(LETTER_E, offset + 1);
   }
   return bytes.length;
 }
 
-function skipInlineImage(context, _, tokens) {
-  const { isStencil, minByteCount } = readInlineImageHeader(tokens);
+function skipInlineImage(context, _, tokenizer) {
+  const { isStencil, minByteCount } = readInlineImageHeader(tokenizer);
   // One whitespace byte separates ID from the data.
-  tokens.offset = findEndMarker(tokens.bytes, tokens.offset + 1 + minByteCount);
+  tokenizer.offset = findEndMarker(
+    tokenizer.bytes,
+    tokenizer.offset + 1 + minByteCount,
+  );
   if (!isStencil) addImageMask(context);
 }
 

@@ -79,8 +79,8 @@ export async function isLayerHidden({ pdfFile }, layer) {
 
 const enterLayer = createResourceHandler({
   category: 'Properties',
-  load: isLayerHidden,
-  apply(context, isHidden) {
+  loadResource: isLayerHidden,
+  applyResource(context, isHidden) {
     if (isHidden) context.hiddenDepth = 1;
   },
 });
@@ -89,9 +89,9 @@ function beginMarkedContent(context) {
   if (context.hiddenDepth > 0) context.hiddenDepth++;
 }
 
-function beginMarkedContentWithProperties(context, _, tokens) {
-  return context.hiddenDepth === 0 && tokens.getName(0) === 'OC'
-    ? enterLayer(context, tokens.getName(1))
+function beginMarkedContentWithProperties(context, _, tokenizer) {
+  return context.hiddenDepth === 0 && tokenizer.getName(0) === 'OC'
+    ? enterLayer(context, tokenizer.getName(1))
     : beginMarkedContent(context);
 }
 

@@ -5,7 +5,7 @@ import { isOpaqueState } from './graphics-state.js';
 // A smaller coloured fill is a symbol, such as an arrowhead or a dot. The reader sees the
 // line under it run through, so it masks nothing.
 const MIN_COLORED_MASK_EXTENT_PT = 18;
-// Smaller fills make up lettering, by the tens of thousands, and their seams mislead nobody.
+// Smaller fills make up lettering, by the tens of thousands, and their seams are too short to affect a snap.
 const MIN_SEAMED_FILL_EXTENT_PT = 6;
 
 /** Records how the current path's fill affects other segments. */

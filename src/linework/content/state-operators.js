@@ -31,8 +31,8 @@ async function loadStatePatch({ pdfFile }, dict) {
 
 const applyStatePatch = createResourceHandler({
   category: 'ExtGState',
-  load: loadStatePatch,
-  apply({ state }, patch) {
+  loadResource: loadStatePatch,
+  applyResource({ state }, patch) {
     Object.assign(state, patch);
   },
 });
@@ -50,8 +50,8 @@ export function createFieldOperator(field) {
 function createColorHandlers(spaceField, colorField) {
   const applySpace = createResourceHandler({
     category: 'ColorSpace',
-    load: loadColorSpace,
-    apply({ state }, space) {
+    loadResource: loadColorSpace,
+    applyResource({ state }, space) {
       state[spaceField] = space;
       state[colorField] = BLACK;
     },
@@ -61,16 +61,17 @@ function createColorHandlers(spaceField, colorField) {
   }
   return {
     setColor,
-    setSpace: (context, _, tokens) => applySpace(context, tokens.getName(0)),
-    setProcessColor(context, numbers, tokens) {
+    setSpace: (context, _, tokenizer) =>
+      applySpace(context, tokenizer.getName(0)),
+    setProcessColor(context, numbers, tokenizer) {
       context.state[spaceField] = createProcessColor;
-      setColor(context, numbers, tokens);
+      setColor(context, numbers, tokenizer);
     },
   };
 }
 
-const stroke = createColorHandlers('strokeSpace', 'strokeColor');
-const fill = createColorHandlers('fillSpace', 'fillColor');
+const strokeHandlers = createColorHandlers('strokeSpace', 'strokeColor');
+const fillHandlers = createColorHandlers('fillSpace', 'fillColor');
 
 function saveState({ state, savedStates }) {
   savedStates.push({ ...state });
@@ -86,17 +87,20 @@ export const STATE_OPERATORS = {
   Q: [0, restoreState],
   cm: [6, ({ state }, numbers) => concatenateMatrix(state, numbers)],
   w: createFieldOperator('lineWidth'),
-  gs: [0, (context, _, tokens) => applyStatePatch(context, tokens.getName(0))],
-  CS: [0, stroke.setSpace],
-  SC: [0, stroke.setColor],
-  SCN: [0, stroke.setColor],
-  G: [1, stroke.setProcessColor],
-  RG: [3, stroke.setProcessColor],
-  K: [4, stroke.setProcessColor],
-  cs: [0, fill.setSpace],
-  sc: [0, fill.setColor],
-  scn: [0, fill.setColor],
-  g: [1, fill.setProcessColor],
-  rg: [3, fill.setProcessColor],
-  k: [4, fill.setProcessColor],
+  gs: [
+    0,
+    (context, _, tokenizer) => applyStatePatch(context, tokenizer.getName(0)),
+  ],
+  CS: [0, strokeHandlers.setSpace],
+  SC: [0, strokeHandlers.setColor],
+  SCN: [0, strokeHandlers.setColor],
+  G: [1, strokeHandlers.setProcessColor],
+  RG: [3, strokeHandlers.setProcessColor],
+  K: [4, strokeHandlers.setProcessColor],
+  cs: [0, fillHandlers.setSpace],
+  sc: [0, fillHandlers.setColor],
+  scn: [0, fillHandlers.setColor],
+  g: [1, fillHandlers.setProcessColor],
+  rg: [3, fillHandlers.setProcessColor],
+  k: [4, fillHandlers.setProcessColor],
 };

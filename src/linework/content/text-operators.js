@@ -7,15 +7,15 @@ const ADJUSTMENT_UNITS_PER_EM = 1000;
 
 const selectFont = createResourceHandler({
   category: 'Font',
-  load: loadFont,
-  apply({ state }, font) {
+  loadResource: loadFont,
+  applyResource({ state }, font) {
     state.font = font;
   },
 });
 
-function setFont(context, numbers, tokens) {
+function setFont(context, numbers, tokenizer) {
   context.state.fontSize = numbers[0];
-  return selectFont(context, tokens.getName(0));
+  return selectFont(context, tokenizer.getName(0));
 }
 
 function startLine(context, lineMatrix) {
@@ -64,10 +64,10 @@ function showString(context, bytes) {
   context.lineAdvance += advanceEm * getEmWidth(state);
 }
 
-const showText = (context, _, tokens) =>
-  showString(context, tokens.getStringBytes(0));
+const showText = (context, _, tokenizer) =>
+  showString(context, tokenizer.getStringBytes(0));
 
-function showAdjustedText(context, numbers, tokens) {
+function showAdjustedText(context, numbers, tokenizer) {
   const unitWidth = getEmWidth(context.state) / ADJUSTMENT_UNITS_PER_EM;
   let numberIndex = 0;
   function applyAdjustments(endIndex) {
@@ -75,22 +75,22 @@ function showAdjustedText(context, numbers, tokens) {
       context.lineAdvance -= numbers[numberIndex++] * unitWidth;
     }
   }
-  for (let tokenIndex = 0; tokenIndex < tokens.tokenCount; tokenIndex++) {
-    applyAdjustments(tokens.tokenNumberCounts[tokenIndex]);
-    showString(context, tokens.getStringBytes(tokenIndex));
+  for (let tokenIndex = 0; tokenIndex < tokenizer.tokenCount; tokenIndex++) {
+    applyAdjustments(tokenizer.tokenNumberCounts[tokenIndex]);
+    showString(context, tokenizer.getStringBytes(tokenIndex));
   }
-  applyAdjustments(tokens.numberCount);
+  applyAdjustments(tokenizer.numberCount);
 }
 
-function showTextOnNextLine(context, numbers, tokens) {
+function showTextOnNextLine(context, numbers, tokenizer) {
   moveToNextLine(context);
-  showText(context, numbers, tokens);
+  showText(context, numbers, tokenizer);
 }
 
-function showSpacedTextOnNextLine(context, numbers, tokens) {
+function showSpacedTextOnNextLine(context, numbers, tokenizer) {
   context.state.wordSpacing = numbers[0];
   context.state.characterSpacing = numbers[1];
-  showTextOnNextLine(context, numbers, tokens);
+  showTextOnNextLine(context, numbers, tokenizer);
 }
 
 // Tr is ignored: invisible text is the searchable copy of stroked lettering or of a scan.

@@ -74,13 +74,13 @@ async function loadPainter(context, stream) {
 
 const paintXObject = createResourceHandler({
   category: 'XObject',
-  load: loadPainter,
-  apply: (context, paint) => paint?.(context),
+  loadResource: loadPainter,
+  applyResource: (context, paint) => paint?.(context),
 });
 
-function paintVisibleXObject(context, _, tokens) {
+function paintVisibleXObject(context, _, tokenizer) {
   return context.hiddenDepth === 0
-    ? paintXObject(context, tokens.getName(0))
+    ? paintXObject(context, tokenizer.getName(0))
     : undefined;
 }
 

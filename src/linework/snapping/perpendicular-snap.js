@@ -25,7 +25,7 @@ const getPosition = (point, origin, direction) =>
   getDotProduct(subtractPoints(point, origin), direction);
 
 /** Returns the foot of the perpendicular from `point` on each of `lines` that reaches that far. */
-function listFeet(point, lines) {
+function listPerpendicularFeet(point, lines) {
   return lines.flatMap(line => {
     const origin = [line.x, line.y];
     const direction = [line.unitX, line.unitY];
@@ -65,8 +65,8 @@ function listAxisCrossings({ trackedPoint, axis }, segments, tolerance) {
 }
 
 /** In order of preference: the anchor's foot on a line, a tracking axis meeting linework, the bare axis. */
-function findSquarePoint({ linework, point, tolerance, anchor }, segments) {
-  const findNearest = candidates =>
+function findOrthogonalPoint({ linework, point, tolerance, anchor }, segments) {
+  const findNearestCandidate = candidates =>
     findNearestPoint(
       candidates.filter(
         candidate => getDistance(candidate, anchor) > TOUCH_TOLERANCE_PT,
@@ -79,11 +79,13 @@ function findSquarePoint({ linework, point, tolerance, anchor }, segments) {
     trackedPoint: offsetPoint(anchor, axis, getPosition(point, anchor, axis)),
   }));
   return (
-    findNearest(listFeet(anchor, segments.filter(isLine))) ??
-    findNearest(
+    findNearestCandidate(
+      listPerpendicularFeet(anchor, segments.filter(isLine)),
+    ) ??
+    findNearestCandidate(
       tracks.flatMap(track => listAxisCrossings(track, segments, tolerance)),
     ) ??
-    findNearest(tracks.map(track => track.trackedPoint))
+    findNearestCandidate(tracks.map(track => track.trackedPoint))
   );
 }
 
@@ -93,16 +95,16 @@ function findSquarePoint({ linework, point, tolerance, anchor }, segments) {
  */
 export function findPerpendicular(query, segments) {
   const { point, tolerance, anchor } = query;
-  const squarePoint = anchor && findSquarePoint(query, segments);
-  if (squarePoint) {
+  const orthogonalPoint = anchor && findOrthogonalPoint(query, segments);
+  if (orthogonalPoint) {
     return {
       kind: 'perpendicular',
-      point: squarePoint,
-      guide: [anchor, squarePoint],
+      point: orthogonalPoint,
+      guide: [anchor, orthogonalPoint],
     };
   }
   const foot = findNearestPoint(
-    listFeet(point, segments.filter(isLine)),
+    listPerpendicularFeet(point, segments.filter(isLine)),
     point,
     tolerance,
   );

@@ -1,9 +1,9 @@
 import { PDFStream } from '@cantoo/pdf-lib';
-import { isPdfContentError } from '../../pdf/pdf-errors.js';
+import { ignoreContentError } from '../../pdf/pdf-errors.js';
 
 /**
  * Resolves to the decoded stream under `key`, or to undefined if it is missing or damaged:
- * a damaged font must not cost the sheet its segments.
+ * a damaged font must not prevent reading the segments.
  */
 export async function readFontStream({ pdfFile, signal }, dict, key) {
   try {
@@ -12,7 +12,6 @@ export async function readFontStream({ pdfFile, signal }, dict, key) {
       ? await pdfFile.readStreamBytes(stream, { signal })
       : undefined;
   } catch (error) {
-    if (isPdfContentError(error)) return undefined;
-    throw error;
+    return ignoreContentError(error);
   }
 }

@@ -8,7 +8,6 @@ import {
   isPointInRect,
 } from '../../geometry/rect.js';
 import { listRawElements } from '../../pdf/page-content.js';
-import { ignoreContentError } from '../../pdf/pdf-errors.js';
 import { getRect, getText } from '../../pdf/pdf-objects.js';
 
 const SHX_AUTHOR = 'AutoCAD SHX Text';
@@ -52,9 +51,7 @@ export async function readShxRuns({ pdfFile, page, slicer }) {
   const runs = [];
   for (const ref of refs) {
     if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
-    const annotation = await pdfFile
-      .resolveObject(ref)
-      .catch(ignoreContentError);
+    const annotation = await pdfFile.resolveIntactObject(ref);
     if (!isShxAnnotation(annotation)) continue;
     const text = getText(annotation, 'Contents')?.replace(/\s+/g, ' ').trim();
     const bounds = getRect(annotation, 'Rect');

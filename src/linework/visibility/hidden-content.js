@@ -15,13 +15,17 @@ const TEXT_SAMPLE_POSITIONS = [0, -0.45, 0.45];
 // A cut is { region, hiddenSide, startIndex, endIndex, groupIndices }: see SegmentCutter.cutGroup.
 
 function* listClipCuts({ segments, clipSpans }, { startIndices }) {
-  let firstGroup = 0;
+  let firstGroupIndex = 0;
   for (const [spanIndex, { clip, startIndex }] of clipSpans.entries()) {
     const endIndex = clipSpans[spanIndex + 1]?.startIndex ?? segments.count;
-    while (startIndices[firstGroup + 1] <= startIndex) firstGroup++;
+    while (startIndices[firstGroupIndex + 1] <= startIndex) firstGroupIndex++;
     const groupIndices = [];
-    for (let group = firstGroup; startIndices[group] < endIndex; group++) {
-      groupIndices.push(group);
+    for (
+      let groupIndex = firstGroupIndex;
+      startIndices[groupIndex] < endIndex;
+      groupIndex++
+    ) {
+      groupIndices.push(groupIndex);
     }
     yield {
       region: clip,
@@ -40,7 +44,7 @@ function* listMaskCuts({ masks }, { trees, startIndices }) {
       .flatMap(rect => searchGroups(trees, rect));
     region.countTests(groups.length);
     const earlierGroups = groups.filter(
-      group => startIndices[group] < endIndex,
+      groupIndex => startIndices[groupIndex] < endIndex,
     );
     const groupIndices = Array.from(new Set(earlierGroups));
     yield { region, hiddenSide: INSIDE, startIndex: 0, endIndex, groupIndices };
@@ -49,8 +53,8 @@ function* listMaskCuts({ masks }, { trees, startIndices }) {
 
 async function collectCuts(cutter, cuts, slicer) {
   for (const cut of cuts) {
-    await forEachInSlices(cut.groupIndices, slicer, group =>
-      cutter.cutGroup(group, cut),
+    await forEachInSlices(cut.groupIndices, slicer, groupIndex =>
+      cutter.cutGroup(groupIndex, cut),
     );
   }
 }

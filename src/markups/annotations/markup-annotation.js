@@ -68,9 +68,7 @@ async function isVisible(pdfFile, dict) {
 }
 
 async function loadAnnotation(pdfFile, element) {
-  const dict = asDict(
-    await pdfFile.resolveObject(element).catch(ignoreContentError),
-  );
+  const dict = asDict(await pdfFile.resolveIntactObject(element));
   const annotation = {
     element,
     ref: element instanceof PDFRef ? element : undefined,

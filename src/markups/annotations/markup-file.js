@@ -14,7 +14,10 @@ const FIRST_D_NUMBER = 1;
 /** `allocateRef()` returns an unused reference, and is needed only to write. Calls must not overlap. */
 export function createMarkupFile({ pdfFile, allocateRef }) {
   const sharedObjects = createSharedObjects({ pdfFile, allocateRef });
-  const writeIfEdited = createMarkupWriter({ sharedObjects, allocateRef });
+  const writeMarkupIfEdited = createMarkupWriter({
+    sharedObjects,
+    allocateRef,
+  });
   const storedPagesByIndex = new Map();
   const usedIds = new Set();
   // By `appearance.sourceId`. A duplicate serves as the source once its original is deleted.
@@ -105,21 +108,21 @@ export function createMarkupFile({ pdfFile, allocateRef }) {
     const objectLists = [];
     for (const [pageIndex, pageMarkups] of groupByPageIndex(markups)) {
       const storedPage = storedPagesByIndex.get(pageIndex);
-      const writtenById = new Map();
+      const writtenMarkupsById = new Map();
       for (const markup of pageMarkups) {
-        const written = await writeIfEdited(markup, storedPage, {
+        const writtenMarkup = await writeMarkupIfEdited(markup, storedPage, {
           ...options,
           appearanceSources,
           slicer,
         });
-        if (written) writtenById.set(markup.id, written);
+        if (writtenMarkup) writtenMarkupsById.set(markup.id, writtenMarkup);
         if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
       }
       objectLists.push(
         writePage({
           storedPage,
           markups: pageMarkups,
-          writtenById,
+          writtenMarkupsById,
           sheetScale: sheetScales[pageIndex],
           units: options.units,
         }),
@@ -135,14 +138,12 @@ export function createMarkupFile({ pdfFile, allocateRef }) {
 
   /** Returns the annotation dictionaries, at their current positions, of the `markups` that have a desktop appearance. */
   function listDesktopAnnotations(markups) {
-    return markups
-      .filter(hasDesktopAppearance)
-      .flatMap(markup =>
-        listAppearanceDicts(markup, {
-          sources: storedPagesByIndex.get(markup.pageIndex).sources,
-          appearanceSources,
-        }),
-      );
+    return markups.filter(hasDesktopAppearance).flatMap(markup =>
+      listAppearanceDicts(markup, {
+        sources: storedPagesByIndex.get(markup.pageIndex).sources,
+        appearanceSources,
+      }),
+    );
   }
 
   const { addPhoto, loadImage } = sharedObjects;

@@ -18,7 +18,7 @@ const hasOutdatedUnits = ({ authorId }, { privateData }, { units, userId }) =>
   privateData.units &&
   privateData.units !== getUnitsKey(units);
 
-function shouldWrite(markup, source, options) {
+function shouldWriteMarkup(markup, source, options) {
   if (!source) return true;
   const [annotation] = source.group;
   return (
@@ -35,18 +35,26 @@ function shouldWrite(markup, source, options) {
 export function createMarkupWriter({ sharedObjects, allocateRef }) {
   const entriesById = new Map();
 
-  return async function writeIfEdited(markup, { sources, page }, options) {
+  return async function writeMarkupIfEdited(
+    markup,
+    { sources, page },
+    options,
+  ) {
     const entry = entriesById.get(markup.id);
     const canLackAppearance = markup.isFromDesktop || markup.kind === 'desktop';
     const optionsKey = `${getUnitsKey(options.units)} ${canLackAppearance && options.isAppearanceRequired}`;
     if (entry?.markup === markup && entry.optionsKey === optionsKey)
-      return entry.written;
+      return entry.writtenMarkup;
 
     // Each version of a markup reuses the references of the last, so editing does not use up object numbers.
     const refs = entry?.refs ?? [];
     let refCount = 0;
     const reuseRef = () => (refs[refCount++] ??= allocateRef());
-    const written = shouldWrite(markup, sources.get(markup.id), options)
+    const writtenMarkup = shouldWriteMarkup(
+      markup,
+      sources.get(markup.id),
+      options,
+    )
       ? await writeMarkup(markup, {
           ...options,
           sources,
@@ -55,7 +63,7 @@ export function createMarkupWriter({ sharedObjects, allocateRef }) {
           allocateRef: reuseRef,
         })
       : null;
-    entriesById.set(markup.id, { markup, optionsKey, refs, written });
-    return written;
+    entriesById.set(markup.id, { markup, optionsKey, refs, writtenMarkup });
+    return writtenMarkup;
   };
 }

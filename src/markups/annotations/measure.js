@@ -126,14 +126,15 @@ export const findUnit = label =>
  * `blankLabel` names the unit of a dictionary that has none.
  */
 export function readMeasure(measure, { userUnit }, blankLabel = '') {
-  const [x = {}] = readNumberFormats(measure, 'X');
-  const [y = x] = readNumberFormats(measure, 'Y');
-  const [distance = {}] = readNumberFormats(measure, 'D');
+  const [xFormat = {}] = readNumberFormats(measure, 'X');
+  const [yFormat = xFormat] = readNumberFormats(measure, 'Y');
+  const [distanceFormat = {}] = readNumberFormats(measure, 'D');
   // A caption is the length times the factor of /X and then of /D, in the unit of /D.
-  const unitsPerPoint = x.factor * (distance.factor ?? 1);
-  const label = distance.label || x.label || blankLabel;
+  const unitsPerPoint = xFormat.factor * (distanceFormat.factor ?? 1);
+  const label = distanceFormat.label || xFormat.label || blankLabel;
   const { unit, mmPerUnit } = findUnit(label) ?? {};
-  if (!unit || !(unitsPerPoint > 0) || y.factor !== x.factor) return null;
+  if (!unit || !(unitsPerPoint > 0) || yFormat.factor !== xFormat.factor)
+    return null;
   return createScale({
     source: 'calibrated',
     mmPerPoint: unitsPerPoint * mmPerUnit,

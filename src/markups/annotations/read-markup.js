@@ -79,11 +79,11 @@ export function readMarkup(group, identity, page) {
     if (identity.previousDNumber)
       markup.previousDNumber = identity.previousDNumber;
   }
-  const isDrawnByUs =
+  const hasOwnAppearance =
     privateData.kind === markup.kind && !privateData.appearanceSourceId;
   if (
     markup.kind === 'desktop' ||
-    (!isDrawnByUs && annotation.hasAppearanceStream)
+    (!hasOwnAppearance && annotation.hasAppearanceStream)
   ) {
     const bounds = group.map(({ rect }) => rect).reduce(getRectUnion);
     const sourceId = identity.appearanceSourceId ?? markup.id;

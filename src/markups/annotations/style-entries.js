@@ -9,10 +9,11 @@ import {
   getNumbers,
   getText,
 } from '../../pdf/pdf-objects.js';
+import { INK_COLORS } from '../colors.js';
 import { getCapStyle } from '../line-caps.js';
 import { decodeColor, encodeColor, encodeText } from './entry-values.js';
 
-const DEFAULT_COLOR = '#000000';
+const DEFAULT_COLOR = INK_COLORS.black;
 const DEFAULT_BORDER_WIDTH = 1;
 const DEFAULT_DASH_LENGTH = 3;
 const DEFAULT_FONT_SIZE = 12;

@@ -7,13 +7,15 @@ import { writePrivateData } from './private-data.js';
 
 const PRINT_FLAG = 4;
 
-/** A new annotation inherits no link from the one that it duplicates. After its markup's `first`, it joins that one's group. */
-const getLinkEntries = first => ({
+/** A new annotation inherits no link from the one that it duplicates. After its markup's `firstAnnotation`, it joins that one's group. */
+const getLinkEntries = firstAnnotation => ({
   Popup: undefined,
   GroupNesting: undefined,
   StructParent: undefined,
-  IRT: first && (getRawEntry(first.dict, 'IRT') ?? first.ref),
-  RT: first && 'Group',
+  IRT:
+    firstAnnotation &&
+    (getRawEntry(firstAnnotation.dict, 'IRT') ?? firstAnnotation.ref),
+  RT: firstAnnotation && 'Group',
 });
 
 function buildAnnotationDict({
@@ -57,8 +59,10 @@ export async function writeMarkup(markup, options) {
   const annotations = [];
   const streams = [];
   for (const [index, part] of createParts(markup, options).entries()) {
-    const replaced = ownGroup[index];
-    const extraEntries = replaced ? {} : getLinkEntries(annotations[0]);
+    const replacedAnnotation = ownGroup[index];
+    const extraEntries = replacedAnnotation
+      ? {}
+      : getLinkEntries(annotations[0]);
     if (part.displayList) {
       const streamRef = allocateRef();
       streams.push([
@@ -72,7 +76,7 @@ export async function writeMarkup(markup, options) {
       extraEntries.AP = { N: streamRef };
     }
     const name =
-      getText(replaced?.dict, 'NM') ??
+      getText(replacedAnnotation?.dict, 'NM') ??
       (index === 0 ? markup.id : `${markup.id}-${index}`);
     const dict = buildAnnotationDict({
       markup,
@@ -82,7 +86,7 @@ export async function writeMarkup(markup, options) {
       extraEntries,
       imageRefs,
     });
-    annotations.push({ ref: replaced?.ref ?? allocateRef(), dict });
+    annotations.push({ ref: replacedAnnotation?.ref ?? allocateRef(), dict });
     if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
   }
   return { annotations, streams };

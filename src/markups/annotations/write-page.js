@@ -7,35 +7,37 @@ import { getPageLocalId } from './read-page.js';
 import { writeViewports } from './viewports.js';
 
 /** Returns the stored annotations with the written ones in their positions or appended, and those to delete. */
-function applyEdits({ annotations, sources }, markups, writtenById) {
+function applyEdits({ annotations, sources }, markups, writtenMarkupsById) {
   const replacements = new Map();
-  const added = [];
-  const deleted = [];
+  const addedAnnotations = [];
+  const deletedAnnotations = [];
   const markupIds = new Set(markups.map(({ id }) => id));
   sources.forEach(({ group }, id) => {
     const keptCount = markupIds.has(id)
-      ? (writtenById.get(id)?.annotations.length ?? group.length)
+      ? (writtenMarkupsById.get(id)?.annotations.length ?? group.length)
       : 0;
-    group.slice(keptCount).forEach(annotation => deleted.push(annotation));
+    group
+      .slice(keptCount)
+      .forEach(annotation => deletedAnnotations.push(annotation));
   });
-  writtenById.forEach((written, id) => {
-    written.annotations.forEach(({ ref, dict }, index) => {
+  writtenMarkupsById.forEach((writtenMarkup, id) => {
+    writtenMarkup.annotations.forEach(({ ref, dict }, index) => {
       const annotation = { element: ref, ref, dict, isChanged: true };
-      const replaced = sources.get(id)?.group[index];
-      if (replaced) replacements.set(replaced, annotation);
-      else added.push(annotation);
+      const replacedAnnotation = sources.get(id)?.group[index];
+      if (replacedAnnotation) replacements.set(replacedAnnotation, annotation);
+      else addedAnnotations.push(annotation);
     });
   });
   return {
     annotations: annotations
       .map(annotation => replacements.get(annotation) ?? annotation)
-      .concat(added),
-    deleted,
+      .concat(addedAnnotations),
+    deletedAnnotations,
   };
 }
 
-/** Returns `deleted` with the popups and replies that belong to them, at any depth. */
-function addDependents(deleted, annotations) {
+/** Returns `deletedAnnotations` with the popups and replies that belong to them, at any depth. */
+function addDependents(deletedAnnotations, annotations) {
   const dependentsByOwnerRef = new Map();
   for (const annotation of annotations) {
     const { dict } = annotation;
@@ -47,19 +49,21 @@ function addDependents(deleted, annotations) {
       ]);
     }
   }
-  const all = new Set(deleted);
+  const deletedWithDependents = new Set(deletedAnnotations);
   // forEach also visits the elements that are added while it runs.
-  all.forEach(({ ref }) =>
-    dependentsByOwnerRef.get(ref)?.forEach(dependent => all.add(dependent)),
+  deletedWithDependents.forEach(({ ref }) =>
+    dependentsByOwnerRef
+      .get(ref)
+      ?.forEach(dependent => deletedWithDependents.add(dependent)),
   );
   // A popup need not name its parent.
   const popupRefs = new Set(
-    [...all].map(({ dict }) => getRawEntry(dict, 'Popup')),
+    [...deletedWithDependents].map(({ dict }) => getRawEntry(dict, 'Popup')),
   );
   annotations
     .filter(({ element }) => popupRefs.has(element))
-    .forEach(popup => all.add(popup));
-  return all;
+    .forEach(popup => deletedWithDependents.add(popup));
+  return deletedWithDependents;
 }
 
 /** The first remaining member of a group takes over from a deleted primary annotation. */
@@ -76,14 +80,17 @@ function replaceDeletedPrimaries(annotations, deletedRefs) {
   });
 }
 
-function writeAnnotations(storedPage, markups, writtenById) {
-  const edits = applyEdits(storedPage, markups, writtenById);
-  const deleted = addDependents(edits.deleted, edits.annotations);
+function writeAnnotations(storedPage, markups, writtenMarkupsById) {
+  const edits = applyEdits(storedPage, markups, writtenMarkupsById);
+  const deletedAnnotations = addDependents(
+    edits.deletedAnnotations,
+    edits.annotations,
+  );
   const deletedRefs = new Set(
-    [...deleted].map(({ ref }) => ref).filter(Boolean),
+    [...deletedAnnotations].map(({ ref }) => ref).filter(Boolean),
   );
   const annotations = replaceDeletedPrimaries(
-    edits.annotations.filter(annotation => !deleted.has(annotation)),
+    edits.annotations.filter(annotation => !deletedAnnotations.has(annotation)),
     deletedRefs,
   );
   return {
@@ -93,28 +100,28 @@ function writeAnnotations(storedPage, markups, writtenById) {
       .map(({ ref, dict }) => [ref, dict])
       .concat(
         [...deletedRefs].map(ref => [ref, PDFNull]),
-        [...writtenById.values()].flatMap(({ streams }) => streams),
+        [...writtenMarkupsById.values()].flatMap(({ streams }) => streams),
       ),
   };
 }
 
 /** The page holds the D-numbers of desktop dimensions, so that numbering them rewrites no annotation. */
-const listDesktopDNumbers = (markups, writtenById) =>
+const listDesktopDNumbers = (markups, writtenMarkupsById) =>
   markups
     .filter(
       ({ id, dNumber, appearance }) =>
-        dNumber && appearance && !writtenById.has(id),
+        dNumber && appearance && !writtenMarkupsById.has(id),
     )
     .map(({ id, dNumber }) => ({ id: getPageLocalId(id), dNumber }));
 
 /**
  * Returns the [ref, object] pairs in which the page differs from `storedPage`.
- * `writtenById` holds the result of writeMarkup for each of `markups` that is new or edited.
+ * `writtenMarkupsById` holds the result of writeMarkup for each of `markups` that is new or edited.
  */
 export function writePage({
   storedPage,
   markups,
-  writtenById,
+  writtenMarkupsById,
   sheetScale,
   units,
 }) {
@@ -122,9 +129,9 @@ export function writePage({
   const { elements, objects } = writeAnnotations(
     storedPage,
     markups,
-    writtenById,
+    writtenMarkupsById,
   );
-  const dNumbers = listDesktopDNumbers(markups, writtenById);
+  const dNumbers = listDesktopDNumbers(markups, writtenMarkupsById);
   const changes = {};
   if (
     elements.length !== annotations.length ||

@@ -30,9 +30,9 @@ const SPACING_IN_RADII = 1.75;
 const MAX_ARC_COUNT = 600;
 
 function getCircleCenters(vertices, radius) {
-  const counterclockwise =
+  const counterclockwiseVertices =
     getSignedArea(vertices) < 0 ? [...vertices].reverse() : vertices;
-  return getPolygonEdges(counterclockwise).flatMap(([start, end]) => {
+  return getPolygonEdges(counterclockwiseVertices).flatMap(([start, end]) => {
     const length = getDistance(start, end);
     const direction = getDirection(start, end);
     const circleCount = Math.ceil(length / (radius * SPACING_IN_RADII));

@@ -30,11 +30,14 @@ const moveLineThrough = (markup, point) =>
 
 function moveEnd(markup, handleId, point) {
   if (handleId === 'end') return replacePoint(markup, 1, point);
-  const moved = replacePoint(markup, 0, point);
+  const movedMarkup = replacePoint(markup, 0, point);
   // The offset is measured from the start, and a horizontal or vertical line must stay where it is.
   return markup.geometry.orientation === 'aligned'
-    ? moved
-    : moveLineThrough(moved, getDimensionLine(markup.geometry).lineEnds[0]);
+    ? movedMarkup
+    : moveLineThrough(
+        movedMarkup,
+        getDimensionLine(markup.geometry).lineEnds[0],
+      );
 }
 
 const getPrintedErrorMm = ({ measuredMm, printedMm }) =>
@@ -44,25 +47,25 @@ const getPrintedErrorMm = ({ measuredMm, printedMm }) =>
  * A printed value names one span. While the measured value leads, leaving that span shows as a
  * deviation. Otherwise nothing would show it, so the value stays only if the span now fits it better.
  */
-function keepsPrintedValue(original, reshaped) {
-  const summary = summarizeDimension(reshaped);
+function keepsPrintedValue(originalMarkup, reshapedMarkup) {
+  const summary = summarizeDimension(reshapedMarkup);
   return (
     summary.measuredMm !== null &&
     (!summary.isField ||
       getPrintedErrorMm(summary) <=
-        getPrintedErrorMm(summarizeDimension(original)) +
+        getPrintedErrorMm(summarizeDimension(originalMarkup)) +
           SAME_SPAN_TOLERANCE_MM)
   );
 }
 
 function moveHandle(markup, handleId, point) {
   if (handleId === 'offset') return moveLineThrough(markup, point);
-  const reshaped = moveEnd(markup, handleId, point);
-  if (keepsPrintedValue(markup, reshaped)) return reshaped;
+  const reshapedMarkup = moveEnd(markup, handleId, point);
+  if (keepsPrintedValue(markup, reshapedMarkup)) return reshapedMarkup;
   const readings = markup.readings.filter(
     ({ source }) => source !== 'captured',
   );
-  return { ...reshaped, readings };
+  return { ...reshapedMarkup, readings };
 }
 
 export const DIMENSION_KIND = {

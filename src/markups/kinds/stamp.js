@@ -105,7 +105,7 @@ function buildDisplayList(markup) {
   const lines = getTextLines(markup);
   // A desktop program can narrow the box without lowering it.
   const size = Math.min(height, width / getAspectRatio(lines));
-  const ink = {
+  const inkStyle = {
     color: getLegibleColor(markup.style.color),
     opacity: markup.style.opacity,
   };
@@ -121,20 +121,20 @@ function buildDisplayList(markup) {
   return [
     createFillItem(outerBorder, {
       color: INK_COLORS.white,
-      opacity: BACKDROP_OPACITY * ink.opacity,
+      opacity: BACKDROP_OPACITY * inkStyle.opacity,
     }),
     ...createShapeItems(outerBorder, {
-      ...ink,
+      ...inkStyle,
       width: OUTER_BORDER_WIDTH * size,
       fillOpacity: TINT_OPACITY,
     }),
     createStrokeItem(createBorderCommands(INNER_BORDER_INSET), {
-      ...ink,
+      ...inkStyle,
       width: INNER_BORDER_WIDTH * size,
     }),
     ...lines.map(({ text, fontSize, weight, y }) =>
       createCenteredTextItem(text, moveFrame(frame, [0, y * size]), {
-        ...ink,
+        ...inkStyle,
         fontSize: fontSize * size,
         weight,
       }),

@@ -78,23 +78,23 @@ async function splitAlphaChannel(rows, format, slicer) {
     rows.length >= height * rowLength,
     `PNG has ${rows.length} of ${height * rowLength} pixel bytes`,
   );
-  const color = createRowCompressor(1 + width * colorByteCount);
-  const alpha = createRowCompressor(1 + width * alphaByteCount);
+  const colorCompressor = createRowCompressor(1 + width * colorByteCount);
+  const alphaCompressor = createRowCompressor(1 + width * alphaByteCount);
   for (let y = 0; y < height; y++) {
     splitRow(
       rows.subarray(y * rowLength, (y + 1) * rowLength),
-      color.row,
-      alpha.row,
+      colorCompressor.row,
+      alphaCompressor.row,
       colorByteCount,
       alphaByteCount,
     );
-    color.pushRow(y === height - 1);
-    alpha.pushRow(y === height - 1);
+    colorCompressor.pushRow(y === height - 1);
+    alphaCompressor.pushRow(y === height - 1);
     if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
   }
   return {
-    colorStream: createImageStream(color.getBytes(), format),
-    alphaStream: createImageStream(alpha.getBytes(), {
+    colorStream: createImageStream(colorCompressor.getBytes(), format),
+    alphaStream: createImageStream(alphaCompressor.getBytes(), {
       ...format,
       colorCount: 1,
     }),
