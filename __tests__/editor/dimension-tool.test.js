@@ -231,19 +231,31 @@ test('a dimension over a photo has no scale and opens the keypad', async () => {
   expect(editor.getState().panel).toBe('keypad');
 });
 
-test('a dimension over a photo moves with the photo, in the same undo step', async () => {
-  const editor = await openEditor();
-  await placePhoto(editor, [150, 150]);
-  const { id } = editor.drawDimension([100, 100], [172, 100]);
-  editor.selectTool('select');
-  editor.tapPoints([220, 240]);
+describe('a dimension over a dragged photo', () => {
+  async function dragPhotoWithDimension() {
+    const editor = await openEditor();
+    await placePhoto(editor, [150, 150]);
+    const { id } = editor.drawDimension([100, 100], [172, 100]);
+    editor.selectTool('select');
+    editor.tapPoints([220, 240]);
 
-  editor.dragPoint([220, 240], [420, 540]);
-  const movedPoints = editor.getMarkup(id).geometry.points;
-  editor.undo();
+    editor.dragPoint([220, 240], [420, 540]);
+    return { editor, getPoints: () => editor.getMarkup(id).geometry.points };
+  }
 
-  expect(movedPoints.flat().map(Math.round)).toEqual([300, 400, 372, 400]);
-  expect(editor.getMarkup(id).geometry.points[0]).toEqual([100, 100]);
+  test('moves with the photo', async () => {
+    const { getPoints } = await dragPhotoWithDimension();
+
+    expect(getPoints().flat().map(Math.round)).toEqual([300, 400, 372, 400]);
+  });
+
+  test('moves back in one undo step', async () => {
+    const { editor, getPoints } = await dragPhotoWithDimension();
+
+    editor.undo();
+
+    expect(getPoints()[0]).toEqual([100, 100]);
+  });
 });
 
 test('a photo cannot be dragged under a scaled dimension', async () => {

@@ -16,6 +16,10 @@ import { useDeepLink } from './use-deep-link.js';
 
 const UNUSABLE_CODE_ERRORS = ['CODE_EXPIRED', 'TOO_MANY_ATTEMPTS'];
 
+/** A pasted code can contain spaces or other text. */
+const parseCodeDigits = text =>
+  text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
+
 export function CodeForm({ email }) {
   const authSession = useAuthSession();
   const [code, setCode] = useState('');
@@ -34,7 +38,7 @@ export function CodeForm({ email }) {
   }
 
   function changeCode(text) {
-    const digits = text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
+    const digits = parseCodeDigits(text);
     // A key that changes no digit must not use up an attempt.
     if (digits === code) return;
     setCode(digits);

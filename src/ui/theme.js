@@ -17,6 +17,8 @@ export const colors = {
   text: '#14202E',
   textMuted: '#566476',
   textDisabled: '#A9B1BC',
+  // Android reads 'transparent' (colour 0) as unset and would draw the text in black.
+  transparentText: '#FFFFFF00',
   icon: '#2C3E57',
   success: '#11704F',
   successSoft: '#DFF3EA',

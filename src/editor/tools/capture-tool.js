@@ -9,7 +9,7 @@ import { findLabelAt } from './touch-targets.js';
 
 // Covers the rounding of coordinates in the saved file.
 const SAME_POINT_TOLERANCE_PT = 0.01;
-// A capture is sized for a zoom at which the printedDimension text is at least this large, so that it fits among its neighbours.
+// A capture is sized for a zoom at which the printed text is at least this large, so that it fits among its neighbours.
 const MIN_PRINTED_FONT_SIZE_PX = 13;
 
 function listPrintedDimensions(editor) {
@@ -19,7 +19,10 @@ function listPrintedDimensions(editor) {
     : [];
 }
 
-function describePrintedText({ bounds, center, direction, width }, { points }) {
+function getPrintedTextGeometry(
+  { bounds, center, direction, width },
+  { points },
+) {
   return {
     bounds,
     centerline: [-width / 2, width / 2].map(distance =>
@@ -40,7 +43,7 @@ function commitCapture(editor, printedDimension, dimension) {
     lengthMm,
     source: 'captured',
     createdAt: Date.now(),
-    printedText: describePrintedText(printedDimension, dimension.geometry),
+    printedText: getPrintedTextGeometry(printedDimension, dimension.geometry),
   };
   const [startLeg, endLeg] = dimension.legs;
   const legs = [startLeg, { ...endLeg, tags: printedDimension.tags }];

@@ -3,7 +3,7 @@ import { placeLabel } from '../../../markups/label-placement.js';
 import { placeLine } from '../../../markups/line-placement.js';
 
 export function createDimensionActions(editor) {
-  function getSheet() {
+  function getSheetContent() {
     const { linework, analysis } = editor.getState();
     return {
       context: editor.getMarkupContext(),
@@ -17,14 +17,14 @@ export function createDimensionActions(editor) {
   function updateDimension(markupId, recipe, options) {
     const dimension = placeLabel(
       produce(editor.getMarkup(markupId), recipe),
-      getSheet(),
+      getSheetContent(),
     );
     editor.document.updateMarkup(markupId, () => dimension, options);
   }
 
   return {
-    placeLabel: markup => placeLabel(markup, getSheet()),
-    placeLine: dimension => placeLine(dimension, getSheet()),
+    placeLabel: markup => placeLabel(markup, getSheetContent()),
+    placeLine: dimension => placeLine(dimension, getSheetContent()),
     updateDimension,
   };
 }

@@ -27,14 +27,16 @@ export function createLayoutActions(editor) {
     if (editor.isPointerDown()) {
       return;
     }
-    const previousArea = getUncoveredArea(previousState);
-    const [, hasTopMoved, hasRightMoved, hasBottomMoved] = getUncoveredArea(
-      state,
-    ).map((edge, index) => edge !== previousArea[index]);
+    const [, previousTop, previousRight, previousBottom] =
+      getUncoveredArea(previousState);
+    const [, top, right, bottom] = getUncoveredArea(state);
     // The top edge is the hint bar's, which appears or disappears when the tool changes.
-    const hasPanelMoved = hasRightMoved || hasBottomMoved;
+    const hasPanelMoved = right !== previousRight || bottom !== previousBottom;
     const activeRect = getActiveRect();
-    if (activeRect && (hasPanelMoved || (hasTopMoved && state.prompt))) {
+    if (
+      activeRect &&
+      (hasPanelMoved || (top !== previousTop && state.prompt))
+    ) {
       editor.revealUserRect(activeRect);
     } else if (hasPanelMoved && state.isFitted) {
       editor.fitPage();

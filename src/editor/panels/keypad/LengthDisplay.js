@@ -58,6 +58,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
   },
   invalid: { borderColor: colors.danger },
-  // Android reads 'transparent' (colour 0) as unset and would draw the text in black.
-  input: { color: '#FFFFFF00', outlineStyle: 'solid', outlineWidth: 0 },
+  input: {
+    color: colors.transparentText,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 });

@@ -4,11 +4,11 @@ import { formatDecimal } from '../../../units/format-length.js';
 export const SWATCHES = [
   { name: 'Blue', color: INK_COLORS.blue },
   { name: 'Red', color: INK_COLORS.red },
-  { name: 'Orange', color: '#E8710A' },
+  { name: 'Orange', color: INK_COLORS.orange },
   { name: 'Yellow', color: INK_COLORS.yellow },
   { name: 'Green', color: INK_COLORS.green },
   { name: 'Purple', color: INK_COLORS.purple },
-  { name: 'Black', color: '#000000' },
+  { name: 'Black', color: INK_COLORS.black },
 ];
 
 const formatSize = value => formatDecimal(value, 1);
