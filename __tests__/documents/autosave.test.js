@@ -16,6 +16,7 @@ import {
   listFileNames,
   openTestDocument,
   readAfterRestart,
+  startLibrary,
   TEST_SCALE,
   waitForState,
 } from '../../test-utils/library-fixtures.js';
@@ -216,6 +217,18 @@ describe('fallback', () => {
       expect(content.wasRecovered).toBe(true);
     },
   );
+
+  test('reports the fallback across later saves until it is acknowledged', async () => {
+    const { services, id } = await damageSecondSave(rmSync);
+    const { library } = await startLibrary(services);
+    const session = await library.openDocument(id);
+    await saveDimensions(session, 1);
+    expect((await readAfterRestart(services, id)).wasRecovered).toBe(true);
+
+    await session.acknowledgeRecovery();
+
+    expect((await readAfterRestart(services, id)).wasRecovered).toBe(false);
+  });
 
   test('does not reuse a D-number of the lost generation', async () => {
     const { services, id } = await damageSecondSave(rmSync);

@@ -4,6 +4,7 @@ import { openDocumentContent } from './document-content.js';
 import { createPagePreloader } from './page-preloader.js';
 import { summarizeScales } from './scale-summary.js';
 import { createSheetAccess } from './sheet-access.js';
+import { ignoreError } from './storage-errors.js';
 import { createDocumentStore } from './store/document-store.js';
 import { readUpdateFile } from './working-copy.js';
 
@@ -84,6 +85,12 @@ export async function openSession({ storage, documentId, user, getUnits }) {
       document,
       store,
       saveNow: autosave.saveNow,
+      acknowledgeRecovery() {
+        store.setState({ wasRecovered: false });
+        return records
+          .updateRecord(documentId, { wasRecovered: false })
+          .catch(ignoreError);
+      },
       loadPage,
       loadAllPages: preloader.loadAllPages,
       ...createSheetAccess({ ...parts, preloader }),

@@ -215,7 +215,15 @@ export function createWorkingCopyStorage({ services, paths, records }) {
       const updateBytes = await readIntactUpdate(version);
       if (updateBytes) {
         await removeStaleFiles(record).catch(ignoreError);
-        return { version, updateBytes, wasRecovered: version !== versions[0] };
+        const isFallback = version !== versions[0];
+        if (isFallback) {
+          // A background merge can replace the damaged generation before the user opens the document.
+          await records
+            .updateRecord(id, { wasRecovered: true })
+            .catch(ignoreError);
+        }
+        const wasRecovered = isFallback || record.wasRecovered === true;
+        return { version, updateBytes, wasRecovered };
       }
     }
     throw new CodedError('DOCUMENT_DAMAGED', `${id} has no intact generation`);

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
 import { Button } from '../ui/Button.js';
 import { Dialog } from '../ui/Dialog.js';
 import { EditorFrame } from './chrome/EditorFrame.js';
@@ -14,17 +15,14 @@ import {
 } from './use-editor-effects.js';
 
 function RecoveryDialog({ session }) {
-  const [isVisible, setIsVisible] = useState(
-    session.store.getState().wasRecovered,
-  );
-  const closeDialog = () => setIsVisible(false);
+  const isVisible = useStore(session.store, state => state.wasRecovered);
   return (
     <Dialog
       isVisible={isVisible}
       title="Previous version opened"
       message="The last save of this drawing was damaged, so the one before it was opened. Check your most recent marks and readings."
-      actions={<Button label="OK" onPress={closeDialog} />}
-      onClose={closeDialog}
+      actions={<Button label="OK" onPress={session.acknowledgeRecovery} />}
+      onClose={session.acknowledgeRecovery}
     />
   );
 }
