@@ -119,9 +119,11 @@ export function createHandoff({
   return {
     refreshHandoffs,
     async loadDeviceState() {
-      const deviceId =
-        (await storage.getItem('device-id')) ?? crypto.createUuid();
-      await storage.setItem('device-id', deviceId);
+      let deviceId = await storage.getItem('device-id');
+      if (!deviceId) {
+        deviceId = crypto.createUuid();
+        await storage.setItem('device-id', deviceId);
+      }
       const handoffDismissedAt =
         (await storage.getItem('handoff-dismissed-at')) ?? 0;
       store.setState({ deviceId, handoffDismissedAt });
