@@ -3,41 +3,45 @@ import { PDFHexString } from '@cantoo/pdf-lib';
 import { openMarkupPdf } from './markup-fixtures.js';
 import { buildPdf, createForm, createStream } from './pdf-fixtures.js';
 
-export const toText = PDFHexString.fromText;
+export const toPdfString = PDFHexString.fromText;
 
 export const createMeasure = (label, factor, entries) => ({
-  X: [{ U: toText(label), C: factor }],
-  D: [{ U: toText(label), C: 1 }],
-  A: [{ U: toText(`sq ${label}`), C: 1 }],
+  X: [{ U: toPdfString(label), C: factor }],
+  D: [{ U: toPdfString(label), C: 1 }],
+  A: [{ U: toPdfString(`sq ${label}`), C: 1 }],
   ...entries,
 });
 
-export const MEASURE = createMeasure("'", 0.05555556);
-export const COMMON = {
+export const MEASURE_IN_FEET = createMeasure("'", 0.05555556);
+export const COMMON_ENTRIES = {
   Rect: [0, 0, 200, 200],
   C: [1, 0, 0],
-  T: toText('Desktop Reviewer'),
+  T: toPdfString('Desktop Reviewer'),
   AP: { N: createForm('') },
 };
-export const POLYGON = {
-  ...COMMON,
+export const POLYGON_ANNOTATION = {
+  ...COMMON_ENTRIES,
   Subtype: 'Polygon',
   Vertices: [0, 0, 180, 0, 180, 180, 0, 180],
 };
-export const AREA = { ...POLYGON, IT: 'PolygonDimension', Measure: MEASURE };
-export const LENGTH = {
-  ...COMMON,
+export const AREA_ANNOTATION = {
+  ...POLYGON_ANNOTATION,
+  IT: 'PolygonDimension',
+  Measure: MEASURE_IN_FEET,
+};
+export const LENGTH_ANNOTATION = {
+  ...COMMON_ENTRIES,
   Subtype: 'Line',
   IT: 'LineDimension',
-  NM: toText('LENGTH'),
+  NM: toPdfString('LENGTH'),
   L: [10, 10, 82, 10],
   LL: 10,
-  Measure: MEASURE,
+  Measure: MEASURE_IN_FEET,
 };
-export const MARKER = {
-  ...POLYGON,
+export const MARKER_ANNOTATION = {
+  ...POLYGON_ANNOTATION,
   IT: 'PolygonCount',
-  Subj: toText('Outlets'),
+  Subj: toPdfString('Outlets'),
 };
 const IMAGE_FORMAT = {
   Subtype: 'Image',
@@ -50,7 +54,7 @@ const HALF_TRANSPARENT_IMAGE = createStream('\0\0', {
   ...IMAGE_FORMAT,
   SMask: createStream('\xff\0', IMAGE_FORMAT),
 });
-export const PICTURE = {
+export const PICTURE_ANNOTATION = {
   Subtype: 'Stamp',
   Rect: [0, 0, 100, 100],
   AP: {
@@ -60,50 +64,55 @@ export const PICTURE = {
     }),
   },
 };
-export const CALLOUT = {
-  ...COMMON,
+export const CALLOUT_ANNOTATION = {
+  ...COMMON_ENTRIES,
   Subtype: 'FreeText',
   IT: 'FreeTextCallout',
   CL: [0, 0, 100, 150],
   RD: [100, 100, 0, 0],
-  Contents: toText('One\rTwo'),
+  Contents: toPdfString('One\rTwo'),
 };
-export const EXAMPLES = [
-  ['a length in feet', LENGTH, 'dimension', `4'-0"`],
+export const EXAMPLE_ANNOTATIONS = [
+  ['a length in feet', LENGTH_ANNOTATION, 'dimension', `4'-0"`],
   [
     'a length in metres',
-    { ...LENGTH, Measure: createMeasure('m ', 0.0127) },
+    { ...LENGTH_ANNOTATION, Measure: createMeasure('m ', 0.0127) },
     'dimension',
     `3'-0"`,
   ],
-  ['an area', AREA, 'area', '100.00 sq ft'],
+  ['an area', AREA_ANNOTATION, 'area', '100.00 sq ft'],
   [
     'a polyline length',
-    { ...AREA, Subtype: 'PolyLine', IT: 'PolyLineDimension' },
+    { ...AREA_ANNOTATION, Subtype: 'PolyLine', IT: 'PolyLineDimension' },
     'polyline',
     `30'-0"`,
   ],
-  ['a count', MARKER, 'count', 'Outlets: 1'],
+  ['a count', MARKER_ANNOTATION, 'count', 'Outlets: 1'],
   [
     'a cloud',
     {
-      ...POLYGON,
+      ...POLYGON_ANNOTATION,
       IT: 'PolygonCloud',
       BE: { S: 'C' },
-      Contents: toText('Revise'),
+      Contents: toPdfString('Revise'),
     },
     'cloud',
     'Revise',
   ],
-  ['a callout', CALLOUT, 'callout', 'One\nTwo'],
+  ['a callout', CALLOUT_ANNOTATION, 'callout', 'One\nTwo'],
   [
     'a highlight',
-    { ...COMMON, Subtype: 'Ink', BM: 'Multiply', InkList: [[0, 0, 9, 9]] },
+    {
+      ...COMMON_ENTRIES,
+      Subtype: 'Ink',
+      BM: 'Multiply',
+      InkList: [[0, 0, 9, 9]],
+    },
     'highlighter',
     '',
   ],
-  ['a rectangle', { ...COMMON, Subtype: 'Square' }, 'region', ''],
-  ['a picture', PICTURE, 'desktop', ''],
+  ['a rectangle', { ...COMMON_ENTRIES, Subtype: 'Square' }, 'region', ''],
+  ['a picture', PICTURE_ANNOTATION, 'desktop', ''],
 ];
 
 export const openAnnotations = async (annotations, page, options) =>

@@ -5,6 +5,7 @@ import { PNG } from 'pngjs';
 import { buildPdf, writeTemporaryFile } from './pdf-fixtures.js';
 
 const PNG_SIGNATURE = Buffer.from('89504e470d0a1a0a', 'hex');
+const PNG_HEADER_BYTE_COUNT = 13;
 
 /** Returns a 64 by 32 JPEG that is blue with a red top left quarter. */
 export async function buildJpeg() {
@@ -66,23 +67,10 @@ export function assemblePng({
   rows,
   chunks = [],
 }) {
-  const header = Buffer.from([
-    0,
-    0,
-    0,
-    0,
-    0,
-    0,
-    0,
-    0,
-    bitDepth,
-    colorType,
-    0,
-    0,
-    Number(isInterlaced),
-  ]);
+  const header = Buffer.alloc(PNG_HEADER_BYTE_COUNT);
   header.writeUInt32BE(width, 0);
   header.writeUInt32BE(height, 4);
+  header.set([bitDepth, colorType, 0, 0, Number(isInterlaced)], 8);
   const data = deflateSync(Buffer.from(rows.flatMap(row => [0, ...row])));
   const allChunks = [['IHDR', header], ...chunks, ['IDAT', data], ['IEND', []]];
   return new Uint8Array(

@@ -1,24 +1,19 @@
 import { toRadians } from '../src/geometry/angle.js';
 import { getPointOnCircle } from '../src/geometry/point.js';
 import { readLinework } from '../src/linework/read-linework.js';
-import { createMemorySource } from '../src/pdf/byte-source.js';
-import { openPdfSource } from '../src/pdf/pdf-file.js';
 import { buildPdf } from './pdf-fixtures.js';
+import { openPdfBytes } from './pdf-syntax.js';
+import { roundNestedNumbers } from './rounding.js';
 
 /** Resolves to the linework of a one-page PDF. `page` and the other options are those of buildPdf. */
 export async function readFixtureLinework(page, { signal, ...options } = {}) {
   const bytes = await buildPdf([page], options);
-  const pdfFile = await openPdfSource(createMemorySource(bytes));
+  const pdfFile = await openPdfBytes(bytes);
   return readLinework({ pdfFile, page: await pdfFile.getPage(0), signal });
 }
 
-/** Rounds every number in `value` to three decimals, for comparison with toEqual. */
-export const roundNumbers = value =>
-  JSON.parse(
-    JSON.stringify(value, (_, item) =>
-      typeof item === 'number' ? Number(item.toFixed(3)) : item,
-    ),
-  );
+/** Three decimals, because linework coordinates are 32-bit floats. */
+export const roundNumbers = value => roundNestedNumbers(value, 3);
 
 /** Resolves to the page's segments as rounded [x1, y1, x2, y2]. */
 export async function readFixtureSegments(page, options) {

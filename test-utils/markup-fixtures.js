@@ -14,6 +14,7 @@ import { createScale } from '../src/scale/scale.js';
 import { buildPdf, writeTemporaryFile } from './pdf-fixtures.js';
 import { openPdfBytes } from './pdf-syntax.js';
 import { renderPage } from './pdf-tools.js';
+import { roundNestedNumbers } from './rounding.js';
 
 export const FEET_AND_INCHES = { unit: 'ft-in', precision: 16 };
 export const UPRIGHT_PAGE = { pageIndex: 0, rotation: 0 };
@@ -34,12 +35,7 @@ export const parsePoints = text =>
   text.split(' ').map(pair => pair.split(',').map(Number));
 
 /** Returns a copy of `value` without floating-point noise. */
-export const roundNumbers = value =>
-  JSON.parse(
-    JSON.stringify(value, (key, entry) =>
-      typeof entry === 'number' ? Number(entry.toFixed(8)) : entry,
-    ),
-  );
+export const roundNumbers = value => roundNestedNumbers(value, 8);
 
 export const completeDraft = (draft, id = draft.kind) => ({
   id,
@@ -93,10 +89,10 @@ export const listTexts = (markup, context) =>
 
 /** Returns one markup of each kind, laid out within 600 by 600 points of `page` as it is displayed. */
 export function createEveryKind(page, image) {
-  const toUser = point =>
+  const toUserSpace = point =>
     transformPoint(getPageTransform(page).displayToUser, point);
-  const create = (kind, coordinates, fields) => {
-    const points = parsePoints(coordinates).map(toUser);
+  const createDisplayedMarkup = (kind, coordinates, fields) => {
+    const points = parsePoints(coordinates).map(toUserSpace);
     return createTestMarkup(kind, points, { page, ...fields });
   };
   const stampFields = {
@@ -106,7 +102,7 @@ export function createEveryKind(page, image) {
     time: CREATION_TIME,
   };
   return [
-    create('dimension', '40,110 292,90', {
+    createDisplayedMarkup('dimension', '40,110 292,90', {
       geometry: { orientation: 'horizontal', offset: 60 },
       scale: QUARTER_INCH_SCALE,
       dNumber: 9,
@@ -119,27 +115,40 @@ export function createEveryKind(page, image) {
         createReading('typed', 167.625),
       ],
     }),
-    create('pen', '340,60 360,30 390,90 420,30 450,70'),
-    create('highlighter', '470,50 520,54 570,50'),
-    create('region', '40,150 140,220'),
-    create('polyline', '170,220 200,150 240,210 290,160', {
+    createDisplayedMarkup('pen', '340,60 360,30 390,90 420,30 450,70'),
+    createDisplayedMarkup('highlighter', '470,50 520,54 570,50'),
+    createDisplayedMarkup('region', '40,150 140,220'),
+    createDisplayedMarkup('polyline', '170,220 200,150 240,210 290,160', {
       style: { capStyle: 'arrow' },
     }),
-    create('polygon', '320,220 340,150 400,160 410,215'),
-    create('cloud', '450,150 560,220'),
-    create('callout', '40,330 110,280', {
+    createDisplayedMarkup('polygon', '320,220 340,150 400,160 410,215'),
+    createDisplayedMarkup('cloud', '450,150 560,220'),
+    createDisplayedMarkup('callout', '40,330 110,280', {
       text: 'Scribe to wall\n34 ½″ ± 1/16',
     }),
-    create('text', '270,260', { text: 'a) b − Łódź, Nguyễn, Київ' }),
-    create('count', '520,310 550,330 500,345', { name: 'Pulls' }),
-    create('area', '40,380 184,380 184,452 112,452 112,524 40,524', {
-      scale: QUARTER_INCH_SCALE,
+    createDisplayedMarkup('text', '270,260', {
+      text: 'a) b − Łódź, Nguyễn, Київ',
     }),
-    completeDraft(
-      createStamp({ page, center: toUser([320, 420]), ...stampFields }),
+    createDisplayedMarkup('count', '520,310 550,330 500,345', {
+      name: 'Pulls',
+    }),
+    createDisplayedMarkup(
+      'area',
+      '40,380 184,380 184,452 112,452 112,524 40,524',
+      {
+        scale: QUARTER_INCH_SCALE,
+      },
     ),
     completeDraft(
-      createPhoto({ page, center: toUser([500, 460]), maxSize: 120, image }),
+      createStamp({ page, center: toUserSpace([320, 420]), ...stampFields }),
+    ),
+    completeDraft(
+      createPhoto({
+        page,
+        center: toUserSpace([500, 460]),
+        maxSize: 120,
+        image,
+      }),
     ),
   ];
 }
@@ -222,15 +231,15 @@ export function listAnnotations({ bytes }) {
 
 export const renderPdf = ({ bytes }) => renderPage(writeTemporaryFile(bytes));
 
-/** Returns [red, green, blue] of an RGBA picture, whose y axis points down. */
+/** Returns [red, green, blue] of an RGBA image, whose y axis points down. */
 export const getPixel = ({ width, data }, [x, y]) => [
   ...data.subarray((y * width + x) * 4, (y * width + x) * 4 + 3),
 ];
 
-export function countDifferentPixels(first, second) {
+export function countDifferentPixels(firstImage, secondImage) {
   const pixelIndices = new Set();
-  first.data.forEach((level, offset) => {
-    if (Math.abs(level - second.data[offset]) > MAX_EQUAL_LEVEL_DIFFERENCE)
+  firstImage.data.forEach((level, offset) => {
+    if (Math.abs(level - secondImage.data[offset]) > MAX_EQUAL_LEVEL_DIFFERENCE)
       pixelIndices.add(offset >> 2);
   });
   return pixelIndices.size;

@@ -9,7 +9,7 @@ const MAX_INK_LEVEL = 160;
 const runProgram = (program, args) =>
   execFileSync(program, args, { maxBuffer: MAX_OUTPUT_BYTE_COUNT });
 
-/** Returns the warnings and errors of `qpdf --check`, or '' for a sound file. */
+/** Returns the warnings and errors of `qpdf --check`, or '' for a valid file. */
 export function findPdfFaults(path) {
   const { error, stderr } = spawnSync('qpdf', ['--check', path], {
     encoding: 'utf8',

@@ -4,7 +4,7 @@ import fs from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { waitUntil } from '../../dev/backend/wait-until.js';
-import { createNodeServices } from '../../dev/node/services.js';
+import { createNodeServices, nodeCrypto } from '../../dev/node/services.js';
 import { createBackendServices } from '../../src/backend/backend-services.js';
 import { createFirestorePartStorage } from '../../src/backend/firestore-part-storage.js';
 import {
@@ -39,8 +39,8 @@ beforeEach(async () => {
 
 afterEach(() => fs.rm(directory, { recursive: true }));
 
-const hashBytes = bytes => createHash('sha256').update(bytes).digest('hex');
-const hashDownload = async () => hashBytes(await fs.readFile(destinationPath));
+const hashDownload = async () =>
+  nodeCrypto.hashBytes(await fs.readFile(destinationPath));
 
 const getFakeStore = client => client.mediaStore;
 const getProductionStore = ({ firebase }) =>
@@ -53,7 +53,8 @@ async function writeTestFile(byteCount, uploader = projectLead) {
     .digest();
   const path = join(directory, randomUUID());
   await fs.writeFile(path, bytes);
-  return { ...describeFile(checkSet, uploader, hashBytes(bytes)), path };
+  const hash = await nodeCrypto.hashBytes(bytes);
+  return { ...describeFile(checkSet, uploader, hash), path };
 }
 
 describe.each([

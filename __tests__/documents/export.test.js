@@ -31,7 +31,7 @@ async function openWithDimension(page = {}) {
   app.document.addMarkup(createDimensionDraft({ rotation: page.rotation }));
   return {
     ...app,
-    exportAs: (mode, options) =>
+    exportDocument: (mode, options) =>
       app.library.exportDocument(app.id, { mode, ...options }),
   };
 }
@@ -67,18 +67,20 @@ function createStampedPage() {
 }
 
 test('a clean export has the bytes of the original', async () => {
-  const { session, exportAs, originalBytes } = await openWithDimension();
+  const { session, exportDocument, originalBytes } = await openWithDimension();
   await session.saveNow();
 
-  expect(readFileSync(await exportAs('clean')).equals(originalBytes)).toBe(
-    true,
-  );
+  expect(
+    readFileSync(await exportDocument('clean')).equals(originalBytes),
+  ).toBe(true);
 });
 
 test('an editable export, unsaved edits included, imports with its dimension and scale', async () => {
-  const { exportAs, importPdf, services } = await openWithDimension();
+  const { exportDocument, importPdf, services } = await openWithDimension();
 
-  const record = await importPdf(readFileSync(await exportAs('editable')));
+  const record = await importPdf(
+    readFileSync(await exportDocument('editable')),
+  );
 
   expect(listDNumbers(await readAfterRestart(services, record.id))).toEqual([
     1,
@@ -89,13 +91,16 @@ test('an editable export, unsaved edits included, imports with its dimension and
 test.each([0, 90, 180, 270])(
   'flattened and editable exports draw alike at rotation %d',
   async rotation => {
-    const { exportAs } = await openWithDimension({
+    const { exportDocument } = await openWithDimension({
       ...createStampedPage(),
       rotation,
       cropBox: [50, 40, 500, 600],
     });
 
-    const paths = [await exportAs('flattened'), await exportAs('editable')];
+    const paths = [
+      await exportDocument('flattened'),
+      await exportDocument('editable'),
+    ];
 
     const [flattenedBounds, editableBounds] = paths.map(path =>
       getInkBounds(renderPage(path)),
@@ -107,9 +112,9 @@ test.each([0, 90, 180, 270])(
 );
 
 test('a flattened export holds no private data and no markup annotation', async () => {
-  const { exportAs } = await openWithDimension(createStampedPage());
+  const { exportDocument } = await openWithDimension(createStampedPage());
 
-  const text = dumpPdf(await exportAs('flattened'));
+  const text = dumpPdf(await exportDocument('flattened'));
 
   expect(text).not.toMatch(
     /Storypole|LineDimension|Popup|private (remark|state)/,
@@ -118,18 +123,19 @@ test('a flattened export holds no private data and no markup annotation', async 
 });
 
 test('a flattened export keeps links', async () => {
-  const { exportAs } = await openWithDimension(createStampedPage());
+  const { exportDocument } = await openWithDimension(createStampedPage());
 
-  expect(dumpPdf(await exportAs('flattened'))).toContain('/Link');
+  expect(dumpPdf(await exportDocument('flattened'))).toContain('/Link');
 });
 
 test.each(['flattened', 'editable'])(
   'the %s export holds nothing of a deleted markup',
   async mode => {
-    const { document, exportAs } = await openWithDimension(createStampedPage());
+    const { document, exportDocument } =
+      await openWithDimension(createStampedPage());
     document.deleteMarkup(document.getContent().markups[0].id);
 
-    expect(dumpPdf(await exportAs(mode))).not.toContain('private');
+    expect(dumpPdf(await exportDocument(mode))).not.toContain('private');
   },
 );
 
@@ -138,25 +144,25 @@ test.each([
   ['../Plan 1/2"', '_._Plan 1_2_ - clean.pdf'],
   ['é'.repeat(300), `${'é'.repeat(56)} - clean.pdf`],
 ])('makes a safe file name from title %#', async (title, expectedName) => {
-  const { library, id, exportAs } = await openWithDimension();
+  const { library, id, exportDocument } = await openWithDimension();
   await library.renameDocument(id, title);
 
-  expect(basename(await exportAs('clean'))).toBe(expectedName);
+  expect(basename(await exportDocument('clean'))).toBe(expectedName);
 });
 
 test('an aborted export leaves no file', async () => {
-  const { exportAs, services } = await openWithDimension();
+  const { exportDocument, services } = await openWithDimension();
 
   await expect(
-    exportAs('editable', { signal: AbortSignal.abort() }),
+    exportDocument('editable', { signal: AbortSignal.abort() }),
   ).rejects.toMatchObject({ code: 'ABORTED' });
   expect(listFileNames(services.fileSystem.cacheDirectory)).toEqual([]);
 });
 
 test('keeps the last three exports', async () => {
-  const { exportAs, services } = await openWithDimension();
+  const { exportDocument, services } = await openWithDimension();
 
-  for (let index = 0; index < 5; index++) await exportAs('clean');
+  for (let index = 0; index < 5; index++) await exportDocument('clean');
 
   expect(listFileNames(services.fileSystem.cacheDirectory)).toHaveLength(3);
 });

@@ -44,7 +44,7 @@ const encryptPdf = (bytes, password, keyArguments = ['256']) =>
     '--',
   ]);
 
-async function expectSoundWorkingCopy(bytes, options) {
+async function expectValidWorkingCopy(bytes, options) {
   const { importPdf, resolvePath } = await startLibrary();
 
   const record = await importPdf(bytes, options);
@@ -205,7 +205,7 @@ describe('encryption', () => {
     async (_, keyArguments) => {
       const bytes = await buildPdf([CONTENT], { useObjectStreams: true });
 
-      await expectSoundWorkingCopy(encryptPdf(bytes, '', keyArguments));
+      await expectValidWorkingCopy(encryptPdf(bytes, '', keyArguments));
     },
   );
 
@@ -218,7 +218,7 @@ describe('encryption', () => {
         keyArguments,
       );
 
-      await expectSoundWorkingCopy(bytes, {
+      await expectValidWorkingCopy(bytes, {
         requestPassword: jest.fn().mockResolvedValueOnce('owner'),
       });
     },
@@ -233,7 +233,7 @@ describe('encryption', () => {
       ).join('');
       const bytes = await buildPdf([`% ${comment}\n${CONTENT}`]);
 
-      await expectSoundWorkingCopy(
+      await expectValidWorkingCopy(
         encryptPdf(bytes, '', ['128', `--use-aes=${useAes}`]),
       );
     },
@@ -245,7 +245,7 @@ describe('encryption', () => {
       .mockResolvedValueOnce('wrong')
       .mockResolvedValueOnce('sécret');
 
-    await expectSoundWorkingCopy(
+    await expectValidWorkingCopy(
       encryptPdf(await buildPdf([CONTENT]), 'sécret'),
       { requestPassword },
     );
@@ -309,7 +309,7 @@ describe('repair', () => {
     async (_, useObjectStreams, pattern, replacement) => {
       const bytes = await buildPdf([CONTENT], { useObjectStreams });
 
-      await expectSoundWorkingCopy(replaceText(bytes, pattern, replacement));
+      await expectValidWorkingCopy(replaceText(bytes, pattern, replacement));
     },
   );
 

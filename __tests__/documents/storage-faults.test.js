@@ -75,7 +75,7 @@ function saveSecondDimension({ document, session }) {
 
 describe.each(FAULT_KINDS)('with the fault "%s" at any operation', kind => {
   test.each([
-    ['a sound file', ''],
+    ['a valid file', ''],
     ['a file that needs repair', 'prefix\n'],
   ])('importing %s completes or leaves nothing', async (_, prefix) => {
     const originalBytes = Buffer.concat([

@@ -8,7 +8,7 @@ import {
   roundNumbers,
 } from '../../test-utils/linework-fixtures.js';
 
-const HORIZONTAL = '100 100 m 400 100 l S';
+const HORIZONTAL_LINE = '100 100 m 400 100 l S';
 const BEZIER_ARCH = '100 100 m 100 300 400 300 400 100 c S';
 
 async function findFixtureSnap(content, point, options) {
@@ -32,7 +32,7 @@ describe('intersections', () => {
     ['the nearer of two crossings', '158 50 m 158 400 l 150 50 m 150 400 l S'],
   ])('snaps to %s', async (_, content) => {
     expect(
-      await findFixtureSnap(`${HORIZONTAL} ${content}`, [152, 103]),
+      await findFixtureSnap(`${HORIZONTAL_LINE} ${content}`, [152, 103]),
     ).toEqual({
       kind: 'intersection',
       point: [150, 100],
@@ -41,7 +41,10 @@ describe('intersections', () => {
 
   test('does not extend a line to an intersection', async () => {
     expect(
-      await findFixtureSnap(`${HORIZONTAL} 150 102 m 150 400 l S`, [151, 101]),
+      await findFixtureSnap(
+        `${HORIZONTAL_LINE} 150 102 m 150 400 l S`,
+        [151, 101],
+      ),
     ).toEqual({
       kind: 'endpoint',
       point: [150, 102],
@@ -62,7 +65,10 @@ describe('intersections', () => {
 describe('endpoints', () => {
   test('snaps to the joint of collinear lines as an endpoint', async () => {
     expect(
-      await findFixtureSnap(`${HORIZONTAL} 400 100 m 500 100 l S`, [403, 102]),
+      await findFixtureSnap(
+        `${HORIZONTAL_LINE} 400 100 m 500 100 l S`,
+        [403, 102],
+      ),
     ).toEqual({
       kind: 'endpoint',
       point: [400, 100],
@@ -71,7 +77,7 @@ describe('endpoints', () => {
 
   test("snaps to the user's own point if it is nearer", async () => {
     expect(
-      await findFixtureSnap(HORIZONTAL, [104, 104], {
+      await findFixtureSnap(HORIZONTAL_LINE, [104, 104], {
         extraPoints: [[105, 106]],
       }),
     ).toEqual({
@@ -164,10 +170,10 @@ describe('curves', () => {
 });
 
 describe('perpendiculars', () => {
-  const diagonal = '100 100 m 300 300 l S';
+  const diagonalLine = '100 100 m 300 300 l S';
 
   test("snaps to the pointer's foot on a line, without a guide", async () => {
-    expect(await findFixtureSnap(diagonal, [204, 196])).toEqual({
+    expect(await findFixtureSnap(diagonalLine, [204, 196])).toEqual({
       kind: 'perpendicular',
       point: [200, 200],
     });
@@ -176,7 +182,7 @@ describe('perpendiculars', () => {
   test.each([
     [
       "the anchor's foot on a line",
-      diagonal,
+      diagonalLine,
       [300, 100],
       [207, 204],
       [200, 200],
@@ -185,21 +191,21 @@ describe('perpendiculars', () => {
     ['the vertical through the anchor', '', [50, 60], [45, 300], [50, 300]],
     [
       'the point where the horizontal meets a line',
-      diagonal,
+      diagonalLine,
       [50, 200],
       [205, 203],
       [200, 200],
     ],
     [
       "the normal of the anchor's line",
-      diagonal,
+      diagonalLine,
       [200, 200],
       [252, 152],
       [250, 150],
     ],
     [
       "the extension of the anchor's line",
-      diagonal,
+      diagonalLine,
       [200, 200],
       [402, 398],
       [400, 400],
@@ -217,7 +223,7 @@ describe('perpendiculars', () => {
 
   test('finds nothing away from every line and axis', async () => {
     expect(
-      await findFixtureSnap(diagonal, [400, 150], { anchor: [50, 60] }),
+      await findFixtureSnap(diagonalLine, [400, 150], { anchor: [50, 60] }),
     ).toBeNull();
   });
 });

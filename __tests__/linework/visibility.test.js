@@ -13,9 +13,9 @@ import {
   createStream,
 } from '../../test-utils/pdf-fixtures.js';
 
-const LINE = '100 100 m 400 100 l S';
-const BOX = '200 50 100 100 re';
-const WHOLE = [[100, 400]];
+const LINE_CONTENT = '100 100 m 400 100 l S';
+const BOX_PATH = '200 50 100 100 re';
+const WHOLE_LINE = [[100, 400]];
 const INSIDE_BOX = [[200, 300]];
 const OUTSIDE_BOX = [
   [100, 200],
@@ -34,13 +34,13 @@ const resources = {
   XObject: {
     Photo: createImage(),
     Cutout: createImage({ SMask: createImage() }),
-    Group: createForm(`/Full gs 1 g ${BOX} f`, {
+    Group: createForm(`/Full gs 1 g ${BOX_PATH} f`, {
       Group: { S: 'Transparency' },
     }),
   },
 };
 
-/** Resolves to the x ranges that remain of LINE. */
+/** Resolves to the x ranges that remain of LINE_CONTENT. */
 async function readVisibleRanges(content, pageOptions) {
   const segments = await readFixtureSegments({
     content,
@@ -54,7 +54,7 @@ async function readVisibleRanges(content, pageOptions) {
 
 describe('clips', () => {
   test.each([
-    ['a rectangle', `${BOX} W n`, INSIDE_BOX],
+    ['a rectangle', `${BOX_PATH} W n`, INSIDE_BOX],
     ['a triangle', '150 0 m 350 0 l 250 200 l W n', INSIDE_BOX],
     [
       'a diamond whose vertices lie on the line',
@@ -62,20 +62,26 @@ describe('clips', () => {
       INSIDE_BOX,
     ],
     ['two nested clips', '0 0 300 300 re W n 200 0 300 300 re W n', INSIDE_BOX],
-    ['an even-odd hole', `0 0 500 500 re ${BOX} W* n`, OUTSIDE_BOX],
+    ['an even-odd hole', `0 0 500 500 re ${BOX_PATH} W* n`, OUTSIDE_BOX],
     ['a nonzero hole', '0 0 500 500 re 300 50 -100 100 re W n', OUTSIDE_BOX],
-    ['overlapping nonzero rectangles', `0 0 500 500 re ${BOX} W n`, WHOLE],
-    ['a clip whose edge carries the line', '0 100 500 100 re W n', WHOLE],
-    ['a restored clip', `q ${BOX} W n Q`, WHOLE],
-    ['disjoint clips', `${BOX} W n 0 0 10 10 re W n`, []],
+    [
+      'overlapping nonzero rectangles',
+      `0 0 500 500 re ${BOX_PATH} W n`,
+      WHOLE_LINE,
+    ],
+    ['a clip whose edge carries the line', '0 100 500 100 re W n', WHOLE_LINE],
+    ['a restored clip', `q ${BOX_PATH} W n Q`, WHOLE_LINE],
+    ['disjoint clips', `${BOX_PATH} W n 0 0 10 10 re W n`, []],
     ['an empty path', 'W n', []],
   ])('cuts a line to %s', async (_, clip, expected) => {
-    expect(await readVisibleRanges(`${clip} ${LINE}`)).toEqual(expected);
+    expect(await readVisibleRanges(`${clip} ${LINE_CONTENT}`)).toEqual(
+      expected,
+    );
   });
 
   test('cuts a line to the CropBox', async () => {
     expect(
-      await readVisibleRanges(LINE, { cropBox: [200, 0, 300, 500] }),
+      await readVisibleRanges(LINE_CONTENT, { cropBox: [200, 0, 300, 500] }),
     ).toEqual(INSIDE_BOX);
   });
 });
@@ -84,7 +90,7 @@ describe('masks', () => {
   const imageMatrix = '100 0 0 100 200 50 cm';
 
   test.each([
-    ['a white rectangle', `1 g ${BOX} f`],
+    ['a white rectangle', `1 g ${BOX_PATH} f`],
     [
       'white triangles',
       '1 g 200 50 m 300 50 l 200 150 l h 300 50 m 200 150 l 300 150 l f',
@@ -93,30 +99,36 @@ describe('masks', () => {
       'two abutting white rectangles',
       '1 g 200 50 50 100 re f 250 50 50 100 re f',
     ],
-    ['a clipped white fill', `${BOX} W n 1 g 0 0 600 600 re f`],
-    ['a grey fill', `0.5 g ${BOX} f`],
+    ['a clipped white fill', `${BOX_PATH} W n 1 g 0 0 600 600 re f`],
+    ['a grey fill', `0.5 g ${BOX_PATH} f`],
     ['an image', `${imageMatrix} /Photo Do`],
     ['an inline image', `${imageMatrix} BI /W 1 /H 1 /BPC 8 /CS /G ID x EI`],
   ])('hides the part of a line under %s', async (_, mask) => {
-    expect(await readVisibleRanges(`${LINE} ${mask}`)).toEqual(OUTSIDE_BOX);
+    expect(await readVisibleRanges(`${LINE_CONTENT} ${mask}`)).toEqual(
+      OUTSIDE_BOX,
+    );
   });
 
   test.each([
-    ['a translucent fill', `/Half gs 1 g ${BOX} f`],
-    ['a blended fill', `/Darken gs 1 g ${BOX} f`],
-    ['a soft-masked fill', `/Soft gs 1 g ${BOX} f`],
+    ['a translucent fill', `/Half gs 1 g ${BOX_PATH} f`],
+    ['a blended fill', `/Darken gs 1 g ${BOX_PATH} f`],
+    ['a soft-masked fill', `/Soft gs 1 g ${BOX_PATH} f`],
     ['an opaque fill in a translucent group', '/Half gs /Group Do'],
-    ['a pattern fill', `/Pattern cs /Hatch scn ${BOX} f`],
+    ['a pattern fill', `/Pattern cs /Hatch scn ${BOX_PATH} f`],
     ['an image with transparency', `${imageMatrix} /Cutout Do`],
     ['an inline stencil', `${imageMatrix} BI /W 1 /H 1 /IM true ID x EI`],
     ['an arrowhead', '100 100 m 110 102 l 110 98 l f'],
     ['the edge of a white fill', '1 g 200 100 100 100 re f'],
   ])('keeps a line under %s', async (_, paint) => {
-    expect(await readVisibleRanges(`${LINE} ${paint}`)).toEqual(WHOLE);
+    expect(await readVisibleRanges(`${LINE_CONTENT} ${paint}`)).toEqual(
+      WHOLE_LINE,
+    );
   });
 
   test('keeps a line painted after the mask', async () => {
-    expect(await readVisibleRanges(`1 g ${BOX} f ${LINE}`)).toEqual(WHOLE);
+    expect(
+      await readVisibleRanges(`1 g ${BOX_PATH} f ${LINE_CONTENT}`),
+    ).toEqual(WHOLE_LINE);
   });
 
   test('leaves exactly the points that no later disc covers findable in the index', async () => {
@@ -165,14 +177,14 @@ describe('text', () => {
   const text = buildTextContent('24"', [240, 100]);
 
   test.each([
-    ['under a white mask', `${text} 1 g ${BOX} f`],
+    ['under a white mask', `${text} 1 g ${BOX_PATH} f`],
     ['outside the clip', `0 0 50 50 re W n ${text}`],
   ])('omits text %s', async (_, content) => {
     expect(await readFixtureTexts(content)).toEqual([]);
   });
 
   test.each([
-    ['over a white mask', `1 g ${BOX} f 0 g ${text}`],
+    ['over a white mask', `1 g ${BOX_PATH} f 0 g ${text}`],
     ['in the invisible rendering mode', `3 Tr ${text}`],
     ['under a scan', `${text} 600 0 0 600 0 0 cm /Photo Do`],
   ])('keeps text %s', async (_, content) => {
@@ -181,29 +193,32 @@ describe('text', () => {
 });
 
 describe('layers', () => {
-  const shown = createIndirectObject({ Type: 'OCG' });
-  const hidden = createIndirectObject({ Type: 'OCG' });
-  const createOptions = (configuration = { OFF: [hidden] }) => ({
+  const visibleLayer = createIndirectObject({ Type: 'OCG' });
+  const hiddenLayer = createIndirectObject({ Type: 'OCG' });
+  const createOptions = (configuration = { OFF: [hiddenLayer] }) => ({
     catalogEntries: {
-      OCProperties: { OCGs: [shown, hidden], D: configuration },
+      OCProperties: { OCGs: [visibleLayer, hiddenLayer], D: configuration },
     },
   });
-  const createPage = (layer, content = `/OC /Layer BDC ${LINE} EMC`) => ({
+  const createPage = (
+    layer,
+    content = `/OC /Layer BDC ${LINE_CONTENT} EMC`,
+  ) => ({
     content,
     resources: {
       Properties: { Layer: layer },
-      XObject: { Form: createForm(LINE, { OC: layer }) },
+      XObject: { Form: createForm(LINE_CONTENT, { OC: layer }) },
     },
   });
   const createMembership = entries => ({
     Type: 'OCMD',
-    OCGs: [shown, hidden],
+    OCGs: [visibleLayer, hiddenLayer],
     ...entries,
   });
 
   test.each([
-    ['a group that is on', shown, 1],
-    ['a group that is off', hidden, 0],
+    ['a group that is on', visibleLayer, 1],
+    ['a group that is off', hiddenLayer, 0],
     [
       'a group that is not for viewing',
       { Type: 'OCG', Usage: { View: { ViewState: 'OFF' } } },
@@ -215,12 +230,12 @@ describe('layers', () => {
     ['policy AllOff', createMembership({ P: 'AllOff' }), 0],
     [
       'a true expression',
-      createMembership({ VE: ['And', shown, ['Not', hidden]] }),
+      createMembership({ VE: ['And', visibleLayer, ['Not', hiddenLayer]] }),
       1,
     ],
     [
       'a false expression',
-      createMembership({ VE: ['Or', hidden, ['Not', shown]] }),
+      createMembership({ VE: ['Or', hiddenLayer, ['Not', visibleLayer]] }),
       0,
     ],
   ])('follows %s', async (_, layer, expectedCount) => {
@@ -230,15 +245,17 @@ describe('layers', () => {
   });
 
   test('hides an unlisted group if the base state is off', async () => {
-    const options = createOptions({ BaseState: 'OFF', ON: [shown] });
+    const options = createOptions({ BaseState: 'OFF', ON: [visibleLayer] });
 
-    expect(await readFixtureSegments(createPage(hidden), options)).toEqual([]);
+    expect(await readFixtureSegments(createPage(hiddenLayer), options)).toEqual(
+      [],
+    );
   });
 
   test('ends a hidden layer at its own EMC', async () => {
     const page = createPage(
-      hidden,
-      `/OC /Layer BDC /Tag BMC EMC ${LINE} EMC 1 2 m 3 4 l S`,
+      hiddenLayer,
+      `/OC /Layer BDC /Tag BMC EMC ${LINE_CONTENT} EMC 1 2 m 3 4 l S`,
     );
 
     expect(await readFixtureSegments(page, createOptions())).toEqual([
@@ -249,7 +266,7 @@ describe('layers', () => {
   test('omits a form on a hidden layer', async () => {
     expect(
       await readFixtureSegments(
-        createPage(hidden, '/Form Do'),
+        createPage(hiddenLayer, '/Form Do'),
         createOptions(),
       ),
     ).toEqual([]);
@@ -257,7 +274,7 @@ describe('layers', () => {
 
   test('omits text on a hidden layer', async () => {
     const page = createPage(
-      hidden,
+      hiddenLayer,
       `/OC /Layer BDC ${buildTextContent('A', [9, 9])} EMC`,
     );
 

@@ -11,15 +11,15 @@ import {
   translateMarkup,
 } from '../../src/markups/markup.js';
 import {
-  CALLOUT,
-  COMMON,
-  EXAMPLES,
-  LENGTH,
-  MARKER,
+  CALLOUT_ANNOTATION,
+  COMMON_ENTRIES,
+  EXAMPLE_ANNOTATIONS,
+  LENGTH_ANNOTATION,
+  MARKER_ANNOTATION,
   openAnnotations,
-  PICTURE,
-  POLYGON,
-  toText,
+  PICTURE_ANNOTATION,
+  POLYGON_ANNOTATION,
+  toPdfString,
 } from '../../test-utils/desktop-annotation-fixtures.js';
 import {
   completeDraft,
@@ -32,14 +32,23 @@ import { createIndirectObject } from '../../test-utils/pdf-fixtures.js';
 
 test('keeps annotations that are no visible markups', async () => {
   const layer = createIndirectObject({ Type: 'OCG' });
-  const parent = createIndirectObject(POLYGON);
+  const parent = createIndirectObject(POLYGON_ANNOTATION);
   const others = [
-    { ...COMMON, Subtype: 'Link' },
-    { ...COMMON, Subtype: 'Popup', Parent: parent },
-    { ...COMMON, Subtype: 'Text', IRT: parent, State: toText('Accepted') },
-    { ...COMMON, Subtype: 'Square', T: toText('AutoCAD SHX Text') },
-    { ...POLYGON, F: 2 },
-    { ...POLYGON, OC: layer },
+    { ...COMMON_ENTRIES, Subtype: 'Link' },
+    { ...COMMON_ENTRIES, Subtype: 'Popup', Parent: parent },
+    {
+      ...COMMON_ENTRIES,
+      Subtype: 'Text',
+      IRT: parent,
+      State: toPdfString('Accepted'),
+    },
+    {
+      ...COMMON_ENTRIES,
+      Subtype: 'Square',
+      T: toPdfString('AutoCAD SHX Text'),
+    },
+    { ...POLYGON_ANNOTATION, F: 2 },
+    { ...POLYGON_ANNOTATION, OC: layer },
   ];
   const pdf = await openAnnotations(
     [parent, ...others],
@@ -63,7 +72,7 @@ test('keeps annotations that are no visible markups', async () => {
 });
 
 test('remembers the D-number of a dimension without rewriting it', async () => {
-  const pdf = await openAnnotations([LENGTH]);
+  const pdf = await openAnnotations([LENGTH_ANNOTATION]);
 
   const saved = await (
     await pdf.save({ markups: [{ ...pdf.markups[0], dNumber: 4 }] })
@@ -74,7 +83,7 @@ test('remembers the D-number of a dimension without rewriting it', async () => {
 });
 
 test('moves the geometry with /Rect and keeps the appearance', async () => {
-  const pdf = await openAnnotations([LENGTH]);
+  const pdf = await openAnnotations([LENGTH_ANNOTATION]);
 
   const saved = await pdf.save({
     markups: [translateMarkup(pdf.markups[0], [5, 7])],
@@ -88,43 +97,52 @@ test('moves the geometry with /Rect and keeps the appearance', async () => {
   expect(hasDesktopAppearance(saved.markups[0])).toBe(true);
 });
 
-test('redraws a reshaped dimension, and keeps its /Measure and the keys that we do not own', async () => {
-  const pdf = await openAnnotations([
-    {
-      ...LENGTH,
-      Subj: toText('Wall A'),
-      PitchRun: 12,
-      RC: toText(`<p>4'-0"</p>`),
-    },
-  ]);
+describe('a reshaped dimension', () => {
+  let originalAnnotation;
+  let savedAnnotation;
 
-  const [annotation] = listAnnotations(
-    await pdf.save({
-      markups: [moveHandle(pdf.markups[0], 'end', [100, 10])],
-    }),
-  );
-
-  const [original] = listAnnotations(pdf);
-  expect(annotation).toMatchObject({
-    Contents: `5'-0"`,
-    NM: 'LENGTH',
-    Subj: 'Wall A',
-    PitchRun: 12,
-    Measure: original.Measure,
+  beforeAll(async () => {
+    const pdf = await openAnnotations([
+      {
+        ...LENGTH_ANNOTATION,
+        Subj: toPdfString('Wall A'),
+        PitchRun: 12,
+        RC: toPdfString(`<p>4'-0"</p>`),
+      },
+    ]);
+    const markups = [moveHandle(pdf.markups[0], 'end', [100, 10])];
+    [originalAnnotation] = listAnnotations(pdf);
+    [savedAnnotation] = listAnnotations(await pdf.save({ markups }));
   });
-  expect(annotation.RC).toBeUndefined();
-  expect(annotation.AP).not.toEqual(original.AP);
+
+  test('gets a new appearance stream', () => {
+    expect(savedAnnotation.AP).not.toEqual(originalAnnotation.AP);
+  });
+
+  test('has its new length as its only caption', () => {
+    expect(savedAnnotation.Contents).toBe(`5'-0"`);
+    expect(savedAnnotation.RC).toBeUndefined();
+  });
+
+  test('keeps its /Measure and the keys that we do not own', () => {
+    expect(savedAnnotation).toMatchObject({
+      NM: 'LENGTH',
+      Subj: 'Wall A',
+      PitchRun: 12,
+      Measure: originalAnnotation.Measure,
+    });
+  });
 });
 
 test('keeps the id and appearance of an annotation that gets an author', async () => {
-  const pdf = await openAnnotations([CALLOUT]);
+  const pdf = await openAnnotations([CALLOUT_ANNOTATION]);
   const markups = [{ ...pdf.markups[0], authorId: 'project-lead' }];
 
   expect((await pdf.save({ markups })).markups).toEqual(markups);
 });
 
 test('keeps a moved picture transparent, and does not write its image again', async () => {
-  const pdf = await openAnnotations([PICTURE], {
+  const pdf = await openAnnotations([PICTURE_ANNOTATION], {
     content: '0 1 0 rg 0 0 200 100 re f',
     mediaBox: [0, 0, 200, 100],
   });
@@ -143,7 +161,7 @@ test('keeps a moved picture transparent, and does not write its image again', as
 });
 
 test('keeps the duplicate of a picture whose original is deleted', async () => {
-  const pdf = await openAnnotations([PICTURE]);
+  const pdf = await openAnnotations([PICTURE_ANNOTATION]);
 
   const saved = await pdf.save({
     markups: [completeDraft(copyMarkup(pdf.markups[0], [10, 0]))],
@@ -155,7 +173,7 @@ test('keeps the duplicate of a picture whose original is deleted', async () => {
 });
 
 test('keeps the duplicate of a saved duplicate whose original is deleted', async () => {
-  const pdf = await openAnnotations([PICTURE]);
+  const pdf = await openAnnotations([PICTURE_ANNOTATION]);
   const reopened = await pdf.save({
     markups: [completeDraft(copyMarkup(pdf.markups[0], [10, 0]), 'first')],
   });
@@ -177,7 +195,7 @@ test.each([
 ])(
   'keeps a picture that was deleted here and %s in another revision',
   async (name, editPicture) => {
-    const base = await openAnnotations([PICTURE]);
+    const base = await openAnnotations([PICTURE_ANNOTATION]);
     const local = await base.save({ markups: [] });
     const remote = await base.save({ markups: [editPicture(base.markups[0])] });
 
@@ -192,8 +210,8 @@ test.each([
 
 test('adds missing appearance streams for flattening only', async () => {
   const pdf = await openAnnotations([
-    { ...POLYGON, AP: undefined },
-    { ...COMMON, Subtype: 'Circle', AP: undefined },
+    { ...POLYGON_ANNOTATION, AP: undefined },
+    { ...COMMON_ENTRIES, Subtype: 'Circle', AP: undefined },
   ]);
   const countAppearances = saved =>
     listAnnotations(saved).filter(({ AP }) => AP).length;
@@ -205,21 +223,21 @@ test('adds missing appearance streams for flattening only', async () => {
 });
 
 test('deletes the popup and the thread of replies with their markup', async () => {
-  const parent = createIndirectObject({ ...POLYGON });
+  const parent = createIndirectObject({ ...POLYGON_ANNOTATION });
   const reply = createIndirectObject({
-    ...COMMON,
+    ...COMMON_ENTRIES,
     Subtype: 'Text',
     IRT: parent,
   });
   const dependents = [
-    { ...COMMON, Subtype: 'Popup', Parent: reply },
-    { ...COMMON, Subtype: 'Text', IRT: reply },
+    { ...COMMON_ENTRIES, Subtype: 'Popup', Parent: reply },
+    { ...COMMON_ENTRIES, Subtype: 'Text', IRT: reply },
     reply,
   ];
   const pdf = await openAnnotations([
     ...dependents,
     parent,
-    { ...COMMON, Subtype: 'Link' },
+    { ...COMMON_ENTRIES, Subtype: 'Link' },
   ]);
 
   expect(listAnnotations(await pdf.save({ markups: [] }))).toMatchObject([
@@ -228,10 +246,10 @@ test('deletes the popup and the thread of replies with their markup', async () =
 });
 
 test('keeps the cloud of a group whose callout is deleted', async () => {
-  const callout = createIndirectObject(CALLOUT);
+  const callout = createIndirectObject(CALLOUT_ANNOTATION);
   const pdf = await openAnnotations([
     callout,
-    { ...POLYGON, IT: 'PolygonCloud', IRT: callout, RT: 'Group' },
+    { ...POLYGON_ANNOTATION, IT: 'PolygonCloud', IRT: callout, RT: 'Group' },
   ]);
 
   const annotations = listAnnotations(
@@ -244,7 +262,7 @@ test('keeps the cloud of a group whose callout is deleted', async () => {
 });
 
 test('changes the appearance key when an annotation moves or is restyled', async () => {
-  const [polygon] = (await openAnnotations([POLYGON])).markups;
+  const [polygon] = (await openAnnotations([POLYGON_ANNOTATION])).markups;
   const versions = [
     polygon,
     translateMarkup(polygon, [1, 0]),
@@ -257,8 +275,8 @@ test('changes the appearance key when an annotation moves or is restyled', async
 });
 
 test('keeps a count together when its primary marker is removed', async () => {
-  const primary = createIndirectObject(MARKER);
-  const member = { ...MARKER, IRT: primary, RT: 'Group' };
+  const primary = createIndirectObject(MARKER_ANNOTATION);
+  const member = { ...MARKER_ANNOTATION, IRT: primary, RT: 'Group' };
   const pdf = await openAnnotations([member, member, primary]);
   const [count] = pdf.markups;
   const geometry = {
@@ -279,8 +297,8 @@ test('opens, edits and saves annotations whose entries have wrong values', async
       ' ',
     );
   const privateData = {
-    id: toText('id'),
-    kind: toText('dimension'),
+    id: toPdfString('id'),
+    kind: toPdfString('dimension'),
     legs: [7, { tags: [1] }],
     readings: [{}],
     scale: { mmPerPoint: -1 },
@@ -294,7 +312,7 @@ test('opens, edits and saves annotations whose entries have wrong values', async
     1e12,
     'Name',
     'Circle',
-    toText(''),
+    toPdfString(''),
     [],
     [0],
     [0, 0, 0, 0],
@@ -306,7 +324,7 @@ test('opens, edits and saves annotations whose entries have wrong values', async
   ];
   const anyAnnotation = fc
     .tuple(
-      fc.constantFrom(...EXAMPLES),
+      fc.constantFrom(...EXAMPLE_ANNOTATIONS),
       fc.dictionary(fc.constantFrom(...keys), fc.constantFrom(...values), {
         maxKeys: 5,
       }),

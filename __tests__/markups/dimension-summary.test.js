@@ -18,7 +18,8 @@ const TAPE_READINGS = [
   createReading('typed', 125.625, 'Middle'),
 ];
 
-const summarize = fields => summarizeDimension(createTestDimension(fields));
+const summarizeFixture = fields =>
+  summarizeDimension(createTestDimension(fields));
 
 test.each([
   ['aligned', 0, 5],
@@ -30,7 +31,7 @@ test.each([
 ])(
   'measures %s as displayed on a page rotated by %i',
   (orientation, rotation, feet) => {
-    const { measuredMm } = summarize({
+    const { measuredMm } = summarizeFixture({
       points: DIAGONAL,
       geometry: { orientation },
       page: { pageIndex: 0, rotation },
@@ -41,28 +42,28 @@ test.each([
 );
 
 test('has no value in a view that is not to scale', () => {
-  expect(summarize({ scale: NOT_TO_SCALE })).toMatchObject({
+  expect(summarizeFixture({ scale: NOT_TO_SCALE })).toMatchObject({
     lengthMm: null,
     readings: [],
   });
 });
 
 test('lets the smallest typed reading govern', () => {
-  expect(summarize({ readings: TAPE_READINGS }).leadingReading.label).toBe(
-    'Middle',
-  );
+  expect(
+    summarizeFixture({ readings: TAPE_READINGS }).leadingReading.label,
+  ).toBe('Middle');
 });
 
 test('lets the reading that the user picked govern', () => {
   expect(
-    summarize({ readings: TAPE_READINGS, governingReadingId: 'Bottom' })
+    summarizeFixture({ readings: TAPE_READINGS, governingReadingId: 'Bottom' })
       .leadingReading.label,
   ).toBe('Bottom');
 });
 
 test('returns to the smallest reading once the picked one is deleted', () => {
   expect(
-    summarize({ readings: TAPE_READINGS, governingReadingId: 'Top' })
+    summarizeFixture({ readings: TAPE_READINGS, governingReadingId: 'Top' })
       .leadingReading.label,
   ).toBe('Middle');
 });
@@ -70,7 +71,7 @@ test('returns to the smallest reading once the picked one is deleted', () => {
 test('takes the spread from typed readings only', () => {
   const readings = [createReading('captured', 130), ...TAPE_READINGS];
 
-  expect(summarize({ readings }).spreadMm).toBeCloseTo(6.35, 9);
+  expect(summarizeFixture({ readings }).spreadMm).toBeCloseTo(6.35, 9);
 });
 
 describe('deviation of a dimension that measures 126 inches at 1:48', () => {
@@ -96,7 +97,7 @@ describe('deviation of a dimension that measures 126 inches at 1:48', () => {
       null,
     ],
   ])('rates %s', (description, values, expectedLevel) => {
-    const { deviation } = summarize({
+    const { deviation } = summarizeFixture({
       readings: values.map(value => createReading(...value)),
     });
 
@@ -108,7 +109,7 @@ test('flags more than 1 mm on a metric sheet', () => {
   const scale = createScale({ source: 'note', mmPerPoint: 10, unit: 'mm' });
   const readings = [{ ...createReading('typed', 0), lengthMm: 1891.5 }];
 
-  expect(summarize({ scale, readings }).deviation).toEqual({
+  expect(summarizeFixture({ scale, readings }).deviation).toEqual({
     deltaMm: 1.5,
     reference: 'measured',
     level: 'flagged',

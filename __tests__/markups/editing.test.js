@@ -119,7 +119,7 @@ test('copies neither the number nor the readings of a dimension', () => {
   expect(listTexts(copyMarkup(dimension, [10, 10]))).toEqual([`10'-6"`]);
 });
 
-test('reaches through the inside of a cloud', () => {
+test('hits a cloud on its outline only', () => {
   const cloud = createTestMarkup('cloud', SQUARE);
 
   expect(hitTestMarkup(cloud, [90, 90], 8, UPRIGHT_CONTEXT)).toBe(false);

@@ -57,11 +57,11 @@ async function savePhoto(bytes) {
 
 /** Returns the colours that poppler draws at the top left, top right, bottom left and bottom right. */
 async function renderQuadrants(bytes) {
-  const picture = renderPdf(await savePhoto(bytes));
+  const pageImage = renderPdf(await savePhoto(bytes));
   return QUADRANT_POINTS.map(
     point =>
       COLOR_NAMES[
-        getPixel(picture, point)
+        getPixel(pageImage, point)
           .map(level => Math.round(level / 255))
           .join('')
       ],

@@ -23,10 +23,10 @@ import {
   renderPage,
 } from '../../test-utils/pdf-tools.js';
 
-function hasInk(picture, [left, top, right, bottom]) {
+function hasInk(pageImage, [left, top, right, bottom]) {
   const y = Math.round((top + bottom) / 2);
   const row = Array.from({ length: Math.ceil(right - left) }, (_, index) =>
-    getPixel(picture, [Math.floor(left) + index, y]),
+    getPixel(pageImage, [Math.floor(left) + index, y]),
   );
   return row.some(pixel => Math.min(...pixel) < 200);
 }
@@ -77,14 +77,14 @@ describe.each([0, 90, 180, 270])(
     });
 
     test('is drawn by poppler where the app draws it', () => {
-      const picture = renderPage(editablePath);
+      const pageImage = renderPage(editablePath);
       const { userToDisplay } = getPageTransform(page);
       const context = { page, units: FEET_AND_INCHES };
 
       const missing = markups.filter(
         markup =>
           !hasInk(
-            picture,
+            pageImage,
             transformRect(userToDisplay, getMarkupBounds(markup, context)),
           ),
       );

@@ -146,14 +146,17 @@ test('keeps black linework black under a highlighter', async () => {
     { style: { opacity: 1 } },
   );
 
-  const picture = renderPdf(
+  const pageImage = renderPdf(
     await saveMarkups(
       [highlighter],
       [{ content: '40 0 20 100 re f', mediaBox: [0, 0, 100, 100] }],
     ),
   );
 
-  expect([getPixel(picture, [50, 50]), getPixel(picture, [20, 50])]).toEqual([
+  expect([
+    getPixel(pageImage, [50, 50]),
+    getPixel(pageImage, [20, 50]),
+  ]).toEqual([
     [0, 0, 0],
     [255, 214, 10],
   ]);

@@ -1,13 +1,12 @@
 import { generateSampleSet } from '../../dev/sample-set/sample-set.js';
 import { readLinework } from '../../src/linework/read-linework.js';
-import { createMemorySource } from '../../src/pdf/byte-source.js';
-import { openPdfSource } from '../../src/pdf/pdf-file.js';
 import { analyzeSheet } from '../../src/scale/analyze-sheet.js';
+import { openPdfBytes } from '../../test-utils/pdf-syntax.js';
 
 let pdfFile;
 
 beforeAll(async () => {
-  pdfFile = await openPdfSource(createMemorySource(await generateSampleSet()));
+  pdfFile = await openPdfBytes(await generateSampleSet());
 });
 
 test.each([

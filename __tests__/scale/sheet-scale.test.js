@@ -23,7 +23,7 @@ const SHEET_SCALE = [48, 12, 48]
   }))
   .reduce(addRegion, undefined);
 
-const resolveAt = (sheetScale, ...xValues) =>
+const resolveScaleAt = (sheetScale, ...xValues) =>
   resolveScale(
     sheetScale,
     xValues.map(x => [x, 50]),
@@ -77,22 +77,22 @@ test.each([
 
 describe('resolveScale', () => {
   test('uses the region that holds the points', () => {
-    expect(resolveAt(SHEET_SCALE, 210, 290)).toMatchObject({
+    expect(resolveScaleAt(SHEET_SCALE, 210, 290)).toMatchObject({
       status: 'resolved',
       scale: { ratio: 12 },
     });
   });
 
   test('resolves across regions at the same scale', () => {
-    expect(resolveAt(SHEET_SCALE, 50, 450).scale.ratio).toBe(48);
+    expect(resolveScaleAt(SHEET_SCALE, 50, 450).scale.ratio).toBe(48);
   });
 
   test('is ambiguous across regions at different scales', () => {
-    expect(resolveAt(SHEET_SCALE, 50, 250).status).toBe('ambiguous');
+    expect(resolveScaleAt(SHEET_SCALE, 50, 250).status).toBe('ambiguous');
   });
 
   test('offers each scale once, nearest first, outside every region', () => {
-    const { candidates } = resolveAt(SHEET_SCALE, 180, 190);
+    const { candidates } = resolveScaleAt(SHEET_SCALE, 180, 190);
 
     expect(candidates.map(({ scale }) => scale.ratio)).toEqual([12, 48]);
   });
@@ -103,7 +103,7 @@ describe('resolveScale', () => {
       scale: NOT_TO_SCALE,
     });
 
-    expect(resolveAt(sheetScale, 150).scale.ratio).toBe(48);
+    expect(resolveScaleAt(sheetScale, 150).scale.ratio).toBe(48);
   });
 });
 
@@ -113,7 +113,7 @@ describe('regions', () => {
 
   test('a new region wins where it overlaps another', () => {
     expect(
-      resolveAt(addRegion(SHEET_SCALE, INNER_REGION), 50).scale.ratio,
+      resolveScaleAt(addRegion(SHEET_SCALE, INNER_REGION), 50).scale.ratio,
     ).toBe(4);
   });
 
@@ -122,7 +122,7 @@ describe('regions', () => {
       rect: [0, 0, 190, 100],
     });
 
-    expect(resolveAt(sheetScale, 180).scale.ratio).toBe(48);
+    expect(resolveScaleAt(sheetScale, 180).scale.ratio).toBe(48);
   });
 
   test('ids stay unique after a removal', () => {

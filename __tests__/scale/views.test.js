@@ -149,7 +149,7 @@ describe('tapping one note', () => {
     ).toEqual([24, 12]);
   });
 
-  test('asks in touching views that no dimension tells apart', async () => {
+  test('is ambiguous in touching views that no dimension distinguishes', async () => {
     const analysis = await analyzeViews(
       { note: NOTE_24 },
       { note: NOTE_12 },
@@ -216,7 +216,7 @@ describe('tapping one note', () => {
     ).toEqual([24, 12, 48]);
   });
 
-  test('asks in a view whose two dimensions contradict a note that holds elsewhere', async () => {
+  test('is ambiguous in a view whose two dimensions contradict a note that holds elsewhere', async () => {
     const analysis = await analyzeViews(VIEW_24, {
       note: NOTE_24,
       ratio: 12,
@@ -226,7 +226,7 @@ describe('tapping one note', () => {
     expect(getRatios(adoptFirstNote(analysis))).toEqual([24, 'ambiguous']);
   });
 
-  test('asks where a proven CAD viewport contradicts an unverified note', async () => {
+  test('is ambiguous where a proven CAD viewport contradicts an unverified note', async () => {
     const scale = createScale({ source: 'calibrated', ratio: 24, unit: 'in' });
     const analysis = await analyzeContent(
       drawViews(VIEW_24, { note: NOTE_12 }),
@@ -262,7 +262,7 @@ describe('tapping one note', () => {
   test.each([
     ['carries the correction of a reduced sheet to', 0.46, [52.174, 26.087]],
     [
-      'asks, if a mistaken note would explain the reduction, in',
+      'is ambiguous, if a mistaken note would explain the reduction, in',
       0.5,
       [48, 'ambiguous'],
     ],
@@ -327,7 +327,7 @@ test.each([
   ['the same note', NOTE_24],
   ['another note', NOTE_12],
 ])(
-  'a view with %s, which its only dimension contradicts, asks',
+  'a view with %s, which its only dimension contradicts, is ambiguous',
   async (name, note) => {
     const analysis = await analyzeViews(VIEW_24, {
       note,

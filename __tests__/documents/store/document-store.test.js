@@ -112,13 +112,12 @@ describe('editing', () => {
     expect(document.getState().revision).toBe(1);
   });
 
-  test('offsets a duplicate and gives it the next D-number', () => {
+  test('offsets a duplicate', () => {
     const document = createTestDocument();
     const { id } = document.addMarkup(createDimension());
 
     const duplicate = document.duplicateMarkup(id, [5, -5]);
 
-    expect(duplicate.dNumber).toBe(2);
     expect(duplicate.geometry.points[0]).toEqual([15, 45]);
   });
 
@@ -170,6 +169,30 @@ describe('D-numbers', () => {
       nextDNumber: 6,
       revision: 1,
     });
+  });
+
+  test('gives a duplicate the next D-number', () => {
+    const document = createTestDocument();
+    const { id } = document.addMarkup(createDimension());
+
+    expect(document.duplicateMarkup(id, [5, -5]).dNumber).toBe(2);
+  });
+
+  test('renumbers a loaded dimension whose D-number another sheet has', () => {
+    const document = createDocumentStore({ user: { id: 'field-lead' } });
+
+    for (const pageIndex of [0, 1]) {
+      document.loadContent({
+        markups: [
+          { id: `page-${pageIndex}`, kind: 'dimension', pageIndex, dNumber: 1 },
+        ],
+      });
+    }
+
+    expect(document.getContent().markups).toMatchObject([
+      { dNumber: 1 },
+      { dNumber: 2, previousDNumber: 1 },
+    ]);
   });
 
   test('restores the D-number when a deletion is undone', () => {
@@ -274,7 +297,7 @@ describe('ink lock', () => {
     expect(document.getMarkup(id).authorId).toBe('field-lead');
   });
 
-  test('refuses edits and undo while read-only', () => {
+  test('refuses edits while read-only', () => {
     const document = createTestDocument();
     document.addMarkup(createDimension());
 
@@ -283,6 +306,14 @@ describe('ink lock', () => {
     expect(() => document.addMarkup(createDimension())).toThrow(
       hasCode('DOCUMENT_READ_ONLY'),
     );
+  });
+
+  test('does not undo while read-only', () => {
+    const document = createTestDocument();
+    document.addMarkup(createDimension());
+
+    document.setReadOnly(true);
+
     expect(document.undo()).toBeNull();
   });
 });
@@ -440,21 +471,4 @@ describe('in a check set', () => {
       markups: { stored: { updatedAt: 1000 } },
     });
   });
-});
-
-test('renumbers a loaded dimension whose D-number another sheet has', () => {
-  const document = createDocumentStore({ user: { id: 'field-lead' } });
-
-  for (const pageIndex of [0, 1]) {
-    document.loadContent({
-      markups: [
-        { id: `page-${pageIndex}`, kind: 'dimension', pageIndex, dNumber: 1 },
-      ],
-    });
-  }
-
-  expect(document.getContent().markups).toMatchObject([
-    { dNumber: 1 },
-    { dNumber: 2, previousDNumber: 1 },
-  ]);
 });
