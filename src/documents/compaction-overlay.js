@@ -1,5 +1,4 @@
 import { createObjectOverlay } from '../pdf/file-writer.js';
-import { ignoreContentError } from '../pdf/pdf-errors.js';
 import { asDict, getRawEntry, patchDict } from '../pdf/pdf-objects.js';
 
 /**
@@ -12,9 +11,7 @@ export async function createCompactionOverlay({
 }) {
   const overlay = createObjectOverlay(pdfFile);
   const names = asDict(
-    await pdfFile
-      .resolveObject(getRawEntry(catalog, 'Names'))
-      .catch(ignoreContentError),
+    await pdfFile.resolveIntactObject(getRawEntry(catalog, 'Names')),
   );
   overlay.setObject(
     getRawEntry(pdfFile.trailer, 'Root'),

@@ -23,7 +23,7 @@ export function createDocumentCaches({ fileSystem, paths }) {
     ...Object.fromEntries(cacheEntries),
     removeDocumentFiles: documentId =>
       Promise.all(
-        cacheEntries.map(([, cache]) => cache.removeByPrefix(documentId)),
+        cacheEntries.map(([, cache]) => cache.removeFilesByPrefix(documentId)),
       ),
   };
 }

@@ -82,32 +82,40 @@ export async function openDocumentContent({
     enqueueTask(() => serializeState(options));
 
   /** Makes the photos and desktop appearances of another revision's new `markups` drawable and savable here. */
-  async function adoptResources({ revisionFile, revisionMarkups, markups }) {
+  async function adoptResources({
+    revisionPdfFile,
+    revisionMarkupFile,
+    markups,
+  }) {
     const localMarkups = document.store.getState().markups;
     const newMarkups = markups.filter(({ id }) => !localMarkups[id]);
     for (const { image } of newMarkups.filter(({ kind }) => kind === 'photo')) {
-      const imageBytes = await revisionMarkups.loadImage(image.id);
+      const imageBytes = await revisionMarkupFile.loadImage(image.id);
       markupFile.addPhoto(await preparePhoto(imageBytes, { crypto }));
     }
-    markupFile.addAppearanceSources(revisionMarkups.appearanceSources);
+    markupFile.addAppearanceSources(revisionMarkupFile.appearanceSources);
     // A dictionary follows its references in the file that it was read from.
-    for (const annotation of revisionMarkups.listDesktopAnnotations(
+    for (const annotation of revisionMarkupFile.listDesktopAnnotations(
       newMarkups,
     )) {
-      await loadAppearance(revisionFile, annotation);
+      await loadAppearance(revisionPdfFile, annotation);
     }
   }
 
   /** Returns the content of another update to the same base. */
   async function readRevisionContent(revisionUpdateBytes) {
-    const revisionFile = await applyUpdate(basePdfFile, revisionUpdateBytes);
-    const revisionMarkups = createMarkupFile({ pdfFile: revisionFile });
+    const revisionPdfFile = await applyUpdate(basePdfFile, revisionUpdateBytes);
+    const revisionMarkupFile = createMarkupFile({ pdfFile: revisionPdfFile });
     const slicer = createTimeSlicer();
     const sheetScales = {};
     let markups = [];
-    for (let pageIndex = 0; pageIndex < revisionFile.pageCount; pageIndex++) {
-      const page = await revisionFile.getPage(pageIndex);
-      const pageContent = await revisionMarkups.readPage(page);
+    for (
+      let pageIndex = 0;
+      pageIndex < revisionPdfFile.pageCount;
+      pageIndex++
+    ) {
+      const page = await revisionPdfFile.getPage(pageIndex);
+      const pageContent = await revisionMarkupFile.readPage(page);
       markups = markups.concat(pageContent.markups);
       if (pageContent.sheetScale) {
         sheetScales[pageIndex] = pageContent.sheetScale;
@@ -116,12 +124,12 @@ export async function openDocumentContent({
         await slicer.yieldToEventLoop();
       }
     }
-    await adoptResources({ revisionFile, revisionMarkups, markups });
+    await adoptResources({ revisionPdfFile, revisionMarkupFile, markups });
     return {
       markups,
       sheetScales,
-      nextDNumber: await revisionMarkups.readNextDNumber(),
-      syncState: readSyncState(revisionFile),
+      nextDNumber: await revisionMarkupFile.readNextDNumber(),
+      syncState: readSyncState(revisionPdfFile),
     };
   }
 

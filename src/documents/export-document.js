@@ -2,10 +2,11 @@ import { throwIfAborted } from '../core/time-slicer.js';
 import { verifyFileSize } from '../pdf/file-sink.js';
 import { writePdfFile } from '../pdf/file-writer.js';
 import { createCompactionOverlay } from './compaction-overlay.js';
+import { copyVerifiedFile } from './file-verification.js';
 import { buildFlattenedOverlay } from './flatten-document.js';
 import { createProgressStages } from './progress.js';
 import { ignoreError, toStorageError } from './storage-errors.js';
-import { applyUpdate, copyVerifiedFile } from './working-copy.js';
+import { applyUpdate } from './working-copy.js';
 
 export const EXPORT_WARNING_BYTE_COUNT = 200_000_000;
 

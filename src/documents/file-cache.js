@@ -105,7 +105,7 @@ export function createFileCache({ fileSystem, directory, maxByteCount }) {
     return pendingPathsByName.get(name);
   }
 
-  async function removeByPrefix(prefix) {
+  async function removeFilesByPrefix(prefix) {
     for (const name of await fileSystem.listDirectory(directory)) {
       if (name.startsWith(prefix)) {
         await removeFile(name);
@@ -113,5 +113,5 @@ export function createFileCache({ fileSystem, directory, maxByteCount }) {
     }
   }
 
-  return { findFile, getFile, removeFile, removeByPrefix };
+  return { findFile, getFile, removeFile, removeFilesByPrefix };
 }

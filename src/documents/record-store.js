@@ -35,10 +35,10 @@ export function createRecordStore({ services, paths, userId, store }) {
     return record;
   }
 
-  const markIncomplete = id =>
+  const markRecordIncomplete = id =>
     keyValueStore.setItem(keyPrefix + id, { id, isIncomplete: true });
 
-  async function removeIncomplete(id) {
+  async function removeIncompleteRecord(id) {
     await fileSystem.removePath(paths.getDocumentDirectory(id));
     await keyValueStore.removeItem(keyPrefix + id);
   }
@@ -46,7 +46,7 @@ export function createRecordStore({ services, paths, userId, store }) {
   async function loadRecords() {
     for (const item of await keyValueStore.getItemsByPrefix(keyPrefix)) {
       if (item.isIncomplete) {
-        await removeIncomplete(item.id).catch(ignoreError);
+        await removeIncompleteRecord(item.id).catch(ignoreError);
       } else {
         recordsById.set(item.id, item);
       }
@@ -58,7 +58,7 @@ export function createRecordStore({ services, paths, userId, store }) {
   async function createRecord(writeFiles) {
     const id = services.crypto.createUuid();
     try {
-      await markIncomplete(id);
+      await markRecordIncomplete(id);
       await fileSystem.makeDirectory(paths.getDocumentDirectory(id));
       const fields = await writeFiles(id);
       const time = Date.now();
@@ -69,7 +69,7 @@ export function createRecordStore({ services, paths, userId, store }) {
         modifiedAt: time,
       });
     } catch (error) {
-      await removeIncomplete(id).catch(ignoreError);
+      await removeIncompleteRecord(id).catch(ignoreError);
       throw error;
     }
   }
@@ -77,11 +77,11 @@ export function createRecordStore({ services, paths, userId, store }) {
   async function deleteRecord(id) {
     await enqueueWrite(async () => {
       // A full disk refuses the marker, and that is when users delete documents.
-      await markIncomplete(id).catch(() => removeIncomplete(id));
+      await markRecordIncomplete(id).catch(() => removeIncompleteRecord(id));
       recordsById.delete(id);
       publishRecords();
     });
-    await removeIncomplete(id).catch(ignoreError);
+    await removeIncompleteRecord(id).catch(ignoreError);
   }
 
   return {

@@ -4,12 +4,12 @@ import { verifyFileSize } from '../pdf/file-sink.js';
 import { writePdfFile } from '../pdf/file-writer.js';
 import { createUpdateWriter } from '../pdf/update-writer.js';
 import { createCompactionOverlay } from './compaction-overlay.js';
+import { copyVerifiedFile } from './file-verification.js';
 import { writeFirstVersion } from './import-document.js';
 import { ignoreError } from './storage-errors.js';
 import { buildSyncStateEntries, readSyncState } from './sync-state-entry.js';
 import {
   applyUpdate,
-  copyVerifiedFile,
   EMPTY_UPDATE,
   ORIGINAL_FILE_NAME,
   readUpdateFile,

@@ -7,5 +7,5 @@ export function toStorageError(error) {
     : new CodedError('STORAGE_FAILED', error.message, { cause: error });
 }
 
-/** A `catch` handler for a failure that is reported elsewhere or made good later, such as that of removing a stale file. */
+/** A `catch` handler for a failure that is reported elsewhere or retried later, such as that of removing a stale file. */
 export function ignoreError() {}

@@ -2,17 +2,17 @@
 // generation of it: { basePath, baseLength, baseHash, generation, workingPath, workingHash,
 // byteCount }. A record holds the fields of its newest version, and `previousVersion`.
 import { CodedError } from '../core/coded-error.js';
-import { createTimeSlicer } from '../core/time-slicer.js';
 import { createMemorySource, extendSource } from '../pdf/byte-source.js';
-import { encodeLatin1 } from '../pdf/bytes.js';
-import { verifyFileSize } from '../pdf/file-sink.js';
 import { openPdfFile, openPdfSource } from '../pdf/pdf-file.js';
+import {
+  copyVerifiedFile,
+  getWorkingHash,
+  verifyWorkingCopy,
+} from './file-verification.js';
 import { ignoreError } from './storage-errors.js';
 
 export const ORIGINAL_FILE_NAME = 'original.pdf';
 export const EMPTY_UPDATE = new Uint8Array(0);
-// Part of the stored format: another value changes every workingHash.
-const HASH_PIECE_LENGTH = 2 * 1024 * 1024;
 
 const selectBase = ({ basePath, baseLength, baseHash }) => ({
   basePath,
@@ -31,58 +31,11 @@ function selectVersion(record) {
   };
 }
 
-function assertHash(path, actualHash, expectedHash) {
-  if (actualHash !== expectedHash) {
-    throw new Error(`${path} has hash ${actualHash}, expected ${expectedHash}`);
-  }
-}
-
-/** Replaces the file at `destinationPath` and checks the copy's SHA-256. */
-export async function copyVerifiedFile({
-  fileSystem,
-  sourcePath,
-  destinationPath,
-  expectedHash,
-}) {
-  await fileSystem.removePath(destinationPath);
-  await fileSystem.copyFile(sourcePath, destinationPath);
-  assertHash(
-    destinationPath,
-    await fileSystem.hashFile(destinationPath),
-    expectedHash,
-  );
-}
-
 export const readUpdateFile = async (fileSystem, updatePath) =>
   updatePath ? fileSystem.readFile(updatePath) : EMPTY_UPDATE;
 
 export function createWorkingCopyStorage({ services, paths, records }) {
   const { fileSystem, crypto } = services;
-
-  /**
-   * Identifies a working copy without a second pass over its base. `readPiece(offset, length)`
-   * reads the update, which photos can make large, so it is hashed in pieces.
-   */
-  async function getWorkingHash(
-    { baseHash, baseLength, byteCount },
-    readPiece,
-  ) {
-    const slicer = createTimeSlicer();
-    let hashes = baseHash;
-    for (
-      let offset = 0;
-      offset < byteCount - baseLength;
-      offset += HASH_PIECE_LENGTH
-    ) {
-      hashes += await crypto.hashBytes(
-        await readPiece(offset, HASH_PIECE_LENGTH),
-      );
-      if (slicer.isSliceExpired()) {
-        await slicer.yieldToEventLoop();
-      }
-    }
-    return crypto.hashBytes(encodeLatin1(hashes));
-  }
 
   async function describeBase(basePath) {
     const path = paths.resolvePath(basePath);
@@ -91,26 +44,6 @@ export function createWorkingCopyStorage({ services, paths, records }) {
       baseLength: await fileSystem.getFileSize(path),
       baseHash: await fileSystem.hashFile(path),
     };
-  }
-
-  async function verifyWorkingCopy({ path, version, changedRefs }) {
-    await verifyFileSize({ fileSystem, path, byteCount: version.byteCount });
-    const hash = await getWorkingHash(version, (offset, length) =>
-      fileSystem.readRange(path, version.baseLength + offset, length),
-    );
-    assertHash(path, hash, version.workingHash);
-    const pdfFile = await openPdfFile({
-      fileSystem,
-      path,
-      length: version.byteCount,
-    });
-    const slicer = createTimeSlicer();
-    for (const ref of changedRefs) {
-      await pdfFile.readObject(ref);
-      if (slicer.isSliceExpired()) {
-        await slicer.yieldToEventLoop();
-      }
-    }
   }
 
   /** Writes and verifies a generation, and returns its version. No record changes. */
@@ -128,6 +61,7 @@ export function createWorkingCopyStorage({ services, paths, records }) {
       byteCount: base.baseLength + updateBytes.length,
     };
     version.workingHash = await getWorkingHash(
+      crypto,
       version,
       createMemorySource(updateBytes).readBytes,
     );
@@ -142,7 +76,7 @@ export function createWorkingCopyStorage({ services, paths, records }) {
         expectedHash: base.baseHash,
       });
       await fileSystem.appendFile(path, updateBytes);
-      await verifyWorkingCopy({ path, version, changedRefs });
+      await verifyWorkingCopy(services, { path, version, changedRefs });
       // An interrupted save can have left a file of this generation.
       await fileSystem.removePath(workingPath);
       await fileSystem.moveFile(path, workingPath);
@@ -201,6 +135,7 @@ export function createWorkingCopyStorage({ services, paths, records }) {
       version.byteCount - version.baseLength,
     );
     const hash = await getWorkingHash(
+      crypto,
       version,
       createMemorySource(updateBytes).readBytes,
     );

@@ -219,21 +219,21 @@ export function createDocumentStore({ user, createId, getTime = Date.now }) {
   /** Adds content read from the file. It never replaces an edit, and needs a save only if it issued D-numbers. */
   function loadContent({ markups = [], sheetScales, nextDNumber, syncState }) {
     const state = store.getState();
-    const loaded = assignMissingDNumbers(
+    const loadedContent = assignMissingDNumbers(
       markups.filter(({ id }) => !idsInZOrder.has(id)),
       Math.max(state.nextDNumber, nextDNumber ?? 1),
       Object.values(state.markups),
     );
-    loaded.markups.forEach(({ id }) => idsInZOrder.add(id));
+    loadedContent.markups.forEach(({ id }) => idsInZOrder.add(id));
     store.setState({
       markups:
-        loaded.markups.length > 0
-          ? { ...state.markups, ...indexById(loaded.markups) }
+        loadedContent.markups.length > 0
+          ? { ...state.markups, ...indexById(loadedContent.markups) }
           : state.markups,
       sheetScales: { ...sheetScales, ...state.sheetScales },
-      nextDNumber: loaded.nextDNumber,
+      nextDNumber: loadedContent.nextDNumber,
       syncState: state.syncState ?? syncState ?? null,
-      revision: state.revision + (loaded.hasNewNumbers ? 1 : 0),
+      revision: state.revision + (loadedContent.hasNewNumbers ? 1 : 0),
     });
   }
 

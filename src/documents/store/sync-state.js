@@ -32,13 +32,15 @@ function stampReadings({ markup, previousMarkup, deletedAtById, changedAt }) {
   const previousReadingsById = indexTypedReadings(previousMarkup);
   const readingsById = indexTypedReadings(markup);
   readingsById.forEach((reading, id) => {
-    const previous = previousReadingsById.get(id);
+    const previousReading = previousReadingsById.get(id);
     const isUnchanged =
-      previous?.lengthMm === reading.lengthMm &&
-      previous?.label === reading.label;
+      previousReading?.lengthMm === reading.lengthMm &&
+      previousReading?.label === reading.label;
     // Undo restores the reading with an older time, which must not replace the current one.
     reading.updatedAt =
-      previous && isUnchanged ? (previous.updatedAt ?? 0) : changedAt;
+      previousReading && isUnchanged
+        ? (previousReading.updatedAt ?? 0)
+        : changedAt;
   });
   previousReadingsById.forEach((reading, id) => {
     if (!readingsById.has(id)) deletedAtById[id] = changedAt;

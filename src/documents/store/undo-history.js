@@ -9,11 +9,13 @@ export function createUndoHistory() {
   /** Consecutive entries with the same `coalesceKey` form one undo step. */
   function recordEntry(entry, coalesceKey) {
     if (coalesceKey !== undefined && coalesceKey === lastCoalesceKey) {
-      const previous = undoEntries.pop();
+      const previousEntry = undoEntries.pop();
       undoEntries.push({
         pageIndex: entry.pageIndex,
-        patches: previous.patches.concat(entry.patches),
-        inversePatches: entry.inversePatches.concat(previous.inversePatches),
+        patches: previousEntry.patches.concat(entry.patches),
+        inversePatches: entry.inversePatches.concat(
+          previousEntry.inversePatches,
+        ),
       });
     } else {
       undoEntries = [...undoEntries, entry].slice(-MAX_UNDO_STEP_COUNT);

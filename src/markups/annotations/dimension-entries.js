@@ -55,25 +55,25 @@ function readGeometry({ dict, privateData: { projection } }, { rotation }) {
   const leaderLength = getNumber(dict, 'LL') ?? 0;
   const offset =
     leaderLength + Math.sign(leaderLength) * (getNumber(dict, 'LLO') ?? 0);
-  const aligned = { points, rotation, orientation: 'aligned', offset };
-  if (!projection?.axis) return aligned;
+  const alignedGeometry = { points, rotation, orientation: 'aligned', offset };
+  if (!projection?.axis) return alignedGeometry;
 
   const [start, end] = points;
   const isHorizontal =
     getDotProduct(projection.axis, getDisplayAxes(rotation).right) !== 0;
-  const projected = {
-    ...aligned,
+  const projectedGeometry = {
+    ...alignedGeometry,
     orientation: isHorizontal ? 'horizontal' : 'vertical',
   };
-  const { normal, span } = getDimensionLine(projected);
+  const { normal, span } = getDimensionLine(projectedGeometry);
   const wasReshaped =
     Math.abs(getDotProduct(subtractPoints(end, start), normal)) >
     AXIS_TOLERANCE_PT;
-  if (wasReshaped) return aligned;
+  if (wasReshaped) return alignedGeometry;
   // Subtracting from 0 avoids a negative zero.
   const orientDistance = distance => (span < 0 ? 0 - distance : distance);
   return {
-    ...projected,
+    ...projectedGeometry,
     points: [
       start,
       offsetPoint(end, normal, orientDistance(projection.endOffset ?? 0)),
