@@ -53,7 +53,7 @@ export function createAuthSession({ backend, secureStore }) {
       );
       const unsubscribeFromProfile = backend.subscribeToProfile(
         userId,
-        saveUser,
+        user => store.getState().user?.id === userId && saveUser(user),
       );
       return () => {
         unsubscribeFromAuthState();
@@ -80,11 +80,12 @@ export function createAuthSession({ backend, secureStore }) {
     saveDisplayName: async displayName =>
       saveUser(await backend.setDisplayName(displayName)),
 
+    /** Closes the workspace first: `backend.signOut` waits until the backend has restored its session. */
     async signOut() {
-      await backend.signOut();
-      await clearSignInRequest();
+      store.setState({ user: null, signInRequest: null });
       await secureStore.removeItem(PROFILE_KEY);
-      store.setState({ user: null });
+      await clearSignInRequest();
+      await backend.signOut();
     },
   };
 }
