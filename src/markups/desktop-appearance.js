@@ -20,7 +20,7 @@ const getFingerprint = ({
 }) =>
   JSON.stringify([
     style,
-    { ...geometry, points: geometry.points.length },
+    { ...geometry, points: geometry.points.length, boxWidth: undefined },
     text,
     name,
     legs,
@@ -28,11 +28,14 @@ const getFingerprint = ({
     scale?.mmPerPoint,
   ]);
 
+const getBoxWidth = ({ geometry }) => geometry.boxWidth ?? 0;
+
 /** `bounds` is the annotation's /Rect. A duplicate keeps `sourceId`, and so shares the stream. */
 export const createAppearance = (markup, { bounds, sourceId }) => ({
   sourceId,
   bounds,
   points: markup.geometry.points,
+  boxWidth: getBoxWidth(markup),
   fingerprint: getFingerprint(markup),
 });
 
@@ -47,6 +50,9 @@ export function matchesAppearance(markup, appearance) {
   if (!appearance) return false;
   if (markup.kind === 'desktop') return true;
   if (getFingerprint(markup) !== appearance.fingerprint) return false;
+  // The width is a difference of coordinates, so a move changes its last digits.
+  if (Math.abs(getBoxWidth(markup) - appearance.boxWidth) > POINT_TOLERANCE)
+    return false;
   const matrix = getAppearanceMatrix(markup, appearance);
   return appearance.points.every(
     (point, index) =>
