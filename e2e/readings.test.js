@@ -76,3 +76,17 @@ test('a larger reading governs once the user picks it', async () => {
     `Middle, typed · governs, 10'-7"`,
   );
 });
+
+test('a dimension that was just drawn takes a reading from the hint bar', async () => {
+  const app = await openApp();
+  const { editor, panels } = await openSampleElevation(app);
+  await editor.selectTool('Dimension');
+  await editor.tapPoints(...ELEVATION.cabinetCorners.slice(1, 3));
+
+  await panels.tapButtons('Add reading', '3', '5', '7/8', 'Done');
+
+  expect(await readReadingsTable(app)).toEqual([
+    `Drawing, measured on sheet, 3'-0"`,
+    `Bottom, typed · governs, 2'-11 7/8"`,
+  ]);
+});

@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Magnet from 'lucide-react-native/icons/magnet';
+import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button.js';
 import { SegmentedControl } from '../../ui/SegmentedControl.js';
@@ -17,6 +18,7 @@ const ORIENTATION_OPTIONS = [
 
 /** Names the active tool's next step, beside the controls of that step. */
 export function HintBar() {
+  const editor = useEditor();
   const { isCompact } = useLayout();
   const hint = useEditorState(state => state.hint);
   const controls = useEditorState(state => state.controls);
@@ -38,6 +40,13 @@ export function HintBar() {
         >
           {hint}
         </Text>
+        {controls.canAddReading && (
+          <BarButton
+            label="Add reading"
+            icon={Plus}
+            onPress={editor.openNewDimensionKeypad}
+          />
+        )}
         {hasSecondRow && snapSwitch}
       </View>
       <View style={[styles.row, styles.controls]}>

@@ -1,7 +1,14 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
 function getControls(editor) {
-  const { draftPoints, unclearDimension, prompt } = editor.getState();
+  const {
+    draftPoints,
+    unclearDimension,
+    prompt,
+    preview,
+    newDimensionId,
+    selectedMarkupId,
+  } = editor.getState();
   const tool = editor.getTool();
   const pointCount = tool.countPoints?.(editor) ?? draftPoints.length;
   return {
@@ -10,6 +17,11 @@ function getControls(editor) {
     hasPointControls: Boolean(tool.finishDraft),
     canFinish: pointCount >= (tool.minPointCount ?? Infinity),
     canUndoPoint: pointCount > 0,
+    canAddReading:
+      Boolean(editor.getMarkup(newDimensionId)) &&
+      pointCount === 0 &&
+      !preview &&
+      !selectedMarkupId,
     canCancel: pointCount > 0 || Boolean(unclearDimension),
   };
 }

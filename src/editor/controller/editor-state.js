@@ -7,6 +7,8 @@ export const EMPTY_TOOL_STATE = {
   prompt: null,
   // A printed dimension whose two ends the user is placing.
   unclearDimension: null,
+  // The dimension that was just drawn, which the hint bar offers a reading for.
+  newDimensionId: null,
   // { markupId, initialPoints } of the count that taps add markers to.
   activeCount: null,
   // { time, screenPoint } of the tap that may be the first of a double tap.

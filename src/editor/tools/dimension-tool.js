@@ -89,6 +89,12 @@ export function startDimensionPlacement(editor, commitDimension) {
   });
 }
 
+function commitDrawnDimension(editor, dimension) {
+  editor.commitMarkup(editor.placeLine(dimension), {
+    onCommit: ({ id }) => editor.setState({ newDimensionId: id }),
+  });
+}
+
 export const dimensionTool = {
   needsScale: true,
   hasSnap: true,
@@ -96,7 +102,7 @@ export const dimensionTool = {
   getHint: getTwoPointHint,
   startDrag: editor =>
     startDimensionPlacement(editor, dimension =>
-      editor.commitMarkup(editor.placeLine(dimension)),
+      commitDrawnDimension(editor, dimension),
     ),
   findMenuTarget: findPointToolMenuTarget,
   getOverlay: getDraftPointOverlay,
