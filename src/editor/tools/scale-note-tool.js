@@ -7,8 +7,11 @@ function getHint(editor) {
   if (editor.getState().analysisStatus === 'loading') {
     return 'Looking for scale notes…';
   }
-  return listNotes(editor).length > 0
-    ? 'Tap a highlighted scale note'
+  if (listNotes(editor).length > 0) {
+    return 'Tap a highlighted scale note';
+  }
+  return editor.getState().analysis?.proposal
+    ? 'Confirm the scale found on this sheet'
     : 'No scale note was found on this sheet';
 }
 

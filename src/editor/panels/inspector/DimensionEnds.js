@@ -12,13 +12,23 @@ import { spacing } from '../../../ui/theme.js';
 import { useEditor } from '../../editor-context.js';
 
 const TRIM_RANGE = { minimumValue: 0, maximumValue: 1, step: 0.05 };
+const FIRST_END_NAMES = ['Left', 'Top'];
+
+/** Returns the ends in reading order, whichever was drawn first. */
+function listEnds(dimension) {
+  const ends = getEndNames(dimension).map((name, legIndex) => ({
+    name,
+    legIndex,
+  }));
+  return FIRST_END_NAMES.includes(ends[0].name) ? ends : ends.reverse();
+}
 
 /** The tags and the witness leg trim of both ends. `onEditTags` receives the leg's index. */
 export function DimensionEnds({ dimension, onEditTags }) {
   return (
     <Section title="Ends">
       <ListGroup>
-        {getEndNames(dimension).flatMap((name, legIndex) => [
+        {listEnds(dimension).flatMap(({ name, legIndex }) => [
           <ListRow
             key={`${name} tags`}
             title={`${name} tags`}
