@@ -7,8 +7,8 @@ import {
 } from 'react-native-safe-area-context';
 import { AuthGate } from './shell/AuthGate.js';
 import { RecoveryScreen } from './shell/RecoveryScreen.js';
+import { ToastHost } from './ui/overlays/ToastHost.js';
 import { ServicesContext } from './ui/services-context.js';
-import { ToastHost } from './ui/ToastHost.js';
 
 /** `services` holds every adapter to the device and the backend; docs/architecture.md lists them. */
 export function App({ services }) {

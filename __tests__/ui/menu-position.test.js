@@ -1,4 +1,7 @@
-import { getMenuPosition, MENU_WIDTH_PX } from '../../src/ui/menu-position.js';
+import {
+  getMenuPosition,
+  MENU_WIDTH_PX,
+} from '../../src/ui/overlays/menu-position.js';
 
 const windowSize = { width: 400, height: 800 };
 const insets = { top: 50, right: 0, bottom: 30, left: 0 };

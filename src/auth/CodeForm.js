@@ -4,15 +4,15 @@ import {
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_LIFETIME_MINUTES,
 } from '../../functions/shared/limits.js';
-import { Button } from '../ui/Button.js';
+import { Button } from '../ui/controls/Button.js';
+import { TextField } from '../ui/fields/TextField.js';
+import { useDeepLink } from '../ui/hooks/use-deep-link.js';
+import { showToast } from '../ui/overlays/toast.js';
 import { Text } from '../ui/Text.js';
-import { TextField } from '../ui/TextField.js';
 import { spacing, typography } from '../ui/theme.js';
-import { showToast } from '../ui/toast.js';
 import { useAuthSession } from './auth-context.js';
 import { FormHeading } from './FormHeading.js';
 import { useAuthRequest } from './use-auth-request.js';
-import { useDeepLink } from './use-deep-link.js';
 
 const UNUSABLE_CODE_ERRORS = ['CODE_EXPIRED', 'TOO_MANY_ATTEMPTS'];
 

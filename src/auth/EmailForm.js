@@ -1,14 +1,14 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
-import { Button } from '../ui/Button.js';
-import { Notice } from '../ui/Notice.js';
+import { Button } from '../ui/controls/Button.js';
+import { TextField } from '../ui/fields/TextField.js';
+import { useIsOnline } from '../ui/hooks/use-is-online.js';
 import { useServices } from '../ui/services-context.js';
+import { Notice } from '../ui/status/Notice.js';
 import { Text } from '../ui/Text.js';
-import { TextField } from '../ui/TextField.js';
 import { useAuthSession } from './auth-context.js';
 import { FormHeading } from './FormHeading.js';
 import { useAuthRequest } from './use-auth-request.js';
-import { useIsOnline } from './use-is-online.js';
 
 /** With `expiredEmail`, only that account can sign in, so its open library stays its own. */
 export function EmailForm({ expiredEmail }) {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { Notice } from '../ui/Notice.js';
+import { Notice } from '../ui/status/Notice.js';
 import { spacing } from '../ui/theme.js';
 import { useAuthSession } from './auth-context.js';
 import { selectIsSignInExpired } from './auth-session.js';

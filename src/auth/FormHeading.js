@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { ScreenTitle } from '../ui/ScreenTitle.js';
+import { ScreenTitle } from '../ui/layout/ScreenTitle.js';
 import { Text } from '../ui/Text.js';
 import { spacing } from '../ui/theme.js';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { MAX_DISPLAY_NAME_LENGTH } from '../../functions/shared/limits.js';
-import { Button } from '../ui/Button.js';
-import { TextField } from '../ui/TextField.js';
+import { Button } from '../ui/controls/Button.js';
+import { TextField } from '../ui/fields/TextField.js';
 import { useAuthSession } from './auth-context.js';
 import { FormHeading } from './FormHeading.js';
 import { useAuthRequest } from './use-auth-request.js';

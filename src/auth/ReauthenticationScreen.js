@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import { Button } from '../ui/Button.js';
+import { Button } from '../ui/controls/Button.js';
 import { useAuthSession } from './auth-context.js';
 import { selectIsSignInExpired } from './auth-session.js';
 import { CodeForm } from './CodeForm.js';

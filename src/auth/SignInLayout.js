@@ -5,10 +5,10 @@ import {
   View,
 } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useLayout } from '../ui/layout/use-layout.js';
 import { Logo } from '../ui/Logo.js';
 import { Text } from '../ui/Text.js';
 import { colors, spacing, typography } from '../ui/theme.js';
-import { useLayout } from '../ui/use-layout.js';
 import { ElevationIllustration } from './ElevationIllustration.js';
 
 function BrandPanel() {

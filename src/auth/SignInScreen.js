@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { Button } from '../ui/Button.js';
+import { Button } from '../ui/controls/Button.js';
 import { useAuthSession } from './auth-context.js';
 import { CodeForm } from './CodeForm.js';
 import { EmailForm } from './EmailForm.js';

@@ -1,4 +1,4 @@
-import { showToast } from '../ui/toast.js';
+import { showToast } from '../ui/overlays/toast.js';
 import { useAuthSession } from './auth-context.js';
 
 /** Returns a function that signs the user out and shows a toast if that fails. */

@@ -1,8 +1,8 @@
 import { memo, useCallback, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
+import { useAsyncValue } from '../ui/hooks/use-async-value.js';
 import { colors, shadows } from '../ui/theme.js';
-import { useAsyncValue } from '../ui/use-async-value.js';
 import { getLayerLayout, PdfLayer } from './PdfLayer.js';
 import { getDisplayRect, getVisibleRect } from './viewport.js';
 import { useLayerStyle } from './worklets/viewport-hooks.js';

@@ -4,7 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Send from 'lucide-react-native/icons/send';
 import { getInboxGroup } from '../sync/selectors.js';
-import { Badge } from '../ui/Badge.js';
+import { Badge } from '../ui/status/Badge.js';
 import { useWorkspace } from '../ui/workspace-context.js';
 import { NOT_SENT_TEXT, SEND_FAILED_TEXT } from './check-set-text.js';
 import { useCheckSet, useQueuedAction } from './sync-hooks.js';

@@ -3,13 +3,13 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Card } from '../ui/Card.js';
+import { IconButton } from '../ui/controls/IconButton.js';
+import { Touchable } from '../ui/controls/Touchable.js';
 import { Icon } from '../ui/Icon.js';
-import { IconButton } from '../ui/IconButton.js';
+import { Card } from '../ui/layout/Card.js';
 import { useServices } from '../ui/services-context.js';
 import { Text } from '../ui/Text.js';
 import { colors, radii, shadows, spacing } from '../ui/theme.js';
-import { Touchable } from '../ui/Touchable.js';
 
 const DISPLAY_DURATION_MS = 8000;
 

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { DocumentEditor } from '../editor/DocumentEditor.js';
-import { ScreenFrame } from '../ui/ScreenFrame.js';
+import { ScreenFrame } from '../ui/layout/ScreenFrame.js';
 import { useWorkspace } from '../ui/workspace-context.js';
 import { getReadOnlyReason } from './check-set-text.js';
 import { DownloadStatus } from './review/DownloadStatus.js';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { MAX_NOTE_LENGTH } from '../../functions/shared/limits.js';
-import { PromptDialog } from '../ui/PromptDialog.js';
+import { PromptDialog } from '../ui/overlays/PromptDialog.js';
 import { useWorkspace } from '../ui/workspace-context.js';
 import {
   getActionLabel,

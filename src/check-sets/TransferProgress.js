@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from '../ui/ProgressBar.js';
+import { ProgressBar } from '../ui/status/ProgressBar.js';
 import { Text } from '../ui/Text.js';
 import { spacing } from '../ui/theme.js';
 

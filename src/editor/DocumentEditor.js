@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import { Button } from '../ui/Button.js';
-import { Dialog } from '../ui/Dialog.js';
+import { Button } from '../ui/controls/Button.js';
+import { Dialog } from '../ui/overlays/Dialog.js';
 import { EditorFrame } from './chrome/EditorFrame.js';
 import { EditorContext } from './editor-context.js';
 import { OpeningScreen } from './OpeningScreen.js';

@@ -1,6 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { EmptyState } from '../ui/EmptyState.js';
-import { ScreenFrame } from '../ui/ScreenFrame.js';
+import { ScreenFrame } from '../ui/layout/ScreenFrame.js';
+import { EmptyState } from '../ui/status/EmptyState.js';
 import { useWorkspace } from '../ui/workspace-context.js';
 
 const ERROR_MESSAGES = {

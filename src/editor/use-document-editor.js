@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { showToast } from '../ui/toast.js';
+import { showToast } from '../ui/overlays/toast.js';
 import { useWorkspace } from '../ui/workspace-context.js';
 import { createEditor } from './controller/create-editor.js';
 

@@ -2,8 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
-import { showToast } from '../ui/toast.js';
-import { useBackHandler } from '../ui/use-back-handler.js';
+import { useBackHandler } from '../ui/hooks/use-back-handler.js';
+import { showToast } from '../ui/overlays/toast.js';
 import { useWorkspace } from '../ui/workspace-context.js';
 import { SAVE_FAILED_TEXT } from './status-text.js';
 

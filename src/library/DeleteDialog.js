@@ -1,8 +1,8 @@
-import { Button } from '../ui/Button.js';
-import { ConfirmDialog } from '../ui/ConfirmDialog.js';
-import { Dialog } from '../ui/Dialog.js';
-import { Notice } from '../ui/Notice.js';
-import { showToast } from '../ui/toast.js';
+import { Button } from '../ui/controls/Button.js';
+import { ConfirmDialog } from '../ui/overlays/ConfirmDialog.js';
+import { Dialog } from '../ui/overlays/Dialog.js';
+import { showToast } from '../ui/overlays/toast.js';
+import { Notice } from '../ui/status/Notice.js';
 import { useWorkspace } from '../ui/workspace-context.js';
 
 export function DeleteDialog({ record, onClose }) {
@@ -11,13 +11,11 @@ export function DeleteDialog({ record, onClose }) {
 
   function deleteDocument() {
     onClose();
-    library
-      .deleteDocument(record.id)
-      .catch(() =>
-        showToast(`Couldn't delete ${record.title}. Try again.`, {
-          tone: 'danger',
-        }),
-      );
+    library.deleteDocument(record.id).catch(() =>
+      showToast(`Couldn't delete ${record.title}. Try again.`, {
+        tone: 'danger',
+      }),
+    );
   }
 
   if (deletionRisk === 'queued-action') {

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { splitIntoRows } from '../ui/split-into-rows.js';
-import { useLayout } from '../ui/use-layout.js';
-import { useMeasuredWidth } from '../ui/use-measured-width.js';
+import { splitIntoRows } from '../ui/layout/split-into-rows.js';
+import { useLayout } from '../ui/layout/use-layout.js';
+import { useMeasuredWidth } from '../ui/layout/use-measured-width.js';
 import { DocumentTile } from './DocumentTile.js';
 import { ImportStatus } from './ImportStatus.js';
 

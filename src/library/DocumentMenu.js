@@ -3,7 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Send from 'lucide-react-native/icons/send';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
-import { Menu } from '../ui/Menu.js';
+import { Menu } from '../ui/overlays/Menu.js';
 
 /** `onOpenDialog` receives `{ type: 'rename' | 'export' | 'delete', record }`. */
 export function DocumentMenu({ record, anchor, onOpenDialog, onClose }) {

@@ -5,16 +5,16 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { CheckSetBadge } from '../check-sets/CheckSetBadge.js';
 import { SAVE_FAILED_TEXT, SCALE_STATUS_TEXTS } from '../editor/status-text.js';
-import { Badge } from '../ui/Badge.js';
-import { Card } from '../ui/Card.js';
+import { IconButton } from '../ui/controls/IconButton.js';
+import { Touchable } from '../ui/controls/Touchable.js';
 import { formatCount } from '../ui/format-count.js';
 import { formatRelativeTime } from '../ui/format-time.js';
-import { IconButton } from '../ui/IconButton.js';
-import { useMenu } from '../ui/Menu.js';
+import { Card } from '../ui/layout/Card.js';
+import { useMenu } from '../ui/overlays/use-menu.js';
+import { Badge } from '../ui/status/Badge.js';
 import { Text } from '../ui/Text.js';
 import { colors, spacing, TOUCH_TARGET_PX } from '../ui/theme.js';
 import { Thumbnail } from '../ui/Thumbnail.js';
-import { Touchable } from '../ui/Touchable.js';
 import { useWorkspace } from '../ui/workspace-context.js';
 import { DocumentMenu } from './DocumentMenu.js';
 
@@ -59,7 +59,7 @@ export const DocumentTile = memo(function DocumentTile({
         aria-label={`Open ${title}`}
         style={styles.tile}
         onPress={openDocument}
-        onLongPress={menu.open}
+        onLongPress={menu.openMenu}
       >
         <View style={styles.preview}>
           <Thumbnail loadPath={loadThumbnailPath} style={styles.thumbnail} />
@@ -90,13 +90,13 @@ export const DocumentTile = memo(function DocumentTile({
         label={`More for ${title}`}
         color="textMuted"
         style={styles.menuButton}
-        onPress={menu.open}
+        onPress={menu.openMenu}
       />
       <DocumentMenu
         record={record}
         anchor={menu.anchor}
         onOpenDialog={onOpenDialog}
-        onClose={menu.close}
+        onClose={menu.closeMenu}
       />
     </Card>
   );

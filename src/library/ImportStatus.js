@@ -1,12 +1,12 @@
 import FileDown from 'lucide-react-native/icons/file-down';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Button } from '../ui/Button.js';
-import { Card } from '../ui/Card.js';
+import { Button } from '../ui/controls/Button.js';
 import { Icon } from '../ui/Icon.js';
-import { Notice } from '../ui/Notice.js';
-import { ProgressBar } from '../ui/ProgressBar.js';
-import { PromptDialog } from '../ui/PromptDialog.js';
+import { Card } from '../ui/layout/Card.js';
+import { PromptDialog } from '../ui/overlays/PromptDialog.js';
+import { Notice } from '../ui/status/Notice.js';
+import { ProgressBar } from '../ui/status/ProgressBar.js';
 import { Text } from '../ui/Text.js';
 import { spacing } from '../ui/theme.js';
 import { useWorkspace } from '../ui/workspace-context.js';

@@ -3,7 +3,7 @@ import FilePlus from 'lucide-react-native/icons/file-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useStore } from 'zustand';
-import { EmptyState } from '../ui/EmptyState.js';
+import { EmptyState } from '../ui/status/EmptyState.js';
 import { useWorkspace } from '../ui/workspace-context.js';
 
 /** Shown while no record matches `query`: loading, failed, empty, or filtered out. */

@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
-import { ListGroup } from '../ui/ListGroup.js';
-import { ListRow } from '../ui/ListRow.js';
-import { Section } from '../ui/Section.js';
-import { Toggle } from '../ui/Toggle.js';
+import { Toggle } from '../ui/controls/Toggle.js';
+import { ListGroup } from '../ui/layout/ListGroup.js';
+import { ListRow } from '../ui/layout/ListRow.js';
+import { Section } from '../ui/layout/Section.js';
 import { useWorkspace } from '../ui/workspace-context.js';
 
 const TOGGLES = [

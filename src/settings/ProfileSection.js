@@ -5,11 +5,11 @@ import { MAX_DISPLAY_NAME_LENGTH } from '../../functions/shared/limits.js';
 import { useAuthSession } from '../auth/auth-context.js';
 import { useAuthRequest } from '../auth/use-auth-request.js';
 import { Avatar } from '../ui/Avatar.js';
-import { IconButton } from '../ui/IconButton.js';
-import { ListGroup } from '../ui/ListGroup.js';
-import { ListRow } from '../ui/ListRow.js';
-import { PromptDialog } from '../ui/PromptDialog.js';
-import { Section } from '../ui/Section.js';
+import { IconButton } from '../ui/controls/IconButton.js';
+import { ListGroup } from '../ui/layout/ListGroup.js';
+import { ListRow } from '../ui/layout/ListRow.js';
+import { Section } from '../ui/layout/Section.js';
+import { PromptDialog } from '../ui/overlays/PromptDialog.js';
 import { useWorkspace } from '../ui/workspace-context.js';
 
 function InkSample({ color }) {

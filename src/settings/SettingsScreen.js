@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { ScreenTitle } from '../ui/ScreenTitle.js';
+import { ScreenTitle } from '../ui/layout/ScreenTitle.js';
+import { useLayout } from '../ui/layout/use-layout.js';
 import { spacing } from '../ui/theme.js';
-import { useLayout } from '../ui/use-layout.js';
 import { NotificationsSection } from './NotificationsSection.js';
 import { ProfileSection } from './ProfileSection.js';
 import { SignOutButton } from './SignOutButton.js';

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useSignOut } from '../auth/use-sign-out.js';
 import { selectUnsentActionCount } from '../sync/selectors.js';
-import { ConfirmDialog } from '../ui/ConfirmDialog.js';
 import { formatCount } from '../ui/format-count.js';
-import { ListGroup } from '../ui/ListGroup.js';
-import { ListRow } from '../ui/ListRow.js';
-import { Notice } from '../ui/Notice.js';
-import { showToast } from '../ui/toast.js';
+import { ListGroup } from '../ui/layout/ListGroup.js';
+import { ListRow } from '../ui/layout/ListRow.js';
+import { ConfirmDialog } from '../ui/overlays/ConfirmDialog.js';
+import { showToast } from '../ui/overlays/toast.js';
+import { Notice } from '../ui/status/Notice.js';
 import { useWorkspace } from '../ui/workspace-context.js';
 
 export function SignOutButton() {

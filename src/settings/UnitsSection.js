@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { ListGroup } from '../ui/ListGroup.js';
-import { ListRow } from '../ui/ListRow.js';
-import { Section } from '../ui/Section.js';
-import { SegmentedControl } from '../ui/SegmentedControl.js';
+import { SegmentedControl } from '../ui/controls/SegmentedControl.js';
+import { ListGroup } from '../ui/layout/ListGroup.js';
+import { ListRow } from '../ui/layout/ListRow.js';
+import { Section } from '../ui/layout/Section.js';
 import { Text } from '../ui/Text.js';
 import { spacing } from '../ui/theme.js';
 import { useWorkspace } from '../ui/workspace-context.js';

@@ -1,9 +1,9 @@
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState } from '../ui/EmptyState.js';
+import { useAsyncValue } from '../ui/hooks/use-async-value.js';
+import { EmptyState } from '../ui/status/EmptyState.js';
 import { colors } from '../ui/theme.js';
-import { useAsyncValue } from '../ui/use-async-value.js';
 import { useWorkspace } from '../ui/workspace-context.js';
 import { BrandHeader } from './BrandHeader.js';
 

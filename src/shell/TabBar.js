@@ -6,11 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { selectWaitingCount } from '../sync/selectors.js';
-import { CountBadge } from '../ui/CountBadge.js';
+import { Touchable } from '../ui/controls/Touchable.js';
 import { Icon } from '../ui/Icon.js';
+import { CountBadge } from '../ui/status/CountBadge.js';
 import { Text } from '../ui/Text.js';
 import { colors, radii, spacing } from '../ui/theme.js';
-import { Touchable } from '../ui/Touchable.js';
 import { useWorkspace } from '../ui/workspace-context.js';
 import { navigateToTab } from './navigate-to-tab.js';
 

@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
 import { useAuthSession } from '../auth/auth-context.js';
+import { useAsyncValue } from '../ui/hooks/use-async-value.js';
 import { useServices } from '../ui/services-context.js';
-import { useAsyncValue } from '../ui/use-async-value.js';
 import { WorkspaceContext } from '../ui/workspace-context.js';
 import { LaunchScreen } from './LaunchScreen.js';
 import { loadWorkspace } from './workspace.js';

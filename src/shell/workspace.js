@@ -2,7 +2,7 @@ import { createLibrary } from '../documents/library.js';
 import { createImportQueue } from '../library/import-queue.js';
 import { createSettings } from '../settings/settings-store.js';
 import { createSync } from '../sync/sync.js';
-import { showToast } from '../ui/toast.js';
+import { showToast } from '../ui/overlays/toast.js';
 
 /** Loads the stores of the signed-in user. Reads only from the device. */
 export async function loadWorkspace({ services, user }) {

@@ -1,10 +1,10 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import { useCallback } from 'react';
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
+import { useAsyncValue } from './hooks/use-async-value.js';
 import { Icon } from './Icon.js';
 import { useServices } from './services-context.js';
 import { colors, shadows } from './theme.js';
-import { useAsyncValue } from './use-async-value.js';
 
 /** A sheet preview. `loadPath` is a memoized async function that returns the image's path. */
 export function Thumbnail({ loadPath, style }) {

@@ -1,12 +1,12 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../ui/Button.js';
-import { ConfirmDialog } from '../../ui/ConfirmDialog.js';
-import { Notice } from '../../ui/Notice.js';
+import { Button } from '../../ui/controls/Button.js';
+import { ConfirmDialog } from '../../ui/overlays/ConfirmDialog.js';
+import { showToast } from '../../ui/overlays/toast.js';
+import { Notice } from '../../ui/status/Notice.js';
 import { Text } from '../../ui/Text.js';
 import { spacing } from '../../ui/theme.js';
-import { showToast } from '../../ui/toast.js';
 import { useWorkspace } from '../../ui/workspace-context.js';
 import {
   getActionLabel,

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { hasUnsentMarks } from '../../sync/check-set-documents.js';
-import { Button } from '../../ui/Button.js';
-import { Notice } from '../../ui/Notice.js';
+import { Button } from '../../ui/controls/Button.js';
+import { useLayout } from '../../ui/layout/use-layout.js';
+import { Notice } from '../../ui/status/Notice.js';
 import { colors, spacing } from '../../ui/theme.js';
-import { useLayout } from '../../ui/use-layout.js';
 import { useWorkspace } from '../../ui/workspace-context.js';
 import { RouteDialog } from '../RouteDialog.js';
 import {

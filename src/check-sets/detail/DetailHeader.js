@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { Badge } from '../../ui/Badge.js';
-import { Button } from '../../ui/Button.js';
+import { Button } from '../../ui/controls/Button.js';
 import { formatCount } from '../../ui/format-count.js';
+import { useLayout } from '../../ui/layout/use-layout.js';
+import { Badge } from '../../ui/status/Badge.js';
 import { Text } from '../../ui/Text.js';
 import { spacing } from '../../ui/theme.js';
-import { useLayout } from '../../ui/use-layout.js';
 import { DocumentThumbnail } from '../DocumentThumbnail.js';
 import { useSyncState, useUserLookup } from '../sync-hooks.js';
 import { TransferProgress } from '../TransferProgress.js';

@@ -1,7 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useEffect, useState } from 'react';
-import { EmptyState } from '../../ui/EmptyState.js';
+import { EmptyState } from '../../ui/status/EmptyState.js';
 import { useWorkspace } from '../../ui/workspace-context.js';
 import { NOT_FOUND_TEXT } from '../check-set-text.js';
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../ui/Avatar.js';
 import { formatEventTime } from '../../ui/format-time.js';
-import { Section } from '../../ui/Section.js';
+import { Section } from '../../ui/layout/Section.js';
 import { Text } from '../../ui/Text.js';
 import { spacing } from '../../ui/theme.js';
 import { getNameOrYou } from '../check-set-text.js';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { ListGroup } from '../../ui/ListGroup.js';
-import { Section } from '../../ui/Section.js';
+import { ListGroup } from '../../ui/layout/ListGroup.js';
+import { Section } from '../../ui/layout/Section.js';
 import { Text } from '../../ui/Text.js';
 import { spacing } from '../../ui/theme.js';
 import { useSyncState, useUserLookup } from '../sync-hooks.js';

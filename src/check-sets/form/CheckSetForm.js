@@ -3,9 +3,9 @@ import {
   MAX_NOTE_LENGTH,
   MAX_TITLE_LENGTH,
 } from '../../../functions/shared/limits.js';
-import { TextField } from '../../ui/TextField.js';
+import { TextField } from '../../ui/fields/TextField.js';
+import { useLayout } from '../../ui/layout/use-layout.js';
 import { spacing } from '../../ui/theme.js';
-import { useLayout } from '../../ui/use-layout.js';
 import { DocumentField } from './DocumentField.js';
 import { RouteField } from './RouteField.js';
 import { WorkOrderFields } from './WorkOrderFields.js';

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { Button } from '../../ui/Button.js';
-import { Card } from '../../ui/Card.js';
-import { FieldError } from '../../ui/FieldError.js';
+import { Button } from '../../ui/controls/Button.js';
+import { FieldError } from '../../ui/fields/FieldError.js';
 import { formatByteCount, formatCount } from '../../ui/format-count.js';
-import { ListRow } from '../../ui/ListRow.js';
-import { Section } from '../../ui/Section.js';
+import { Card } from '../../ui/layout/Card.js';
+import { ListRow } from '../../ui/layout/ListRow.js';
+import { Section } from '../../ui/layout/Section.js';
 import { DocumentThumbnail } from '../DocumentThumbnail.js';
 import { SearchList } from './SearchList.js';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { filterByQuery } from '../../core/text-search.js';
-import { ListGroup } from '../../ui/ListGroup.js';
-import { ListRow } from '../../ui/ListRow.js';
-import { SearchField } from '../../ui/SearchField.js';
+import { SearchField } from '../../ui/fields/SearchField.js';
+import { ListGroup } from '../../ui/layout/ListGroup.js';
+import { ListRow } from '../../ui/layout/ListRow.js';
 
 const MAX_ROW_COUNT = 5;
 

@@ -6,12 +6,12 @@ import {
   MAX_WORK_ORDER_COUNT,
   MAX_WORK_ORDER_NUMBER_LENGTH,
 } from '../../../functions/shared/limits.js';
-import { FieldError } from '../../ui/FieldError.js';
-import { IconButton } from '../../ui/IconButton.js';
-import { ListGroup } from '../../ui/ListGroup.js';
-import { ListRow } from '../../ui/ListRow.js';
-import { Section } from '../../ui/Section.js';
-import { TextField } from '../../ui/TextField.js';
+import { IconButton } from '../../ui/controls/IconButton.js';
+import { FieldError } from '../../ui/fields/FieldError.js';
+import { TextField } from '../../ui/fields/TextField.js';
+import { ListGroup } from '../../ui/layout/ListGroup.js';
+import { ListRow } from '../../ui/layout/ListRow.js';
+import { Section } from '../../ui/layout/Section.js';
 import { spacing } from '../../ui/theme.js';
 
 function WorkOrderRow({ workOrder, rowNumber, error, onChange, onRemove }) {

@@ -1,10 +1,10 @@
 import { SectionList, StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { INBOX_GROUPS, listGroupCheckSets } from '../../sync/selectors.js';
-import { Button } from '../../ui/Button.js';
-import { Card } from '../../ui/Card.js';
-import { ListRow } from '../../ui/ListRow.js';
-import { SectionLabel } from '../../ui/SectionLabel.js';
+import { Button } from '../../ui/controls/Button.js';
+import { Card } from '../../ui/layout/Card.js';
+import { ListRow } from '../../ui/layout/ListRow.js';
+import { SectionLabel } from '../../ui/layout/SectionLabel.js';
 import { spacing } from '../../ui/theme.js';
 import { useWorkspace } from '../../ui/workspace-context.js';
 import { useSyncState } from '../sync-hooks.js';

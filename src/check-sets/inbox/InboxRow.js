@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
+import { Touchable } from '../../ui/controls/Touchable.js';
 import { formatEventTime } from '../../ui/format-time.js';
 import { Text } from '../../ui/Text.js';
 import { colors, radii, spacing } from '../../ui/theme.js';
-import { Touchable } from '../../ui/Touchable.js';
 import { getPositionText } from '../check-set-text.js';
 import { CheckSetBadge } from '../CheckSetBadge.js';
 import { useQueuedAction, useUserLookup } from '../sync-hooks.js';

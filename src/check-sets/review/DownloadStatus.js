@@ -2,8 +2,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Button } from '../../ui/Button.js';
-import { EmptyState } from '../../ui/EmptyState.js';
+import { Button } from '../../ui/controls/Button.js';
+import { EmptyState } from '../../ui/status/EmptyState.js';
 import { spacing } from '../../ui/theme.js';
 import {
   NOT_FOUND_TEXT,

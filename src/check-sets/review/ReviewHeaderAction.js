@@ -1,9 +1,10 @@
 import Send from 'lucide-react-native/icons/send';
 import { useEditor } from '../../editor/editor-context.js';
-import { Button } from '../../ui/Button.js';
-import { IconButton } from '../../ui/IconButton.js';
-import { Menu, useMenu } from '../../ui/Menu.js';
-import { useLayout } from '../../ui/use-layout.js';
+import { Button } from '../../ui/controls/Button.js';
+import { IconButton } from '../../ui/controls/IconButton.js';
+import { useLayout } from '../../ui/layout/use-layout.js';
+import { Menu } from '../../ui/overlays/Menu.js';
+import { useMenu } from '../../ui/overlays/use-menu.js';
 import { RouteDialog } from '../RouteDialog.js';
 import { useCheckSet } from '../sync-hooks.js';
 import { useRouteActions } from '../use-route-actions.js';
@@ -29,7 +30,7 @@ function RouteMenu({ checkSet, onQueued }) {
   function openMenu() {
     // Typed text or a half-drawn outline goes with the set.
     editor.commitPendingWork();
-    menu.open();
+    menu.openMenu();
   }
 
   const buttonProps = {
@@ -49,7 +50,7 @@ function RouteMenu({ checkSet, onQueued }) {
       <Menu
         anchor={menu.anchor}
         items={[...items].reverse()}
-        onClose={menu.close}
+        onClose={menu.closeMenu}
       />
       {dialogProps && <RouteDialog {...dialogProps} onQueued={onQueued} />}
     </>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayout } from '../../ui/layout/use-layout.js';
 import { colors } from '../../ui/theme.js';
-import { useLayout } from '../../ui/use-layout.js';
 import { useEditorState } from '../editor-context.js';
 import { PanelHost } from '../panels/PanelHost.js';
 import { EditorHeader } from './EditorHeader.js';

@@ -6,10 +6,11 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '../../ui/IconButton.js';
-import { Menu, useMenu } from '../../ui/Menu.js';
+import { IconButton } from '../../ui/controls/IconButton.js';
+import { useLayout } from '../../ui/layout/use-layout.js';
+import { Menu } from '../../ui/overlays/Menu.js';
+import { useMenu } from '../../ui/overlays/use-menu.js';
 import { HEADER_HEIGHT_PX, spacing } from '../../ui/theme.js';
-import { useLayout } from '../../ui/use-layout.js';
 import { useDocumentState, useEditor } from '../editor-context.js';
 import { ExportSheet } from '../panels/export/ExportSheet.js';
 import { CompactHeaderTitle, HeaderTitle } from './HeaderTitle.js';
@@ -81,7 +82,7 @@ function CompactHeader({ action, onClose, onExport }) {
           ref={menu.anchorRef}
           icon={Ellipsis}
           label="More"
-          onPress={menu.open}
+          onPress={menu.openMenu}
         />
       </View>
       {action && <View style={styles.compactAction}>{action}</View>}
@@ -91,7 +92,7 @@ function CompactHeader({ action, onClose, onExport }) {
           ...panelItems,
           { label: 'Export', icon: Share, onPress: onExport },
         ]}
-        onClose={menu.close}
+        onClose={menu.closeMenu}
       />
     </>
   );

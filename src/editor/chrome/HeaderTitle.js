@@ -1,10 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { Touchable } from '../../ui/controls/Touchable.js';
 import { Icon } from '../../ui/Icon.js';
 import { Text } from '../../ui/Text.js';
 import { spacing, TOUCH_TARGET_PX } from '../../ui/theme.js';
-import { Touchable } from '../../ui/Touchable.js';
 import { useEditor, useEditorState } from '../editor-context.js';
 import { useDocumentTitle } from '../editor-hooks.js';
 import { useScaleButton } from './use-scale-button.js';

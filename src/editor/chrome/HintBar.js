@@ -2,12 +2,12 @@ import Check from 'lucide-react-native/icons/check';
 import Magnet from 'lucide-react-native/icons/magnet';
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../ui/Button.js';
-import { SegmentedControl } from '../../ui/SegmentedControl.js';
-import { StatusLine } from '../../ui/StatusLine.js';
+import { Button } from '../../ui/controls/Button.js';
+import { SegmentedControl } from '../../ui/controls/SegmentedControl.js';
+import { useLayout } from '../../ui/layout/use-layout.js';
+import { StatusLine } from '../../ui/status/StatusLine.js';
 import { Text } from '../../ui/Text.js';
 import { colors, spacing, TOUCH_TARGET_PX } from '../../ui/theme.js';
-import { useLayout } from '../../ui/use-layout.js';
 import { useEditor, useEditorState } from '../editor-context.js';
 
 const ORIENTATION_OPTIONS = [

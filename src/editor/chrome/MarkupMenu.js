@@ -3,7 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Menu } from '../../ui/Menu.js';
+import { Menu } from '../../ui/overlays/Menu.js';
 import { TOUCH_TARGET_PX } from '../../ui/theme.js';
 import { useEditor, useEditorState } from '../editor-context.js';
 

@@ -3,10 +3,11 @@ import Images from 'lucide-react-native/icons/images';
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { preparePhoto } from '../../markups/photos/prepare-photo.js';
-import { Menu, useMenu } from '../../ui/Menu.js';
+import { Menu } from '../../ui/overlays/Menu.js';
+import { showToast } from '../../ui/overlays/toast.js';
+import { useMenu } from '../../ui/overlays/use-menu.js';
 import { useServices } from '../../ui/services-context.js';
 import { colors } from '../../ui/theme.js';
-import { showToast } from '../../ui/toast.js';
 import { useEditor } from '../editor-context.js';
 import { ToolButton } from './ToolButton.js';
 
@@ -57,11 +58,11 @@ export function PhotoButton() {
         ref={menu.anchorRef}
         toolId="photo"
         aria-busy={isLoading}
-        onOpenChooser={menu.open}
+        onOpenChooser={menu.openMenu}
       >
         {isLoading ? <ActivityIndicator color={colors.accent} /> : null}
       </ToolButton>
-      <Menu anchor={menu.anchor} items={items} onClose={menu.close} />
+      <Menu anchor={menu.anchor} items={items} onClose={menu.closeMenu} />
     </>
   );
 }

@@ -1,7 +1,7 @@
-import { Button } from '../../ui/Button.js';
-import { Dialog } from '../../ui/Dialog.js';
-import { ListGroup } from '../../ui/ListGroup.js';
-import { ListRow } from '../../ui/ListRow.js';
+import { Button } from '../../ui/controls/Button.js';
+import { ListGroup } from '../../ui/layout/ListGroup.js';
+import { ListRow } from '../../ui/layout/ListRow.js';
+import { Dialog } from '../../ui/overlays/Dialog.js';
 import { Text } from '../../ui/Text.js';
 import { useEditor, useEditorState } from '../editor-context.js';
 import { summarizeScale } from '../panels/scale/scale-text.js';

@@ -3,10 +3,10 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Ruler from 'lucide-react-native/icons/ruler';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
+import { Touchable } from '../../ui/controls/Touchable.js';
 import { Icon } from '../../ui/Icon.js';
 import { Text } from '../../ui/Text.js';
 import { colors, radii, spacing, TOUCH_TARGET_PX } from '../../ui/theme.js';
-import { Touchable } from '../../ui/Touchable.js';
 import { useScaleButton } from './use-scale-button.js';
 
 const MEASURABLE_ICON = { icon: BadgeCheck, color: 'successOnDark' };

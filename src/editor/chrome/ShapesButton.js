@@ -1,6 +1,7 @@
 import Palette from 'lucide-react-native/icons/palette';
 import Shapes from 'lucide-react-native/icons/shapes';
-import { Menu, useMenu } from '../../ui/Menu.js';
+import { Menu } from '../../ui/overlays/Menu.js';
+import { useMenu } from '../../ui/overlays/use-menu.js';
 import { useEditor, useEditorState } from '../editor-context.js';
 import { TOOL_ICONS, TOOL_LABELS } from './tool-bar-items.js';
 import { ToolButton } from './ToolButton.js';
@@ -32,12 +33,12 @@ export function ShapesButton() {
         toolId={activeShapeId ?? SHAPE_TOOL_IDS[0]}
         label="Shapes"
         icon={TOOL_ICONS[activeShapeId] ?? Shapes}
-        onOpenChooser={menu.open}
+        onOpenChooser={menu.openMenu}
       />
       <Menu
         anchor={menu.anchor}
         items={activeShapeId ? [...items, styleItem] : items}
-        onClose={menu.close}
+        onClose={menu.closeMenu}
       />
     </>
   );

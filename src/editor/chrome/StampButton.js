@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { STAMPS } from '../../markups/kinds/stamp.js';
-import { ActionSheet } from '../../ui/ActionSheet.js';
+import { Touchable } from '../../ui/controls/Touchable.js';
+import { ActionSheet } from '../../ui/overlays/ActionSheet.js';
 import { Text } from '../../ui/Text.js';
 import { radii, spacing } from '../../ui/theme.js';
-import { Touchable } from '../../ui/Touchable.js';
 import { useEditor, useEditorState } from '../editor-context.js';
 import { ToolButton } from './ToolButton.js';
 

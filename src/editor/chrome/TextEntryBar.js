@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../ui/Button.js';
-import { InputBox } from '../../ui/InputBox.js';
+import { Button } from '../../ui/controls/Button.js';
+import { InputBox } from '../../ui/fields/InputBox.js';
 import { colors, spacing } from '../../ui/theme.js';
 import { useEditor, useEditorState } from '../editor-context.js';
 

@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useLayout } from '../../ui/layout/use-layout.js';
 import { colors, spacing } from '../../ui/theme.js';
-import { useLayout } from '../../ui/use-layout.js';
 import { useEditor, useEditorState } from '../editor-context.js';
 import { useStyleTarget } from '../editor-hooks.js';
 import { ColorDot } from '../panels/style/ColorDot.js';

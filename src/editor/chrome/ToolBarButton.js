@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
+import { Touchable } from '../../ui/controls/Touchable.js';
 import { Icon } from '../../ui/Icon.js';
+import { useLayout } from '../../ui/layout/use-layout.js';
 import { Text } from '../../ui/Text.js';
 import { colors, radii, spacing, TOUCH_TARGET_PX } from '../../ui/theme.js';
-import { Touchable } from '../../ui/Touchable.js';
-import { useLayout } from '../../ui/use-layout.js';
 
 // Below this window width a tablet gets narrower buttons, so that every tool fits in portrait.
 const DENSE_BREAKPOINT_PX = 1100;

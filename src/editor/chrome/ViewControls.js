@@ -6,14 +6,14 @@ import PenTool from 'lucide-react-native/icons/pen-tool';
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from '../../ui/Button.js';
-import { Card } from '../../ui/Card.js';
-import { Chip } from '../../ui/Chip.js';
-import { IconButton } from '../../ui/IconButton.js';
+import { Button } from '../../ui/controls/Button.js';
+import { Chip } from '../../ui/controls/Chip.js';
+import { IconButton } from '../../ui/controls/IconButton.js';
+import { Touchable } from '../../ui/controls/Touchable.js';
+import { Card } from '../../ui/layout/Card.js';
+import { useLayout } from '../../ui/layout/use-layout.js';
 import { Text } from '../../ui/Text.js';
 import { radii, shadows, spacing, TOUCH_TARGET_PX } from '../../ui/theme.js';
-import { Touchable } from '../../ui/Touchable.js';
-import { useLayout } from '../../ui/use-layout.js';
 import { useEditor, useEditorState } from '../editor-context.js';
 
 /**

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { setToastInset } from '../../ui/toast.js';
+import { setToastInset } from '../../ui/overlays/toast.js';
 import { useEditor } from '../editor-context.js';
 
 /**

@@ -1,6 +1,6 @@
 import { FlatList, StyleSheet } from 'react-native';
-import { Card } from '../../ui/Card.js';
-import { Separator } from '../../ui/Separator.js';
+import { Card } from '../../ui/layout/Card.js';
+import { Separator } from '../../ui/layout/Separator.js';
 
 /** A virtualized `ListGroup`: as tall as its rows, until it has to scroll. */
 export function CardList(listProps) {

@@ -1,7 +1,7 @@
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { Icon } from '../../ui/Icon.js';
-import { ListRow } from '../../ui/ListRow.js';
+import { ListRow } from '../../ui/layout/ListRow.js';
 import { Text } from '../../ui/Text.js';
 
 export function CheckboxRow({ title, detail, isChecked, onPress }) {

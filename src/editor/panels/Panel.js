@@ -1,8 +1,8 @@
 import { Children } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { SheetHeader } from '../../ui/SheetHeader.js';
+import { SheetHeader } from '../../ui/layout/SheetHeader.js';
+import { useLayout } from '../../ui/layout/use-layout.js';
 import { spacing } from '../../ui/theme.js';
-import { useLayout } from '../../ui/use-layout.js';
 import { useEditor } from '../editor-context.js';
 
 /**

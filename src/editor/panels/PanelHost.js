@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayout } from '../../ui/layout/use-layout.js';
 import { colors, radii, shadows } from '../../ui/theme.js';
-import { useLayout } from '../../ui/use-layout.js';
 import { useEditor, useEditorState } from '../editor-context.js';
 import { DragHandle } from './DragHandle.js';
 import { Inspector } from './inspector/Inspector.js';

@@ -1,12 +1,12 @@
 import { memo, useCallback, useMemo, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { CountBadge } from '../../ui/CountBadge.js';
+import { Touchable } from '../../ui/controls/Touchable.js';
 import { formatCount } from '../../ui/format-count.js';
+import { useLayout } from '../../ui/layout/use-layout.js';
+import { CountBadge } from '../../ui/status/CountBadge.js';
 import { Text } from '../../ui/Text.js';
 import { colors, radii, spacing } from '../../ui/theme.js';
 import { Thumbnail } from '../../ui/Thumbnail.js';
-import { Touchable } from '../../ui/Touchable.js';
-import { useLayout } from '../../ui/use-layout.js';
 import {
   useDocumentState,
   useEditor,

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../ui/Button.js';
-import { ProgressBar } from '../../ui/ProgressBar.js';
+import { Button } from '../../ui/controls/Button.js';
+import { ProgressBar } from '../../ui/status/ProgressBar.js';
 import { Text } from '../../ui/Text.js';
 import { spacing } from '../../ui/theme.js';
 

@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { EmptyState } from '../../ui/EmptyState.js';
+import { EmptyState } from '../../ui/status/EmptyState.js';
 import { colors } from '../../ui/theme.js';
 import { useEditor, useEditorState } from '../editor-context.js';
 import { SheetCanvas } from './SheetCanvas.js';

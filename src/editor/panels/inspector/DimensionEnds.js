@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getEndNames } from '../../../markups/dimension-summary.js';
-import { Badge } from '../../../ui/Badge.js';
-import { ListGroup } from '../../../ui/ListGroup.js';
-import { ListRow } from '../../../ui/ListRow.js';
-import { Section } from '../../../ui/Section.js';
+import { Slider } from '../../../ui/controls/Slider.js';
+import { ListGroup } from '../../../ui/layout/ListGroup.js';
+import { ListRow } from '../../../ui/layout/ListRow.js';
+import { Section } from '../../../ui/layout/Section.js';
 import { useServices } from '../../../ui/services-context.js';
-import { Slider } from '../../../ui/Slider.js';
+import { Badge } from '../../../ui/status/Badge.js';
 import { Text } from '../../../ui/Text.js';
 import { spacing } from '../../../ui/theme.js';
 import { useEditor } from '../../editor-context.js';

@@ -4,8 +4,8 @@ import {
   formatDNumber,
   summarizeDimension,
 } from '../../../markups/dimension-summary.js';
-import { Button } from '../../../ui/Button.js';
-import { useLayout } from '../../../ui/use-layout.js';
+import { Button } from '../../../ui/controls/Button.js';
+import { useLayout } from '../../../ui/layout/use-layout.js';
 import { useEditor, useEditorState } from '../../editor-context.js';
 import { Panel, PanelColumns } from '../Panel.js';
 import { CapControl } from '../style/CapControl.js';

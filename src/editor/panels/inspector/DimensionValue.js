@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { formatLeadingValue } from '../../../markups/dimension-summary.js';
-import { Badge } from '../../../ui/Badge.js';
-import { Notice } from '../../../ui/Notice.js';
+import { Badge } from '../../../ui/status/Badge.js';
+import { Notice } from '../../../ui/status/Notice.js';
 import { Text } from '../../../ui/Text.js';
 import { spacing, tones } from '../../../ui/theme.js';
 import { useUnits } from '../../editor-hooks.js';

@@ -1,8 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { END_TAGS, getEndNames } from '../../../markups/dimension-summary.js';
-import { ListGroup } from '../../../ui/ListGroup.js';
-import { ListRow } from '../../../ui/ListRow.js';
+import { ListGroup } from '../../../ui/layout/ListGroup.js';
+import { ListRow } from '../../../ui/layout/ListRow.js';
 import { useEditor } from '../../editor-context.js';
 import { CheckboxRow, toggleValue } from '../CheckboxRow.js';
 import { Panel } from '../Panel.js';

@@ -1,6 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
-import { IconButton } from '../../../ui/IconButton.js';
+import { IconButton } from '../../../ui/controls/IconButton.js';
 import { useEditor } from '../../editor-context.js';
 
 export function MarkupActions({ markupId }) {

@@ -1,4 +1,4 @@
-import { PromptDialog } from '../../../ui/PromptDialog.js';
+import { PromptDialog } from '../../../ui/overlays/PromptDialog.js';
 
 const MAX_NAME_LENGTH = 40;
 

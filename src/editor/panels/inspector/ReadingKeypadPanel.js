@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatReading } from '../../../markups/dimension-summary.js';
-import { Button } from '../../../ui/Button.js';
-import { SegmentedControl } from '../../../ui/SegmentedControl.js';
+import { Button } from '../../../ui/controls/Button.js';
+import { SegmentedControl } from '../../../ui/controls/SegmentedControl.js';
 import { spacing } from '../../../ui/theme.js';
 import { useEditor } from '../../editor-context.js';
 import { useUnits } from '../../editor-hooks.js';

@@ -5,8 +5,9 @@ import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { formatReading } from '../../../markups/dimension-summary.js';
-import { ListRow } from '../../../ui/ListRow.js';
-import { Menu, useMenu } from '../../../ui/Menu.js';
+import { ListRow } from '../../../ui/layout/ListRow.js';
+import { Menu } from '../../../ui/overlays/Menu.js';
+import { useMenu } from '../../../ui/overlays/use-menu.js';
 import { Text } from '../../../ui/Text.js';
 import { useEditor } from '../../editor-context.js';
 import { useUnits } from '../../editor-hooks.js';
@@ -72,12 +73,12 @@ export function ReadingRow({ dimension, reading, isFlagged, onRetype }) {
             {valueText}
           </Text>
         }
-        onPress={reading.source === 'measured' ? undefined : menu.open}
+        onPress={reading.source === 'measured' ? undefined : menu.openMenu}
       />
       <Menu
         anchor={menu.anchor}
         items={isTyped ? typedItems : [deleteItem]}
-        onClose={menu.close}
+        onClose={menu.closeMenu}
       />
       <ReadingLabelDialog
         isVisible={isRenaming}

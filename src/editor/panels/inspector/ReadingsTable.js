@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
-import { ListGroup } from '../../../ui/ListGroup.js';
-import { ListRow } from '../../../ui/ListRow.js';
+import { ListGroup } from '../../../ui/layout/ListGroup.js';
+import { ListRow } from '../../../ui/layout/ListRow.js';
 import { Text } from '../../../ui/Text.js';
 import { colors, spacing } from '../../../ui/theme.js';
 import {

@@ -1,8 +1,8 @@
 import Ruler from 'lucide-react-native/icons/ruler';
 import { hasScaleConflict } from '../../../markups/markup.js';
 import { formatScale, isMeasurable } from '../../../scale/scale.js';
-import { Notice } from '../../../ui/Notice.js';
-import { StatusLine } from '../../../ui/StatusLine.js';
+import { Notice } from '../../../ui/status/Notice.js';
+import { StatusLine } from '../../../ui/status/StatusLine.js';
 import { useSheetScale } from '../../editor-hooks.js';
 
 /** Names the scale of a measurement, and warns if the sheet has another one at its points. */

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { showToast } from '../../../ui/overlays/toast.js';
 import { useServices } from '../../../ui/services-context.js';
-import { showToast } from '../../../ui/toast.js';
 import { useEditor } from '../../editor-context.js';
 import { parseEntry } from '../keypad/length-entry.js';
 import { useLengthEntry } from '../keypad/use-length-entry.js';

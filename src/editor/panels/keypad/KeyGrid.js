@@ -1,11 +1,11 @@
 import Delete from 'lucide-react-native/icons/delete';
 import { StyleSheet, View } from 'react-native';
+import { Touchable } from '../../../ui/controls/Touchable.js';
 import { Icon } from '../../../ui/Icon.js';
-import { splitIntoRows } from '../../../ui/split-into-rows.js';
+import { splitIntoRows } from '../../../ui/layout/split-into-rows.js';
+import { useLayout } from '../../../ui/layout/use-layout.js';
 import { Text } from '../../../ui/Text.js';
 import { colors, radii, TOUCH_TARGET_PX } from '../../../ui/theme.js';
-import { Touchable } from '../../../ui/Touchable.js';
-import { useLayout } from '../../../ui/use-layout.js';
 import { BACKSPACE_KEY } from './keypad-keys.js';
 
 // Half the gap between keys. It belongs to the touch target, so no tap falls between two keys.

@@ -1,8 +1,8 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FieldError } from '../../../ui/FieldError.js';
+import { FieldError } from '../../../ui/fields/FieldError.js';
+import { useLayout } from '../../../ui/layout/use-layout.js';
 import { spacing } from '../../../ui/theme.js';
-import { useLayout } from '../../../ui/use-layout.js';
 import { useUnits } from '../../editor-hooks.js';
 import { KeyGrid } from './KeyGrid.js';
 import { getDigitKeys, getFractionKeys } from './keypad-keys.js';

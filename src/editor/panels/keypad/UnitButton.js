@@ -1,4 +1,4 @@
-import { InlineAction } from '../../../ui/InlineAction.js';
+import { InlineAction } from '../../../ui/controls/InlineAction.js';
 
 /** Switches the keypad between imperial and metric, for a tape or a sheet in the other system. */
 export function UnitButton({ entry }) {

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { formatScale } from '../../../scale/scale.js';
-import { Button } from '../../../ui/Button.js';
-import { FieldError } from '../../../ui/FieldError.js';
+import { Button } from '../../../ui/controls/Button.js';
+import { InlineAction } from '../../../ui/controls/InlineAction.js';
+import { FieldError } from '../../../ui/fields/FieldError.js';
 import { formatCount } from '../../../ui/format-count.js';
-import { InlineAction } from '../../../ui/InlineAction.js';
+import { useCancellableTask } from '../../../ui/hooks/use-cancellable-task.js';
+import { showToast } from '../../../ui/overlays/toast.js';
 import { Text } from '../../../ui/Text.js';
-import { showToast } from '../../../ui/toast.js';
-import { useCancellableTask } from '../../../ui/use-cancellable-task.js';
 import {
   useDocumentState,
   useEditor,

@@ -1,4 +1,4 @@
-import { Button } from '../../../ui/Button.js';
+import { Button } from '../../../ui/controls/Button.js';
 import { POINTS_TOO_CLOSE_TEXT } from '../../controller/scale-messages.js';
 import { useEditor } from '../../editor-context.js';
 import { LengthKeypad } from '../keypad/LengthKeypad.js';

@@ -1,10 +1,10 @@
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import Trash from 'lucide-react-native/icons/trash';
 import { formatScale } from '../../../scale/scale.js';
-import { Button } from '../../../ui/Button.js';
-import { ListGroup } from '../../../ui/ListGroup.js';
-import { ListRow } from '../../../ui/ListRow.js';
-import { Notice } from '../../../ui/Notice.js';
+import { Button } from '../../../ui/controls/Button.js';
+import { ListGroup } from '../../../ui/layout/ListGroup.js';
+import { ListRow } from '../../../ui/layout/ListRow.js';
+import { Notice } from '../../../ui/status/Notice.js';
 import { Text } from '../../../ui/Text.js';
 import { useEditor } from '../../editor-context.js';
 import { useSheetScale } from '../../editor-hooks.js';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { isMeasurable, NOT_TO_SCALE } from '../../../scale/scale.js';
 import { listScales } from '../../../scale/sheet-scale.js';
-import { Button } from '../../../ui/Button.js';
-import { Notice } from '../../../ui/Notice.js';
-import { SegmentedControl } from '../../../ui/SegmentedControl.js';
-import { useLayout } from '../../../ui/use-layout.js';
+import { Button } from '../../../ui/controls/Button.js';
+import { SegmentedControl } from '../../../ui/controls/SegmentedControl.js';
+import { useLayout } from '../../../ui/layout/use-layout.js';
+import { Notice } from '../../../ui/status/Notice.js';
 import { useEditor, useEditorState } from '../../editor-context.js';
 import { useSheetScale } from '../../editor-hooks.js';
 import { Panel } from '../Panel.js';

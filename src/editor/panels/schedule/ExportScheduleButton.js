@@ -1,9 +1,9 @@
 import Share from 'lucide-react-native/icons/share';
 import { buildScheduleCsv } from '../../../markups/schedule.js';
-import { Button } from '../../../ui/Button.js';
-import { FieldError } from '../../../ui/FieldError.js';
+import { Button } from '../../../ui/controls/Button.js';
+import { FieldError } from '../../../ui/fields/FieldError.js';
+import { useCancellableTask } from '../../../ui/hooks/use-cancellable-task.js';
 import { useServices } from '../../../ui/services-context.js';
-import { useCancellableTask } from '../../../ui/use-cancellable-task.js';
 import { useWorkspace } from '../../../ui/workspace-context.js';
 import { useEditor } from '../../editor-context.js';
 import { useUnits } from '../../editor-hooks.js';

@@ -1,5 +1,5 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import { EmptyState } from '../../../ui/EmptyState.js';
+import { EmptyState } from '../../../ui/status/EmptyState.js';
 import { useEditor, useEditorState } from '../../editor-context.js';
 import { KIND_ICONS } from '../../kind-icons.js';
 

@@ -5,8 +5,8 @@ import {
   buildMarkupRows,
   buildScheduleRows,
 } from '../../../markups/schedule.js';
-import { ProgressBar } from '../../../ui/ProgressBar.js';
-import { SegmentedControl } from '../../../ui/SegmentedControl.js';
+import { SegmentedControl } from '../../../ui/controls/SegmentedControl.js';
+import { ProgressBar } from '../../../ui/status/ProgressBar.js';
 import { useDocumentState, useEditor } from '../../editor-context.js';
 import { useUnits } from '../../editor-hooks.js';
 import { CardList } from '../CardList.js';

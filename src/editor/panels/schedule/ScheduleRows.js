@@ -4,11 +4,11 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SCALE_CONFLICT_TEXT } from '../../../canvas/badges.js';
 import { hasScaleConflict } from '../../../markups/markup.js';
-import { Badge } from '../../../ui/Badge.js';
+import { Touchable } from '../../../ui/controls/Touchable.js';
 import { Icon } from '../../../ui/Icon.js';
+import { Badge } from '../../../ui/status/Badge.js';
 import { Text } from '../../../ui/Text.js';
 import { colors, spacing } from '../../../ui/theme.js';
-import { Touchable } from '../../../ui/Touchable.js';
 import {
   useDocumentState,
   useEditor,

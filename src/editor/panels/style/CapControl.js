@@ -1,7 +1,7 @@
 import Svg, { Path } from 'react-native-svg';
 import { CAP_STYLES } from '../../../markups/line-caps.js';
-import { Section } from '../../../ui/Section.js';
-import { SegmentedControl } from '../../../ui/SegmentedControl.js';
+import { SegmentedControl } from '../../../ui/controls/SegmentedControl.js';
+import { Section } from '../../../ui/layout/Section.js';
 
 const LINES_PATH = 'M6 3v14M6 10h26';
 const CAP_ICONS = {

@@ -2,11 +2,11 @@ import Palette from 'lucide-react-native/icons/palette';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ColorPicker from 'react-native-wheel-color-picker';
-import { ActionSheet } from '../../../ui/ActionSheet.js';
-import { Button } from '../../../ui/Button.js';
-import { Section } from '../../../ui/Section.js';
+import { Button } from '../../../ui/controls/Button.js';
+import { Touchable } from '../../../ui/controls/Touchable.js';
+import { Section } from '../../../ui/layout/Section.js';
+import { ActionSheet } from '../../../ui/overlays/ActionSheet.js';
 import { spacing, TOUCH_TARGET_PX } from '../../../ui/theme.js';
-import { Touchable } from '../../../ui/Touchable.js';
 import { ColorDot } from './ColorDot.js';
 import { SWATCHES } from './style-options.js';
 

@@ -1,10 +1,10 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet } from 'react-native';
 import { getStyleFields } from '../../../markups/kind-registry.js';
+import { Slider } from '../../../ui/controls/Slider.js';
 import { Icon } from '../../../ui/Icon.js';
-import { ListGroup } from '../../../ui/ListGroup.js';
-import { ListRow } from '../../../ui/ListRow.js';
-import { Slider } from '../../../ui/Slider.js';
+import { ListGroup } from '../../../ui/layout/ListGroup.js';
+import { ListRow } from '../../../ui/layout/ListRow.js';
 import { Text } from '../../../ui/Text.js';
 import { useEditor, useEditorState } from '../../editor-context.js';
 import { useStyleTarget } from '../../editor-hooks.js';

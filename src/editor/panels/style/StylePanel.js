@@ -1,6 +1,6 @@
 import Palette from 'lucide-react-native/icons/palette';
 import { getKindLabel } from '../../../markups/kind-registry.js';
-import { EmptyState } from '../../../ui/EmptyState.js';
+import { EmptyState } from '../../../ui/status/EmptyState.js';
 import { useStyleTarget } from '../../editor-hooks.js';
 import { Panel } from '../Panel.js';
 import { StyleControls } from './StyleControls.js';

@@ -1,8 +1,0 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { StatusLine } from './StatusLine.js';
-
-export function FieldError({ message }) {
-  return message ? (
-    <StatusLine role="alert" icon={CircleAlert} color="danger" text={message} />
-  ) : null;
-}

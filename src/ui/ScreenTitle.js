@@ -1,5 +1,0 @@
-import { Text } from './Text.js';
-
-export function ScreenTitle(textProps) {
-  return <Text role="heading" variant="title" {...textProps} />;
-}
