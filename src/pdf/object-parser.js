@@ -174,11 +174,12 @@ class ObjectParser {
     const { bytes } = this;
     let openCount = 0;
     for (let offset = this.offset; offset < bytes.length; offset++) {
-      if (bytes[offset] === BACKSLASH) {
+      const byte = bytes[offset];
+      if (byte === BACKSLASH) {
         offset++;
-      } else if (bytes[offset] === STRING_START) {
+      } else if (byte === STRING_START) {
         openCount++;
-      } else if (bytes[offset] === STRING_END && --openCount === 0) {
+      } else if (byte === STRING_END && --openCount === 0) {
         return PDFString.of(this.readDelimitedText(offset));
       }
     }

@@ -14,7 +14,11 @@ import {
 import { getBoundingRect } from '../geometry/rect.js';
 import { decodeTextString } from './text-strings.js';
 
+// Printable ASCII without the backslash. Such a string has no escape and no byte order mark.
+const PLAIN_TEXT_PATTERN = /^[ -[\]-~]*$/;
+
 const namesByText = new Map();
+const textsByName = new Map();
 
 /** PDFName.of without its regular expression on repeated calls. */
 export function toPdfName(text) {
@@ -25,6 +29,14 @@ export function toPdfName(text) {
     namesByText.set(text, name);
   }
   return name;
+}
+
+/** PDFName.decodeText, computed once per name. */
+function decodeName(name) {
+  if (!textsByName.has(name)) {
+    textsByName.set(name, name.decodeText());
+  }
+  return textsByName.get(name);
 }
 
 export function asDict(object) {
@@ -39,7 +51,7 @@ export const asNumber = object =>
 
 /** Returns the name without its slash. */
 export const asName = object =>
-  object instanceof PDFName ? object.decodeText() : undefined;
+  object instanceof PDFName ? decodeName(object) : undefined;
 
 export const asBytes = object =>
   object instanceof PDFString || object instanceof PDFHexString
@@ -47,6 +59,12 @@ export const asBytes = object =>
     : undefined;
 
 export function asText(object) {
+  if (
+    object instanceof PDFString &&
+    PLAIN_TEXT_PATTERN.test(object.asString())
+  ) {
+    return object.asString();
+  }
   const bytes = asBytes(object);
   return bytes && decodeTextString(bytes);
 }
@@ -72,7 +90,7 @@ export const getEntry = (container, key) =>
 /** Returns [key, value] pairs with loaded references followed. */
 export function getEntries(container) {
   const dict = asDict(container);
-  return dict?.keys().map(key => [key.decodeText(), dict.lookup(key)]) ?? [];
+  return dict?.keys().map(key => [decodeName(key), dict.lookup(key)]) ?? [];
 }
 
 export const getDict = (container, key) => asDict(getEntry(container, key));

@@ -1,5 +1,5 @@
 // Writes a display list as a form XObject in page coordinates.
-import { encodeLatin1 } from '../../pdf/bytes.js';
+import { strToU8 } from 'fflate';
 import { encodeColor, roundNumber } from './entry-values.js';
 import { encodeGlyphString } from './font-objects.js';
 
@@ -80,7 +80,8 @@ export function createAppearanceStream({
         `q ${formatTransparency(item, addResource)}${ITEM_FORMATTERS[item.type](item, addResource, sharedObjects)} Q`,
     )
     .join('\n');
-  return context.stream(encodeLatin1(content), {
+  // The content is ASCII, and UTF-8 is the one encoding that the engine converts natively.
+  return context.stream(strToU8(content), {
     Type: 'XObject',
     Subtype: 'Form',
     BBox: rect,
