@@ -81,6 +81,18 @@ export async function openDocumentContent({
   const buildUpdate = (options = {}) =>
     enqueueTask(() => serializeState(options));
 
+  const isOpenedUpdate = async bytes =>
+    bytes.length === updateBytes.length &&
+    (await crypto.hashBytes(bytes)) === (await crypto.hashBytes(updateBytes));
+
+  /** Returns the store's current state as a file. If nothing has changed, that is `pdfFile`, whose objects are already parsed. */
+  async function openCurrentFile(options) {
+    const { updateBytes: currentBytes } = await buildUpdate(options);
+    return (await isOpenedUpdate(currentBytes))
+      ? pdfFile
+      : applyUpdate(basePdfFile, currentBytes);
+  }
+
   /** Makes the photos and desktop appearances of another revision's new `markups` drawable and savable here. */
   async function adoptResources({
     revisionPdfFile,
@@ -139,6 +151,7 @@ export async function openDocumentContent({
     loadPage,
     isFullyLoaded: () => loadedPagesByIndex.size === pdfFile.pageCount,
     buildUpdate,
+    openCurrentFile,
     readRevisionContent,
   };
 }

@@ -6,7 +6,6 @@ import { copyVerifiedFile } from './file-verification.js';
 import { buildFlattenedOverlay } from './flatten-document.js';
 import { createProgressStages } from './progress.js';
 import { ignoreError, toStorageError } from './storage-errors.js';
-import { applyUpdate } from './working-copy.js';
 
 export const EXPORT_WARNING_BYTE_COUNT = 200_000_000;
 
@@ -22,7 +21,7 @@ function toFileName(title) {
 
 /** Writes files for the share sheet, each in a directory of its own so that its name can be the title. */
 export function createExporter({ storage, sessions }) {
-  const { services, paths, records, workingCopies } = storage;
+  const { services, paths, records } = storage;
   const { fileSystem, crypto } = services;
   const directories = [];
 
@@ -56,13 +55,11 @@ export function createExporter({ storage, sessions }) {
   async function writeCompactedFile({ id, path, mode, onProgress, signal }) {
     const isEditable = mode === 'editable';
     const getStageReporter = createProgressStages(onProgress);
-    const { version, updateBytes } = await sessions.readCurrentVersion(id, {
+    const pdfFile = await sessions.openCurrentFile(id, {
       isAppearanceRequired: mode === 'flattened',
       onProgress: getStageReporter(0, 0.25),
       signal,
     });
-    const basePdfFile = await workingCopies.openBase(version);
-    const pdfFile = await applyUpdate(basePdfFile, updateBytes);
     const overlay = isEditable
       ? await createCompactionOverlay({ pdfFile })
       : await buildFlattenedOverlay({

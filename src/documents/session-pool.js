@@ -69,13 +69,13 @@ export function createSessionPool({ storage, user, getUnits, store }) {
   const openDocument = documentId =>
     storage.enqueueDocumentTask(documentId, () => createHandle(documentId));
 
-  /** Returns { version, updateBytes } for what the editor would show: unsaved edits, and labels in the current units. */
-  async function readCurrentVersion(documentId, options) {
+  /** Returns the pdfFile of what the editor would show: unsaved edits, and labels in the current units. */
+  async function openCurrentFile(documentId, options) {
     const handle = await openDocument(documentId);
     const entry = entriesById.get(documentId);
     try {
       await handle.loadAllPages(options);
-      return await entry.readCurrentVersion(options);
+      return await entry.openCurrentFile(options);
     } finally {
       await handle.close();
     }
@@ -89,6 +89,6 @@ export function createSessionPool({ storage, user, getUnits, store }) {
     async saveOpenDocuments() {
       await Promise.allSettled([...entriesById.keys()].map(saveDocument));
     },
-    readCurrentVersion,
+    openCurrentFile,
   };
 }

@@ -38,7 +38,7 @@ function createSaver({ storage, documentId, document, content, version }) {
 
 /**
  * Opens the newest intact generation of a document. Returns the `session` that screens use,
- * `readCurrentVersion()` for exports, and `stopSession()`.
+ * `openCurrentFile()` for exports, and `stopSession()`.
  */
 export async function openSession({ storage, documentId, user, getUnits }) {
   const { services, records, workingCopies } = storage;
@@ -101,10 +101,7 @@ export async function openSession({ storage, documentId, user, getUnits }) {
           await readUpdateFile(fileSystem, updatePath),
         ),
     },
-    readCurrentVersion: async options => ({
-      version,
-      updateBytes: (await content.buildUpdate(options)).updateBytes,
-    }),
+    openCurrentFile: content.openCurrentFile,
     stopSession() {
       autosave.stopAutosave();
       preloader.stopPreloading();
