@@ -32,6 +32,21 @@ export const createStream = (content, dictionary = {}) =>
 export const createForm = (content, dictionary = {}) =>
   createStream(content, { Subtype: 'Form', BBox: LETTER_BOX, ...dictionary });
 
+/** Returns resources with `depth` levels of /Form. Each calls the next `callCount` times, and the last has `content`. */
+export function createNestedForms({ depth, callCount, content = '' }) {
+  const form =
+    depth === 1
+      ? createForm(content)
+      : createForm('/Form Do '.repeat(callCount), {
+          Resources: createNestedForms({
+            depth: depth - 1,
+            callCount,
+            content,
+          }),
+        });
+  return { XObject: { Form: form } };
+}
+
 /** Returns content-stream operators that show the Latin-1 `text` in Helvetica (/F1). */
 export function buildTextContent(
   text,

@@ -5,18 +5,9 @@ import { readFixtureLinework } from '../../test-utils/linework-fixtures.js';
 import {
   createForm,
   createIndirectObject,
+  createNestedForms,
   createStream,
 } from '../../test-utils/pdf-fixtures.js';
-
-function createNestedForms(depth, content) {
-  const form =
-    depth === 1
-      ? createForm('')
-      : createForm(content, {
-          Resources: createNestedForms(depth - 1, content),
-        });
-  return { XObject: { Form: form } };
-}
 
 function createCyclicLayer() {
   const terms = ['Not'];
@@ -26,7 +17,20 @@ function createCyclicLayer() {
 
 test.each([
   ['formDepth', '/Form Do', { XObject: { Form: createForm('/Form Do') } }],
-  ['formCallCount', '/Form Do', createNestedForms(10, '/Form Do '.repeat(50))],
+  [
+    'formCallCount',
+    '/Form Do',
+    createNestedForms({ depth: 10, callCount: 50 }),
+  ],
+  [
+    'contentByteCount',
+    '/Form Do',
+    createNestedForms({
+      depth: 3,
+      callCount: 100,
+      content: ' '.repeat(30_000),
+    }),
+  ],
   ['graphicsStateDepth', 'q '.repeat(10_001), {}],
   ['operandCount', '1 '.repeat(20_000), {}],
   ['clipPathCount', '0 0 m 500 0 l 0 500 l W n '.repeat(65), {}],
@@ -44,6 +48,19 @@ test.each([
     });
   },
 );
+
+test('paints each call of a repeated form once, despite the dry run', async () => {
+  const { segmentCount } = await readFixtureLinework({
+    content: '/Form Do',
+    resources: createNestedForms({
+      depth: 3,
+      callCount: 50,
+      content: '0 0 m 9 9 l S',
+    }),
+  });
+
+  expect(segmentCount).toBe(2500);
+});
 
 test('refuses a coordinate that overflows', async () => {
   await expect(

@@ -23,11 +23,12 @@ export function assertLimit(name, value) {
   assertWithinLimit(name, value, LIMITS[name]);
 }
 
-/** Returns `addToCount(amount)`, which throws once the total exceeds the limit called `name`. */
+/** Returns `addToCount(amount)`, which returns the total, and throws once it exceeds the limit called `name`. */
 export function createLimitedCounter(name) {
   let total = 0;
   return amount => {
     total += amount;
     assertWithinLimit(name, total, LIMITS[name]);
+    return total;
   };
 }

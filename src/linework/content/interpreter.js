@@ -4,6 +4,7 @@ import { asArray, getRawEntry } from '../../pdf/pdf-objects.js';
 import { createLimitedCounter } from '../limits.js';
 import { TextRunBuilder } from '../text/text-run-builder.js';
 import { readContentBytes } from './content-bytes.js';
+import { createDryRunFormCaller, createFormCaller } from './form-calls.js';
 import { createGraphicsState } from './graphics-state.js';
 import { INLINE_IMAGE_OPERATORS } from './images.js';
 import { MARKED_CONTENT_OPERATORS } from './optional-content.js';
@@ -74,20 +75,16 @@ async function executeContent(context, bytes) {
   context.path.discardPath();
 }
 
-/** Executes the page's content streams and resolves to the Scene that they paint. */
-export async function interpretPage({ pdfFile, page, signal, slicer }) {
+async function executePage({ sharedContext, page, bytes, callForm }) {
   const scene = new Scene();
   const context = {
     // Shared by the page and its forms.
-    pdfFile,
-    signal,
-    slicer,
+    ...sharedContext,
     scene,
     executeContent,
+    callForm,
     path: new PathBuilder(scene.segments),
     textRunBuilder: new TextRunBuilder(scene),
-    resourcesByName: new Map(),
-    resourcesByObject: new Map(),
     countContentBytes: createLimitedCounter('contentByteCount'),
     countFormCalls: createLimitedCounter('formCallCount'),
     // Owned by one content stream. A form works on a copy.
@@ -100,13 +97,32 @@ export async function interpretPage({ pdfFile, page, signal, slicer }) {
     lineMatrix: IDENTITY_MATRIX,
     lineAdvance: 0,
   };
+  await executeContent(context, bytes);
+  context.textRunBuilder.endRun();
+  return scene;
+}
+
+/** Executes the page's content streams and resolves to the Scene that they paint. */
+export async function interpretPage({ pdfFile, page, signal, slicer }) {
+  const sharedContext = {
+    pdfFile,
+    signal,
+    slicer,
+    resourcesByName: new Map(),
+    resourcesByObject: new Map(),
+  };
   const contents = await pdfFile.loadObjectGraph(
     getRawEntry(page.dict, 'Contents'),
   );
   const streams = (asArray(contents) ?? [contents]).filter(
     stream => stream instanceof PDFStream,
   );
-  await executeContent(context, await readContentBytes(context, streams));
-  context.textRunBuilder.endRun();
-  return scene;
+  const bytes = await readContentBytes(sharedContext, streams);
+  const pageContent = { sharedContext, page, bytes };
+  const callForm = createFormCaller({
+    pageByteCount: bytes.length,
+    executeDryRun: () =>
+      executePage({ ...pageContent, callForm: createDryRunFormCaller() }),
+  });
+  return executePage({ ...pageContent, callForm });
 }

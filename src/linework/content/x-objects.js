@@ -34,8 +34,7 @@ function createFormState(parentState, { matrix, boundingBox, isGroup }) {
   return state;
 }
 
-async function paintForm(context, form) {
-  if (form.isGroup && context.state.fillAlpha === 0) return;
+function executeForm(context, form) {
   const formDepth = context.formDepth + 1;
   assertLimit('formDepth', formDepth);
   context.countFormCalls(1);
@@ -46,7 +45,14 @@ async function paintForm(context, form) {
     state: createFormState(context.state, form),
     savedStates: [],
   };
-  await context.executeContent(formContext, form.bytes);
+  return context.executeContent(formContext, form.bytes);
+}
+
+function paintForm(context, form) {
+  const isTransparent = form.isGroup && context.state.fillAlpha === 0;
+  return isTransparent
+    ? undefined
+    : context.callForm(context, form, executeForm);
 }
 
 /** Returns the function that paints the XObject, or null if it affects no linework. */
