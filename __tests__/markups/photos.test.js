@@ -203,6 +203,37 @@ test('keeps the pixels of a PNG whose rows are filtered', async () => {
   expect(pixel).toEqual(expected.map(level => expect.closeTo(level, -1)));
 });
 
+describe.each([0, 1, 2, 3, 4])(
+  'an RGBA PNG with filter type %i',
+  filterType => {
+    function buildPngWithAlphas(alphas) {
+      const data = Buffer.from(alphas.flatMap(alpha => [9, 99, 199, alpha]));
+      return new Uint8Array(
+        PNG.sync.write({ width: 2, height: 2, data }, { filterType }),
+      );
+    }
+
+    test('gets no soft mask if it is opaque', async () => {
+      const photo = await prepareTestPhoto(
+        buildPngWithAlphas([255, 255, 255, 255]),
+      );
+
+      expect(photo.alphaStream).toBeUndefined();
+    });
+
+    test.each([0, 1, 2, 3])(
+      'gets a soft mask if pixel %i is translucent',
+      async pixelIndex => {
+        const alphas = [255, 255, 255, 255].with(pixelIndex, 254);
+
+        const photo = await prepareTestPhoto(buildPngWithAlphas(alphas));
+
+        expect(photo.alphaStream).toBeDefined();
+      },
+    );
+  },
+);
+
 test('returns the bytes of a transparent PNG after it is moved and saved again', async () => {
   const bytes = buildRgbaPng(4, 4, x => (x < 2 ? RED : CLEAR));
   const pdf = await savePhoto(bytes);

@@ -1,4 +1,4 @@
-import { deflateSync } from 'node:zlib';
+import { constants, deflateSync } from 'node:zlib';
 import { PDFRef } from '@cantoo/pdf-lib';
 import { createNodeFileSystem } from '../../dev/node/file-system.js';
 import { decodeLatin1 } from '../../src/pdf/bytes.js';
@@ -219,6 +219,21 @@ describe('streams', () => {
     );
 
     expect(decodedText === text).toBe(true);
+  });
+
+  test.each([
+    [
+      'lacks its final block',
+      deflateSync('hello', { finishFlush: constants.Z_SYNC_FLUSH }),
+    ],
+    [
+      'is followed by other bytes',
+      Buffer.concat([deflateSync('hello'), Buffer.alloc(20_000, 0xff)]),
+    ],
+  ])('inflates data that %s', async (description, data) => {
+    expect(
+      await readStreamText(formatStream(data, '/Filter /FlateDecode')),
+    ).toBe('hello');
   });
 
   test('follows an indirect /Length', async () => {

@@ -24,6 +24,15 @@ const PNG_PREDICTORS = [
   predictPaeth,
 ];
 
+/** Returns `predict(left, above, aboveLeft)` for a row's `filterType`. */
+export function getPngPredictor(filterType) {
+  const predict = PNG_PREDICTORS[filterType];
+  if (!predict) {
+    throw createMalformedError(`unknown PNG filterType ${filterType}`);
+  }
+  return predict;
+}
+
 /** Reverses the /Predictor of the /DecodeParms dictionary `parameters`. */
 export async function reversePredictor(bytes, parameters, slicer) {
   const predictor = getNumber(parameters, 'Predictor') ?? NO_PREDICTOR;
@@ -48,10 +57,7 @@ export async function reversePredictor(bytes, parameters, slicer) {
   let inputOffset = 0;
   for (let rowOffset = 0; rowOffset < output.length; rowOffset += rowLength) {
     const filterType = isTiff ? PNG_SUB_FILTER : bytes[inputOffset++];
-    const predict = PNG_PREDICTORS[filterType];
-    if (!predict) {
-      throw createMalformedError(`unknown PNG filterType ${filterType}`);
-    }
+    const predict = getPngPredictor(filterType);
     for (let offset = rowOffset; offset < rowOffset + rowLength; offset++) {
       const hasLeft = offset - pixelLength >= rowOffset;
       const left = hasLeft ? output[offset - pixelLength] : 0;

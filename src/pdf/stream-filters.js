@@ -1,5 +1,5 @@
 import { decodePDFRawStream, PDFRawStream } from '@cantoo/pdf-lib';
-import { Inflate } from 'fflate';
+import { Inflate, Z_NO_FLUSH, Z_SYNC_FLUSH } from 'pako';
 import { createTimeSlicer } from '../core/time-slicer.js';
 import { concatenateBytes } from './bytes.js';
 import { assertWithinLimit, createMalformedError } from './pdf-errors.js';
@@ -8,7 +8,7 @@ import { reversePredictor } from './predictors.js';
 
 export const MAX_STREAM_BYTE_COUNT = 128 * 1024 * 1024;
 const MAX_FILTER_COUNT = 8;
-const STEP_BYTE_COUNT = 16 * 1024;
+const STEP_BYTE_COUNT = 4 * 1024;
 const ZLIB_HEADER_BYTE_COUNT = 2;
 
 // A decoder is a function that returns the next decoded chunk, or null at the end.
@@ -16,17 +16,20 @@ const ZLIB_HEADER_BYTE_COUNT = 2;
 /** Like viewers, accepts data that lacks the final block or the checksum. */
 function createFlateDecoder(bytes) {
   let offset = ZLIB_HEADER_BYTE_COUNT;
-  let decodedChunk;
-  const inflater = new Inflate(chunk => {
-    decodedChunk = chunk;
-  });
+  const inflater = new Inflate({ raw: true });
   return () => {
     if (offset >= bytes.length) {
       return null;
     }
-    inflater.push(bytes.subarray(offset, offset + STEP_BYTE_COUNT));
+    const decodedChunks = [];
+    inflater.onData = chunk => decodedChunks.push(chunk);
+    const encodedChunk = bytes.subarray(offset, offset + STEP_BYTE_COUNT);
     offset += STEP_BYTE_COUNT;
-    return decodedChunk;
+    const flushMode = offset < bytes.length ? Z_NO_FLUSH : Z_SYNC_FLUSH;
+    if (!inflater.push(encodedChunk, flushMode)) {
+      throw new Error(inflater.msg);
+    }
+    return concatenateBytes(decodedChunks);
   };
 }
 

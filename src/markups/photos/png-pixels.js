@@ -4,9 +4,9 @@ import { reversePredictor } from '../../pdf/predictors.js';
 import { assertIntactImage } from './image-errors.js';
 
 export const PNG_PREDICTOR = 15;
+export const OPAQUE = 255;
 
 const RGBA_BYTE_COUNT = 4;
-const OPAQUE = 255;
 // Each pass is [startX, startY, stepX, stepY].
 const SEQUENTIAL_PASSES = [[0, 0, 1, 1]];
 const ADAM7_PASSES = [
@@ -21,6 +21,11 @@ const ADAM7_PASSES = [
 
 const getChannelCount = ({ colorCount, hasAlphaChannel }) =>
   colorCount + (hasAlphaChannel ? 1 : 0);
+
+export const splitRows = (bytes, rowCount, rowLength) =>
+  Array.from({ length: rowCount }, (_, y) =>
+    bytes.subarray(y * rowLength, (y + 1) * rowLength),
+  );
 
 function readSample(row, sampleIndex, bitDepth) {
   if (bitDepth === 16)
@@ -81,12 +86,7 @@ async function unfilterPass(filteredRows, { width, height }, png, slicer) {
     parameters,
     slicer,
   );
-  return {
-    byteCount,
-    rows: Array.from({ length: height }, (_, y) =>
-      samples.subarray(y * rowLength, (y + 1) * rowLength),
-    ),
-  };
+  return { byteCount, rows: splitRows(samples, height, rowLength) };
 }
 
 /** Returns the image as 8-bit RGBA rows, each preceded by the filter type 0. */
