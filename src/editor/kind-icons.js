@@ -6,7 +6,7 @@ import Monitor from 'lucide-react-native/icons/monitor';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Pentagon from 'lucide-react-native/icons/pentagon';
 import RulerDimensionLine from 'lucide-react-native/icons/ruler-dimension-line';
-import Square from 'lucide-react-native/icons/square';
+import RectangleHorizontal from 'lucide-react-native/icons/rectangle-horizontal';
 import Stamp from 'lucide-react-native/icons/stamp';
 import Tally5 from 'lucide-react-native/icons/tally-5';
 import Type from 'lucide-react-native/icons/type';
@@ -25,7 +25,7 @@ export const KIND_ICONS = {
   photo: Camera,
   polygon: Pentagon,
   polyline: Waypoints,
-  region: Square,
+  region: RectangleHorizontal,
   stamp: Stamp,
   text: Type,
 };

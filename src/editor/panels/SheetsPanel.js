@@ -51,9 +51,9 @@ export function SheetsPanel() {
   // `initialScrollIndex` would leave the rows above it blank in a list that is too short to scroll.
   function scrollToCurrentSheet() {
     const rowIndex = Math.floor(currentPageIndex / columnCount);
-    listRef.current.scrollToIndex({
-      index: rowIndex,
-      viewPosition: 0.5,
+    // The list may not know its height yet, so the row is not centred with `viewPosition`.
+    listRef.current.scrollToOffset({
+      offset: Math.max(rowIndex * ROW_HEIGHT_PX - ROW_HEIGHT_PX / 2, 0),
       animated: false,
     });
   }
