@@ -74,6 +74,7 @@ export function createSync({ services, user, library }) {
   let isStarted = false;
   let storedStatePromise;
   let unsubscribes = [];
+  let handoffUnsubscribes = [];
 
   async function loadStoredState() {
     // Without its records, the library would appear to lack every set's document.
@@ -83,10 +84,22 @@ export function createSync({ services, user, library }) {
     await loadActions();
   }
 
+  function stopListening() {
+    inbox.stopListening();
+    handoffUnsubscribes.splice(0).forEach(unsubscribe => unsubscribe());
+  }
+
+  function restartListening() {
+    stopListening();
+    inbox.startListening();
+    handoffUnsubscribes = handoff.startListening();
+  }
+
   function setOnline(isOnline) {
     if (isOnline && !store.getState().isOnline) {
-      backend.resumeConnection();
-      inbox.startListening();
+      // New listeners start from a full snapshot. A resumed one can miss later changes.
+      stopListening();
+      backend.resumeConnection().then(() => isStarted && restartListening());
     }
     store.setState({ isOnline });
   }
@@ -104,10 +117,9 @@ export function createSync({ services, user, library }) {
     if (!isStarted || store.getState().isRunning) {
       return;
     }
-    inbox.startListening();
+    restartListening();
     unsubscribes = [
-      inbox.stopListening,
-      ...handoff.startListening(),
+      stopListening,
       networkMonitor.subscribe(setOnline),
       backend.subscribeToAuthState(id =>
         store.setState({ isSignedIn: id === userId }),
