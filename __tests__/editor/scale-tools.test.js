@@ -59,6 +59,14 @@ describe('calibration', () => {
     await editor.applyCalibration(TEN_FEET);
   }
 
+  test('says that an unverified calibration covers the whole sheet', async () => {
+    const editor = await openEditor({ sheetScale: null });
+
+    await calibrateSheet(editor);
+
+    expect(editor.getLastToast().message).toMatch('covers the whole sheet');
+  });
+
   test('144 pt as 10 ft makes 72 pt measure 5 ft', async () => {
     const editor = await openEditor({ sheetScale: null });
     await calibrateSheet(editor);

@@ -50,7 +50,7 @@ export const describeContradictedClaim = claim => ({
   tone: 'danger',
 });
 
-export function describeCalibration(scale, check) {
+export function describeCalibration(scale, check, isWholeSheet) {
   const summary = `Calibrated to ${formatScale(scale)}.`;
   if (check.verdict === 'confirmed') {
     const evidence = formatDimensionCount(check.agreeingCount);
@@ -65,5 +65,9 @@ export function describeCalibration(scale, check) {
       tone: 'danger',
     };
   }
-  return { message: summary, tone: 'success' };
+  // Without readable dimensions, as on a scan, a view at another scale cannot be detected.
+  const message = isWholeSheet
+    ? `${summary} This covers the whole sheet. Add a region for any view at another scale.`
+    : summary;
+  return { message, tone: 'success' };
 }

@@ -116,11 +116,18 @@ export function createScaleActions(editor) {
       );
       return;
     }
-    const sheetScale = editor.getSheetScale();
+    const sheetScale = adoptCalibration({
+      analysis,
+      sheetScale: editor.getSheetScale(),
+      scale,
+    });
+    const isWholeSheet =
+      sheetScale.regions.length === 0 && !editor.getSelectedRegion();
+    const check = checkCalibration(analysis, scale);
     applyScale({
       scale,
-      sheetScale: adoptCalibration({ analysis, sheetScale, scale }),
-      notice: describeCalibration(scale, checkCalibration(analysis, scale)),
+      sheetScale,
+      notice: describeCalibration(scale, check, isWholeSheet),
     });
   }
 

@@ -52,7 +52,7 @@ export function describeVerdict({ verdict, dimensionCount, scale, paperSize }) {
     case 'confirmed':
       return `${formatDimensionCount(dimensionCount)} ${dimensionCount === 1 ? 'agrees' : 'agree'}`;
     case 'corrected':
-      return `${formatDimensionCount(dimensionCount)} agree at ${getPrintPercent(scale) ?? 100}%`;
+      return `${formatCount(dimensionCount, 'dimension')} agree at ${getPrintPercent(scale) ?? 100}% size`;
     case 'contradicted':
       return 'The printed dimensions disagree';
     case 'other-paper':
