@@ -6,13 +6,17 @@ import {
   doesSegmentCrossRect,
   transformRect,
 } from '../geometry/rect.js';
+import { INK_COLORS } from './colors.js';
 import { getDisplayListBounds } from './display-list.js';
 import { buildKindDisplayList, getMarkupBounds } from './markup.js';
 import { getCommandPoints } from './path-commands.js';
 
+// A label's white backdrop counts as text, so that no leader passes between its badge and its value.
 const listTextRects = items =>
   items
-    .filter(({ type }) => type === 'text')
+    .filter(
+      ({ type, fill }) => type === 'text' || fill?.color === INK_COLORS.white,
+    )
     .map(item => getDisplayListBounds([item], []));
 
 const listStrokedSegments = items =>
