@@ -41,7 +41,7 @@ export const DocumentTile = memo(function DocumentTile({
     state.failedSaveIds.includes(documentId),
   );
   const loadThumbnailPath = useCallback(
-    () => library.getThumbnailPath(documentId),
+    options => library.getThumbnailPath(documentId, options),
     [library, documentId],
   );
 
