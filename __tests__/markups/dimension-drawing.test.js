@@ -47,9 +47,9 @@ test.each([
     ['D1', `10'-6"`, `printed 10'-4" (+2")`],
   ],
   [
-    'the quiet flag',
+    'the printed value first if it is within plot accuracy',
     { readings: [createReading('captured', 126.125)] },
-    ['D1', `10'-6"`, `printed 10'-6 1/8" (within plot accuracy)`],
+    ['D1', `10'-6 1/8"`, `measures 10'-6" (within plot accuracy)`],
   ],
 ])('shows %s', (description, fields, expectedTexts) => {
   expect(listTexts(createTestDimension(fields))).toEqual(expectedTexts);

@@ -51,8 +51,8 @@ test('leads a row with the governing reading and its deviation', () => {
 });
 
 test.each([
-  [289.01, `10'-6"`, null],
-  [289.07, `10'-6 1/16"`, `printed 10'-6"`],
+  [289.07, `10'-6"`, null],
+  [289.19, `10'-6"`, `measures 10'-6 1/8"`],
 ])(
   'shows a captured span that ends at %d as %s beside %s',
   (endX, valueText, deviationText) => {

@@ -6,6 +6,7 @@ import {
   formatCaption,
   formatDNumber,
   formatLeadingValue,
+  formatMeasuredRemark,
   formatReading,
   formatSignedDeviation,
   summarizeDimension,
@@ -24,6 +25,8 @@ const LEADER_END_CLEARANCE_EM = 1.5;
 function formatComparison(summary, units) {
   const { drawingReading, deviation, isField } = summary;
   if (!drawingReading) return null;
+  if (deviation?.level === 'quiet')
+    return `${formatMeasuredRemark(summary, units)} (within plot accuracy)`;
   const valueText = formatReading(drawingReading, units);
   if (
     !isField &&
@@ -32,12 +35,9 @@ function formatComparison(summary, units) {
   )
     return null;
   const text = `${isField ? 'dwg' : 'printed'} ${valueText}`;
-  if (!deviation) return text;
-  const remark =
-    deviation.level === 'quiet'
-      ? 'within plot accuracy'
-      : formatSignedDeviation(summary, units);
-  return `${text} (${remark})`;
+  return deviation
+    ? `${text} (${formatSignedDeviation(summary, units)})`
+    : text;
 }
 
 export const createSmallLabel = (text, style) => ({

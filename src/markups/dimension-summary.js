@@ -30,18 +30,18 @@ function getToleranceMm(scale, readings) {
   return isMetric ? METRIC_TOLERANCE_MM : IMPERIAL_TOLERANCE_MM;
 }
 
-function getDeviation(leadingReading, reference, scale) {
-  if (!leadingReading || !reference) return null;
-  const deltaMm = leadingReading.lengthMm - reference.lengthMm;
+function getDeviation(comparedReading, reference, scale) {
+  if (!comparedReading || !reference) return null;
+  const deltaMm = comparedReading.lengthMm - reference.lengthMm;
   if (
     Math.abs(deltaMm) <=
-    getToleranceMm(scale, [leadingReading, reference]) + FLOAT_TOLERANCE_MM
+    getToleranceMm(scale, [comparedReading, reference]) + FLOAT_TOLERANCE_MM
   ) {
     return null;
   }
   // Plot accuracy excuses the sheet's own geometry, never a difference from the tape.
   const isWithinPlotAccuracy =
-    leadingReading.source === 'measured' &&
+    comparedReading.source === 'measured' &&
     Math.abs(deltaMm) < PLOT_ACCURACY_PT * MM_PER_POINT * scale.ratio;
   return {
     deltaMm,
@@ -52,7 +52,8 @@ function getDeviation(leadingReading, reference, scale) {
 
 /**
  * Derives everything that is shown about a dimension. The leading reading is the governing typed
- * one (the smallest, unless the user picked another), else the measured one, else the printed one.
+ * one (the smallest, unless the user picked another), else the printed one, else the measured one.
+ * The measured one also leads over a printed one that it contradicts by more than plot rounding.
  */
 export function summarizeDimension(markup) {
   const capturedReadings = markup.readings.filter(
@@ -68,9 +69,13 @@ export function summarizeDimension(markup) {
   const governingReading =
     typedReadings.find(({ id }) => id === markup.governingReadingId) ??
     sortedReadings[0];
-  const leadingReading =
+  const comparedReading =
     governingReading ?? measuredReading ?? capturedReadings[0] ?? null;
   const drawingReading = capturedReadings[0] ?? measuredReading;
+  const deviation = getDeviation(comparedReading, drawingReading, markup.scale);
+  const leadingReading =
+    governingReading ??
+    (deviation?.level === 'flagged' ? measuredReading : drawingReading);
   const smallestMm = sortedReadings[0]?.lengthMm ?? null;
   const largestMm = sortedReadings.at(-1)?.lengthMm ?? null;
   return {
@@ -79,6 +84,7 @@ export function summarizeDimension(markup) {
     measuredMm: measuredReading?.lengthMm ?? null,
     printedMm: capturedReadings[0]?.lengthMm ?? null,
     leadingReading,
+    comparedReading,
     drawingReading,
     readings: [...capturedReadings, measuredReading, ...typedReadings]
       .filter(Boolean)
@@ -89,7 +95,7 @@ export function summarizeDimension(markup) {
     smallestMm,
     largestMm,
     spreadMm: governingReading ? largestMm - smallestMm : null,
-    deviation: getDeviation(leadingReading, drawingReading, markup.scale),
+    deviation,
   };
 }
 
@@ -104,8 +110,13 @@ export const formatReading = ({ source, lengthMm }, units) =>
     ? formatLength(lengthMm, units)
     : formatExactLength(lengthMm, units);
 
-export const formatLeadingValue = ({ leadingReading }, units) =>
-  leadingReading ? formatReading(leadingReading, units) : 'No reading';
+/** A printed value that leads in place of the measured one is rounded like it. */
+export function formatLeadingValue({ lengthMm, isField, measuredMm }, units) {
+  if (lengthMm === null) return 'No reading';
+  return isField || measuredMm === null
+    ? formatExactLength(lengthMm, units)
+    : formatLength(lengthMm, units);
+}
 
 /** Returns the value as it reads on the sheet, such as `10'-5 5/8" FIELD`. */
 export const formatCaption = (summary, units) =>
@@ -116,13 +127,13 @@ export const formatCaption = (summary, units) =>
  * one is rounded, so that the three numbers add up. A deviation never rounds to zero.
  */
 export function getDisplayedDeltaMm(
-  { leadingReading, drawingReading, deviation },
+  { comparedReading, drawingReading, deviation },
   units,
 ) {
   const getDisplayedMm = ({ source, lengthMm }) =>
     source === 'measured' ? roundLength(lengthMm, units) : lengthMm;
   const deltaMm =
-    getDisplayedMm(leadingReading) - getDisplayedMm(drawingReading);
+    getDisplayedMm(comparedReading) - getDisplayedMm(drawingReading);
   return Math.abs(deltaMm) < METRIC_TOLERANCE_MM / 2
     ? deviation.deltaMm
     : deltaMm;
@@ -134,6 +145,10 @@ export const formatSignedDeviation = (summary, units) =>
     /^-/,
     '−',
   );
+
+/** Returns the measured value as it is shown beside a leading printed one, such as `measures 4'-5 5/8"`. */
+export const formatMeasuredRemark = ({ measuredMm }, units) =>
+  `measures ${formatLength(measuredMm, units)}`;
 
 /** Returns '' for a draft without a number. */
 export function formatDNumber({ dNumber, previousDNumber }) {

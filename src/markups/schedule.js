@@ -8,6 +8,7 @@ import {
 import {
   formatDNumber,
   formatLeadingValue,
+  formatMeasuredRemark,
   formatReading,
   formatSignedDeviation,
   getDisplayedDeltaMm,
@@ -36,16 +37,11 @@ const listDimensions = markups =>
     .filter(({ kind }) => kind === 'dimension')
     .sort((a, b) => a.dNumber - b.dNumber);
 
-/** Plot rounding below the deviation limit can still change the displayed value, so the row then gives the printed one. */
-function describePrintedValue({ isField, measuredMm, printedMm }, units) {
-  const isDisplayedDifferently =
-    !isField &&
-    measuredMm !== null &&
-    printedMm !== null &&
-    formatLength(measuredMm, units) !== formatLength(printedMm, units);
-  return isDisplayedDifferently
-    ? `printed ${formatExactLength(printedMm, units)}`
-    : null;
+function formatRowDeviation(summary, units) {
+  if (!summary.deviation) return null;
+  return summary.deviation.level === 'quiet'
+    ? formatMeasuredRemark(summary, units)
+    : formatSignedDeviation(summary, units);
 }
 
 const buildScheduleRow = memoizeByMarkup((markup, units) => {
@@ -59,9 +55,7 @@ const buildScheduleRow = memoizeByMarkup((markup, units) => {
     valueText: formatLeadingValue(summary, units),
     isField: summary.isField,
     tags: [...new Set(markup.legs.flatMap(({ tags }) => tags))],
-    deviationText: deviation
-      ? formatSignedDeviation(summary, units)
-      : describePrintedValue(summary, units),
+    deviationText: formatRowDeviation(summary, units),
     deviationLevel: deviation?.level ?? null,
     isFlagged: deviation?.level === 'flagged',
   };

@@ -12,9 +12,11 @@ const REFERENCE_NAMES = {
 export function describeDeviation(summary, units) {
   const { reference, level } = summary.deviation;
   const deltaMm = getDisplayedDeltaMm(summary, units);
-  const qualifier = level === 'quiet' ? ', within plot accuracy' : '';
+  // The printed value leads at the quiet level, so the sentence names what differs from it.
+  const [prefix, qualifier] =
+    level === 'quiet' ? ['Measures ', ', within plot accuracy'] : ['', ''];
   return {
-    amount: `${formatDifference(deltaMm, units)} ${deltaMm < 0 ? 'under' : 'over'}`,
+    amount: `${prefix}${formatDifference(deltaMm, units)} ${deltaMm < 0 ? 'under' : 'over'}`,
     comparison: `${REFERENCE_NAMES[reference]}${qualifier}.`,
   };
 }
