@@ -18,6 +18,7 @@ export function createTimeSlicer({ signal } = {}) {
   return {
     isSliceExpired: () => Date.now() >= sliceEndMs,
     async yieldToEventLoop() {
+      // A timer, although it waits for the next frame: docs/device.md lists why the alternatives block input.
       await new Promise(resolve => setTimeout(resolve, 0));
       throwIfAborted(signal);
       sliceEndMs = Date.now() + SLICE_DURATION_MS;
