@@ -2,6 +2,7 @@ import {
   buildInitialsBadges,
   buildScaleConflictBadges,
 } from '../../src/canvas/badges.js';
+import { createCoveredTextCounter } from '../../src/markups/label-obstacles.js';
 import { createScale } from '../../src/scale/scale.js';
 import { createSheetScale } from '../../src/scale/sheet-scale.js';
 import {
@@ -13,6 +14,7 @@ import {
 const VIEW = {
   context: UPRIGHT_CONTEXT,
   pixelSize: 1,
+  countCoveredTexts: () => 0,
   visibleRect: [0, 0, 612, 792],
 };
 
@@ -32,6 +34,25 @@ test("one author's neighbouring strokes share a badge, and another author's do n
     'PL',
     'SF',
   ]);
+});
+
+test('initials move to the right of a markup that has printed text at its top left', () => {
+  const markups = [
+    createTestMarkup('region', [
+      [100, 100],
+      [200, 200],
+    ]),
+  ];
+  const linework = { textRuns: [{ bounds: [60, 180, 140, 230] }] };
+  const countCoveredTexts = createCoveredTextCounter({
+    context: UPRIGHT_CONTEXT,
+    markups,
+    linework,
+  });
+
+  const items = buildInitialsBadges({ ...VIEW, markups, countCoveredTexts });
+
+  expect(items.find(({ text }) => text).matrix[4]).toBeGreaterThan(200);
 });
 
 test.each([

@@ -1,12 +1,13 @@
 // Display lists for labels that keep their screen size and are never saved.
 import { findMaxBy } from '../core/arrays.js';
 import { getDisplayAxes } from '../geometry/page-transform.js';
-import { getDotProduct, subtractPoints } from '../geometry/point.js';
+import { getDistance, getDotProduct } from '../geometry/point.js';
 import { getRectCorners, isPointInRect } from '../geometry/rect.js';
 import { getLegibleColor } from '../markups/colors.js';
 import {
   createCenteredTextItem,
   createFillItem,
+  getDisplayListBounds,
 } from '../markups/display-list.js';
 import { measureText } from '../markups/fonts/font.js';
 import {
@@ -28,11 +29,23 @@ const BADGE_HEIGHT_PX = 18;
 const BADGE_FONT_SIZE_PX = typography.toolLabel.fontSize;
 const BADGE_PADDING_PX = 7;
 const BADGE_GAP_PX = 4;
-// Handwriting is many markups. One author gets at most one badge in a square of this size.
+// Handwriting is many markups. Those of one author share a badge within this distance.
 const BADGE_SPACING_PX = 120;
 
-// The direction from a rectangle's top left corner to its badge, with y up.
-const BADGE_SIDES = { inside: [1, -1], left: [-1, -1], above: [1, 1] };
+// The direction from a rectangle's corner to its badge, with y up.
+const BADGE_SIDES = {
+  inside: [1, -1],
+  left: [-1, -1],
+  right: [1, -1],
+  above: [1, 1],
+  below: [1, -1],
+};
+const INITIALS_POSITIONS = [
+  { direction: [-1, 1], side: 'left' },
+  { direction: [-1, 1], side: 'above' },
+  { direction: [1, 1], side: 'right' },
+  { direction: [-1, -1], side: 'below' },
+];
 
 /** Returns a pill beside `corner`. `side` is a key of BADGE_SIDES. */
 function buildBadge({ text, corner, color, side }, { page, pixelSize }) {
@@ -60,40 +73,54 @@ function buildBadge({ text, corner, color, side }, { page, pixelSize }) {
   ];
 }
 
-function getTopLeftCorner(rect, page) {
+/** Returns the corner of `rect` in the displayed direction `[x, y]`, with y up. */
+function getDisplayedCorner(rect, page, [x, y]) {
   const { right, up } = getDisplayAxes(page.rotation);
-  const upLeft = subtractPoints(up, right);
-  return findMaxBy(getRectCorners(rect), corner =>
-    getDotProduct(corner, upLeft),
+  return findMaxBy(
+    getRectCorners(rect),
+    corner => x * getDotProduct(corner, right) + y * getDotProduct(corner, up),
+  );
+}
+
+const getTopLeftCorner = (rect, page) =>
+  getDisplayedCorner(rect, page, [-1, 1]);
+
+/** Returns the initials at the first of INITIALS_POSITIONS that covers the least text. */
+function buildInitialsBadge(markup, { context, pixelSize, countCoveredTexts }) {
+  const { page } = context;
+  const bounds = getMarkupBounds(markup, context);
+  const color = getLegibleColor(markup.style.color);
+  const badges = INITIALS_POSITIONS.map(({ direction, side }) => {
+    const corner = getDisplayedCorner(bounds, page, direction);
+    return buildBadge(
+      { text: markup.authorInitials, side, corner, color },
+      { page, pixelSize },
+    );
+  });
+  return findMaxBy(
+    badges,
+    items => -countCoveredTexts(getDisplayListBounds(items, [])),
   );
 }
 
 /** Returns the author's initials at each of `markups` that is near `visibleRect`. */
-export function buildInitialsBadges({
-  markups,
-  context,
-  pixelSize,
-  visibleRect,
-}) {
-  const { page } = context;
-  const occupiedCells = new Set();
+export function buildInitialsBadges({ markups, ...view }) {
+  const { context, pixelSize, visibleRect } = view;
+  const badgeCorners = [];
   return markups.flatMap(markup => {
-    const corner = getTopLeftCorner(getMarkupBounds(markup, context), page);
-    const cell = corner.map(value =>
-      Math.floor(value / (BADGE_SPACING_PX * pixelSize)),
+    const { authorId } = markup;
+    const corner = getTopLeftCorner(
+      getMarkupBounds(markup, context),
+      context.page,
     );
-    const cellKey = `${markup.authorId}/${cell}`;
-    if (!isPointInRect(corner, visibleRect) || occupiedCells.has(cellKey)) {
+    const isNearBadge = other =>
+      other.authorId === authorId &&
+      getDistance(other.corner, corner) < BADGE_SPACING_PX * pixelSize;
+    if (!isPointInRect(corner, visibleRect) || badgeCorners.some(isNearBadge)) {
       return [];
     }
-    occupiedCells.add(cellKey);
-    const badge = {
-      text: markup.authorInitials,
-      side: 'left',
-      corner,
-      color: getLegibleColor(markup.style.color),
-    };
-    return buildBadge(badge, { page, pixelSize });
+    badgeCorners.push({ authorId, corner });
+    return buildInitialsBadge(markup, view);
   });
 }
 

@@ -6,10 +6,27 @@ import {
   doesSegmentCrossRect,
   transformRect,
 } from '../geometry/rect.js';
+import { createRectTree, searchRectTree } from '../linework/rect-tree.js';
 import { INK_COLORS } from './colors.js';
 import { getDisplayListBounds } from './display-list.js';
 import { buildKindDisplayList, getMarkupBounds } from './markup.js';
 import { getCommandPoints } from './path-commands.js';
+
+const textTreesByLinework = new WeakMap();
+
+function searchPrintedTextRects(linework, rect) {
+  if (!linework) return [];
+  const { textRuns } = linework;
+  if (!textTreesByLinework.has(linework)) {
+    textTreesByLinework.set(
+      linework,
+      createRectTree(textRuns.map(({ bounds }) => bounds)),
+    );
+  }
+  return searchRectTree(textTreesByLinework.get(linework), rect).map(
+    index => textRuns[index].bounds,
+  );
+}
 
 // A label's white backdrop counts as text, so that no leader passes between its badge and its value.
 const listTextRects = items =>
@@ -43,7 +60,7 @@ export function findObstacles(dimension, sheet, frame, localRect) {
   );
   const buildItems = markup => buildKindDisplayList(markup, context);
   const textRects = [
-    ...(linework?.textRuns ?? []).map(({ bounds }) => bounds),
+    ...searchPrintedTextRects(linework, searchRect),
     ...listTextRects(neighbors.flatMap(buildItems)),
   ];
   const segments = [
@@ -60,4 +77,16 @@ export function findObstacles(dimension, sheet, frame, localRect) {
       .filter(segment => doesSegmentCrossRect(segment, searchRect))
       .map(segment => segment.map(point => transformPoint(userToLocal, point))),
   };
+}
+
+/** Returns a function that counts the printed and drawn texts that a rectangle in user space covers. */
+export function createCoveredTextCounter({ context, markups, linework }) {
+  const markupTextTree = createRectTree(
+    listTextRects(
+      markups.flatMap(markup => buildKindDisplayList(markup, context)),
+    ),
+  );
+  return rect =>
+    searchPrintedTextRects(linework, rect).length +
+    searchRectTree(markupTextTree, rect).length;
 }

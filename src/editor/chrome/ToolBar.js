@@ -72,10 +72,11 @@ function PanelButton({ panel, ...buttonProps }) {
 
 function StyleButton() {
   const target = useStyleTarget();
+  const inkColor = useEditorState(state => state.inkColor);
   return (
     <PanelButton panel="style" label="Style">
       <ColorDot
-        color={target?.style.color ?? colors.accent}
+        color={target?.style.color ?? inkColor ?? colors.accent}
         size={24}
         hasRing
       />

@@ -11,6 +11,7 @@ import { useMarkupPictures } from '../../canvas/use-markup-pictures.js';
 import { usePhotoImages } from '../../canvas/use-photo-images.js';
 import { getVisibleRect } from '../../canvas/viewport.js';
 import { expandRect } from '../../geometry/rect.js';
+import { createCoveredTextCounter } from '../../markups/label-obstacles.js';
 import { useEditor, useEditorState } from '../editor-context.js';
 import { useSheetScale } from '../editor-hooks.js';
 import { ToolLayer } from './ToolLayer.js';
@@ -24,11 +25,19 @@ function useBadgePicture(markups, context) {
   const viewport = useEditorState(state => state.viewport);
   const canvasSize = useEditorState(state => state.canvasSize);
   const sheetScale = useSheetScale();
-  return useMemo(() => {
+  const linework = useEditorState(state => state.linework);
+  const lockedInk = useMemo(() => {
     const lockedMarkups = markups.filter(
       ({ authorId, authorInitials }) =>
         authorId && authorId !== userId && authorInitials,
     );
+    const countCoveredTexts =
+      lockedMarkups.length > 0
+        ? createCoveredTextCounter({ context, markups, linework })
+        : null;
+    return { markups: lockedMarkups, countCoveredTexts };
+  }, [markups, context, linework, userId]);
+  return useMemo(() => {
     const rect = getVisibleRect({ page: context.page, viewport, canvasSize });
     if (!rect) {
       return null;
@@ -38,10 +47,10 @@ function useBadgePicture(markups, context) {
     const view = { context, pixelSize, visibleRect };
     const badges = buildInitialsBadges({
       ...view,
-      markups: lockedMarkups,
+      ...lockedInk,
     }).concat(buildScaleConflictBadges({ ...view, markups, sheetScale }));
     return badges.length > 0 ? recordDisplayList(badges, visibleRect) : null;
-  }, [markups, sheetScale, context, userId, viewport, canvasSize]);
+  }, [markups, lockedInk, sheetScale, context, viewport, canvasSize]);
 }
 
 /** From the bottom up: the static markups, highlighter strokes (which a photo must not hide), and the active tool. */
