@@ -108,7 +108,7 @@ async function buildPdfWithAuthorInk(author) {
       },
     }),
   );
-  await session.close();
+  await session.closeSession();
   return readFileSync(await library.exportDocument(id, { mode: 'editable' }));
 }
 

@@ -168,7 +168,7 @@ async function inspectPage(services, options) {
       ...describeFindings({ linework, analysis, markups, probes }),
     };
   } finally {
-    await session.close();
+    await session.closeSession();
   }
 }
 

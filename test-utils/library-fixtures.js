@@ -67,7 +67,7 @@ export async function readAfterRestart(services, id) {
   const { library } = await startLibrary(services);
   const session = await library.openDocument(id);
   await session.loadAllPages();
-  await session.close();
+  await session.closeSession();
   return { ...session.document.getContent(), ...session.store.getState() };
 }
 
@@ -105,14 +105,5 @@ export function installFakeTimers() {
   });
   afterEach(() => {
     jest.useRealTimers();
-  });
-}
-
-/** Resolves once the state of the zustand `store` satisfies `predicate`. */
-export function waitForState(store, predicate) {
-  return new Promise(resolve => {
-    const checkState = state => predicate(state) && resolve();
-    store.subscribe(checkState);
-    checkState(store.getState());
   });
 }

@@ -86,19 +86,19 @@ export async function startSyncDevice(user) {
 
   async function restartApp(serviceOverrides) {
     const options = { services: { ...services, ...serviceOverrides }, user };
-    device.sync?.stop();
+    device.sync?.stopSync();
     const getUnits = () => ({ unit: 'ft-in', precision: 16 });
     device.library = createLibrary({ ...options, getUnits });
     device.sync = createSync({ ...options, library: device.library });
     await device.library.loadRecords();
-    await device.sync.start();
+    await device.sync.startSync();
   }
 
   async function editDocument(documentId, editContent) {
     const session = await device.library.openDocument(documentId);
     await session.loadAllPages();
     const result = await editContent(session.document, session);
-    await session.close();
+    await session.closeSession();
     return result;
   }
 
@@ -154,8 +154,8 @@ export async function startSyncDevice(user) {
     },
     setOnline: services.networkMonitor.setOnline,
     stopDevice() {
-      device.sync.stop();
-      return client.close();
+      device.sync.stopSync();
+      return client.closeClient();
     },
   };
   await restartApp();

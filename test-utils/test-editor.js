@@ -137,7 +137,7 @@ export async function createTestEditor({
     listKinds: () => editor.getPageMarkups().map(({ kind }) => kind),
     closeEditor() {
       editor.dispose();
-      return session.close();
+      return session.closeSession();
     },
   };
 }

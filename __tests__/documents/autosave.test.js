@@ -5,6 +5,7 @@ import {
   truncateSync,
   writeFileSync,
 } from 'node:fs';
+import { waitForState } from '../../src/core/wait-for-state.js';
 import { translateMarkup } from '../../src/markups/markup.js';
 import { createSheetScale } from '../../src/scale/sheet-scale.js';
 import { createFaultInjector } from '../../test-utils/fault-injection.js';
@@ -18,7 +19,6 @@ import {
   readAfterRestart,
   startLibrary,
   TEST_SCALE,
-  waitForState,
 } from '../../test-utils/library-fixtures.js';
 import { findPdfFaults } from '../../test-utils/pdf-tools.js';
 
@@ -51,7 +51,7 @@ describe('timing', () => {
   });
 
   test.each([
-    ['closing', ({ session }) => session.close()],
+    ['closing', ({ session }) => session.closeSession()],
     ['backgrounding', ({ library }) => library.saveOpenDocuments()],
   ])('saves at once on %s', async (_, leaveEditor) => {
     const app = await openTestDocument();
@@ -82,7 +82,7 @@ describe('timing', () => {
   test('does not save a document that was only viewed', async () => {
     const { session, library, id } = await openTestDocument();
 
-    await session.close();
+    await session.closeSession();
 
     expect(library.getRecord(id).generation).toBe(0);
   });
@@ -93,7 +93,7 @@ describe('timing', () => {
     document.addMarkup(createDimensionDraft());
 
     const [, reopenedSession] = await Promise.all([
-      session.close(),
+      session.closeSession(),
       library.openDocument(id),
     ]);
     await saveDimensions(reopenedSession, 1);
@@ -133,7 +133,7 @@ describe('working copy', () => {
   test('does not grow over sessions that edit the same markup', async () => {
     const { session, document, library, id } = await openTestDocument();
     const markupId = document.addMarkup(createDimensionDraft()).id;
-    await session.close();
+    await session.closeSession();
     const firstByteCount = library.getRecord(id).byteCount;
 
     for (let index = 0; index < 10; index++) {
@@ -142,7 +142,7 @@ describe('working copy', () => {
       nextSession.document.updateMarkup(markupId, markup =>
         translateMarkup(markup, [1, 0]),
       );
-      await nextSession.close();
+      await nextSession.closeSession();
     }
 
     expect(library.getRecord(id).byteCount - firstByteCount).toBeLessThan(200);
@@ -153,7 +153,7 @@ describe('working copy', () => {
       ['', ''],
     );
     document.addMarkup(createDimensionDraft({ pageIndex: 1 }));
-    await session.close();
+    await session.closeSession();
 
     const nextSession = await library.openDocument(id);
     nextSession.document.setSheetScales({ 1: createSheetScale(TEST_SCALE) });
@@ -263,7 +263,7 @@ describe('failed save', () => {
     const app = await openTestDocument(undefined, injector.services);
     app.document.addMarkup(createDimensionDraft());
     injector.injectFault('disk full');
-    await app.session.close();
+    await app.session.closeSession();
     return { ...app, injector };
   }
 

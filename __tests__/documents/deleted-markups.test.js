@@ -63,7 +63,7 @@ test.each([
     const session = await library.openDocument(id);
     await session.loadAllPages();
     session.document.deleteMarkup(session.document.getContent().markups[0].id);
-    await session.close();
+    await session.closeSession();
 
     const pdfText = dumpPdf(await writeFile({ library, id }));
 
@@ -75,7 +75,7 @@ test.each([
 test("the clean export of a downloaded check set omits the markups in the set's base", async () => {
   const sender = await openTestDocument(['']);
   sender.document.addMarkup(createDimensionDraft());
-  await sender.session.close();
+  await sender.session.closeSession();
   const { library } = await startLibrary();
   const record = await library.installRevision({
     basePath: await writeCheckSetBase(sender),

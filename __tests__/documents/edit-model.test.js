@@ -128,7 +128,7 @@ const COMMANDS = {
   },
   saveDocument: ({ session }) => session.saveNow(),
   async reopenDocument(app, model, choice) {
-    await app.session.close();
+    await app.session.closeSession();
     const { library } = await startLibrary(app.services);
     if (choice % 4 === 1) await library.compactDocument(app.id);
     app.session = await library.openDocument(app.id);

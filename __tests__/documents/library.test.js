@@ -1,3 +1,4 @@
+import { waitForState } from '../../src/core/wait-for-state.js';
 import {
   createDimensionDraft,
   createTestServices,
@@ -6,7 +7,6 @@ import {
   listFileNames,
   openTestDocument,
   startLibrary,
-  waitForState,
 } from '../../test-utils/library-fixtures.js';
 import { buildPdf } from '../../test-utils/pdf-fixtures.js';
 
@@ -79,7 +79,7 @@ test('loads the markups of all sheets in the background', async () => {
     '',
   ]);
   document.addMarkup(createDimensionDraft({ pageIndex: 2 }));
-  await session.close();
+  await session.closeSession();
   const nextSession = await library.openDocument(id);
 
   await jest.runOnlyPendingTimersAsync();
@@ -91,11 +91,11 @@ test('loads the markups of all sheets in the background', async () => {
 test('keeps a shared session saving after one handle is closed twice', async () => {
   const { library, id, session, document } = await openTestDocument();
   const otherSession = await library.openDocument(id);
-  await otherSession.close();
-  await otherSession.close();
+  await otherSession.closeSession();
+  await otherSession.closeSession();
 
   document.addMarkup(createDimensionDraft());
-  await session.close();
+  await session.closeSession();
 
   expect(library.getRecord(id).generation).toBe(1);
 });

@@ -68,7 +68,7 @@ async function buildWorkingCopy() {
     await openTestDocument(PAGES, { ...services, crypto });
   document.setSheetScales({ 0: createSheetScale(TEST_SCALE) });
   document.addMarkup(createDimensionDraft());
-  await session.close();
+  await session.closeSession();
   return readFileSync(resolvePath(library.getRecord(id).workingPath));
 }
 
@@ -98,7 +98,7 @@ async function expectWorkingSheet({ library, services }, id) {
   await session.loadLinework(0).catch(ignoreContentError);
   const markupId = session.document.addMarkup(createDimensionDraft()).id;
   await session.saveNow();
-  await session.close();
+  await session.closeSession();
   await library.exportDocument(id, { mode: 'flattened' });
   const { markups } = await readAfterRestart(services, id);
   expect(markups.map(markup => markup.id)).toContain(markupId);

@@ -42,7 +42,7 @@ async function takeSnapshot({ library, id }) {
 async function shareDocument(pages) {
   const sender = await openTestDocument(pages);
   sender.document.addMarkup(createDimensionDraft());
-  await sender.session.close();
+  await sender.session.closeSession();
   await sender.library.compactDocument(sender.id);
   const receiver = await startLibrary();
   const { id } = await receiver.library.installRevision({
@@ -68,7 +68,7 @@ async function adoptRevision(device, sourceDevice) {
   session.document.replaceContent(
     await session.readRevisionContent(await takeSnapshot(sourceDevice)),
   );
-  await session.close();
+  await session.closeSession();
 }
 
 async function saveSyncState() {
@@ -77,7 +77,7 @@ async function saveSyncState() {
     ...app.document.getContent(),
     syncState: SYNC_STATE,
   });
-  await app.session.close();
+  await app.session.closeSession();
   return app;
 }
 
@@ -141,7 +141,7 @@ test("shows another device's duplicate of a desktop annotation that was deleted 
   receiver.session.document.duplicateMarkup(markupId, [100, 0]);
   receiver.session.document.deleteMarkup(markupId);
   sender.session.document.deleteMarkup(markupId);
-  await sender.session.close();
+  await sender.session.closeSession();
   const session = await sender.library.openDocument(sender.id);
 
   await adoptRevision({ session }, receiver);
@@ -186,7 +186,7 @@ test('compacts a document whose session is still closing', async () => {
   const { library, id, session, document } = await openTestDocument();
   document.addMarkup(createDimensionDraft());
 
-  await Promise.all([session.close(), library.compactDocument(id)]);
+  await Promise.all([session.closeSession(), library.compactDocument(id)]);
 
   expect(library.getRecord(id).basePath).toMatch(/base-2\.pdf$/);
 });

@@ -123,7 +123,7 @@ describe.each(FAULT_KINDS)('with the fault "%s" at any operation', kind => {
     injectAtEachOperation(kind, {
       prepareApp: openWithOneSavedDimension,
       runAction: ({ session, library, id }) =>
-        session.close().then(() => library.compactDocument(id)),
+        session.closeSession().then(() => library.compactDocument(id)),
       async checkOutcome(outcome) {
         const [content] = await restartAndCheckFiles(outcome);
         expect(listDNumbers(content)).toEqual([1]);

@@ -59,7 +59,7 @@ describe.each([0, 90, 180, 270])(
       markups = createEveryKind(page, photo.image).map(draft =>
         app.document.addMarkup(draft),
       );
-      await app.session.close();
+      await app.session.closeSession();
       editablePath = await exportToTemporaryFile(app, 'editable');
       flattenedPath = await exportToTemporaryFile(app, 'flattened');
     });

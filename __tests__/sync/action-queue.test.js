@@ -86,7 +86,7 @@ test('backs off and fails after five attempts', async () => {
   expect(queue.listActions()).toMatchObject([{ status: 'failed' }]);
 });
 
-test('holds a later action until the earlier one has used its attempts', async () => {
+test('delays a later action until the earlier one has used its attempts', async () => {
   const queue = createTestQueue({
     sendAction: async ({ id }) => id === 'a' && rejectWithCode('UNAVAILABLE')(),
   });

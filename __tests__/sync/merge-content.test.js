@@ -58,7 +58,7 @@ describe('markups', () => {
   });
 
   test.each(['tablet', 'phone'])(
-    'holds a deletion made on the %s',
+    'keeps a deletion made on the %s',
     deviceName => {
       const { id, ...devices } = createDevicesWithMarkup();
       devices[deviceName].deleteMarkup(id);
@@ -189,7 +189,7 @@ describe('readings', () => {
     expect(listReadingIds(tablet)).toEqual(['bottom', 'middle', 'top']);
   });
 
-  test('holds the deletion of a reading', () => {
+  test('keeps the deletion of a reading', () => {
     const { tablet, phone, setReadings, listReadingIds } =
       createDevicesWithReading();
     setReadings(phone, []);

@@ -1,17 +1,10 @@
 import { synchronizeEmployee } from '../accounts/directory.js';
 import { firestore } from '../admin.js';
 import { createRefusal } from '../refusal.js';
-import { createInboxKey } from '../shared/routing.js';
+import { createInboxKey, getInboxGroup } from '../shared/routing.js';
 
 export function getCheckSetRef(checkSetId) {
   return firestore.doc(`checkSets/${checkSetId}`);
-}
-
-function getInboxGroup({ status, assigneeId }, userId) {
-  if (status === 'complete') {
-    return 'done';
-  }
-  return userId === assigneeId ? 'waiting' : 'sent';
 }
 
 /** Returns `checkSet` with the `inboxKeys` of its route state. Until it is first sent, only its owner's inbox lists it. */

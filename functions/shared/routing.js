@@ -44,6 +44,14 @@ export function applyRouteAction(checkSet, action) {
   };
 }
 
+/** Returns the inbox group that lists the check set for `userId`. */
+export function getInboxGroup({ status, assigneeId }, userId) {
+  if (status === 'complete') {
+    return 'done';
+  }
+  return userId === assigneeId ? 'waiting' : 'sent';
+}
+
 /** Returns the value of `checkSet.inboxKeys` that lists it for `userId` under `group`: waiting, sent or done. */
 export function createInboxKey(userId, group) {
   return `${userId}:${group}`;

@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Send from 'lucide-react-native/icons/send';
-import { getInboxGroup } from '../sync/selectors.js';
+import { getInboxGroup } from '../../functions/shared/routing.js';
 import { Badge } from '../ui/status/Badge.js';
 import { useWorkspace } from '../ui/workspace-context.js';
 import { NOT_SENT_TEXT, SEND_FAILED_TEXT } from './check-set-text.js';

@@ -7,3 +7,14 @@ export function createTaskQueue() {
     return result;
   };
 }
+
+/** Returns `enqueueTask(key, task)`, which keeps one task queue per key. */
+export function createKeyedTaskQueue() {
+  const queuesByKey = new Map();
+  return function enqueueTask(key, task) {
+    if (!queuesByKey.has(key)) {
+      queuesByKey.set(key, createTaskQueue());
+    }
+    return queuesByKey.get(key)(task);
+  };
+}

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { CodedError } from '../core/coded-error.js';
-import { createTaskQueue } from '../core/task-queue.js';
+import { createKeyedTaskQueue } from '../core/task-queue.js';
 import { isMarkupAnnotation } from '../markups/annotations/markup-annotation.js';
 import { createDocumentCaches } from './document-caches.js';
 import { createExporter } from './export-document.js';
@@ -20,7 +20,6 @@ function createStorage({ services, userId, store }) {
   const paths = createStoragePaths({ fileSystem, userId });
   const records = createRecordStore({ services, paths, userId, store });
   const caches = createDocumentCaches({ fileSystem, paths });
-  const queuesById = {};
   return {
     services,
     paths,
@@ -29,8 +28,7 @@ function createStorage({ services, userId, store }) {
     renderer: createSheetRenderer({ services, caches }),
     workingCopies: createWorkingCopyStorage({ services, paths, records }),
     /** Serializes opening, saving, compacting and deleting one document. */
-    enqueueDocumentTask: (id, task) =>
-      (queuesById[id] ??= createTaskQueue())(task),
+    enqueueDocumentTask: createKeyedTaskQueue(),
   };
 }
 

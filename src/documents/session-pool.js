@@ -53,7 +53,7 @@ export function createSessionPool({ storage, user, getUnits, store }) {
     const handle = {
       ...session,
       /** Saves at once. A failure shows in `saveStatus` and is retried. */
-      async close() {
+      async closeSession() {
         await session.saveNow().catch(ignoreError);
         handles.delete(handle);
         discardSessionIfUnused(documentId);
@@ -77,7 +77,7 @@ export function createSessionPool({ storage, user, getUnits, store }) {
       await handle.loadAllPages(options);
       return await entry.openCurrentFile(options);
     } finally {
-      await handle.close();
+      await handle.closeSession();
     }
   }
 

@@ -26,7 +26,7 @@ export function useDocumentEditor(documentId, onOpen) {
         if (isMounted) {
           editor = startEditor(session);
         } else {
-          session.close();
+          session.closeSession();
         }
       },
       error => setResult({ error }),
@@ -34,7 +34,7 @@ export function useDocumentEditor(documentId, onOpen) {
     return () => {
       isMounted = false;
       editor?.dispose();
-      editor?.session.close();
+      editor?.session.closeSession();
     };
   }, [library, documentId]);
 

@@ -12,9 +12,9 @@ function startWorkspace({ library, importQueue, settings, sync }) {
     if (appState !== 'active') library.saveOpenDocuments();
   });
   const unsubscribeFromSettings = settings.subscribeToServer();
-  sync.start();
+  sync.startSync();
   return () => {
-    sync.stop();
+    sync.stopSync();
     importQueue.store.getState().jobs.forEach(importQueue.removeJob);
     unsubscribeFromSettings();
     appStateSubscription.remove();

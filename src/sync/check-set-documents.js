@@ -18,12 +18,12 @@ export function createCheckSetDocuments({ library, user }) {
   const findRecord = checkSetId =>
     findCheckSetRecord(library.store.getState().records, checkSetId);
 
-  async function withSession(documentId, runTask) {
+  async function runWithSession(documentId, runTask) {
     const session = await library.openDocument(documentId);
     try {
       return await runTask(session);
     } finally {
-      await session.close();
+      await session.closeSession();
     }
   }
 
@@ -34,7 +34,7 @@ export function createCheckSetDocuments({ library, user }) {
 
   /** Locks the markups without an author to the user, and makes the base that all revisions share. */
   async function prepareDocument(documentId, { onProgress }) {
-    await withSession(documentId, async session => {
+    await runWithSession(documentId, async session => {
       await session.loadAllPages();
       const content = session.document.getContent();
       session.document.replaceContent({
@@ -51,7 +51,7 @@ export function createCheckSetDocuments({ library, user }) {
   async function hasRevision(record, revisionNumber) {
     return (
       record.checkSetRevision >= revisionNumber ||
-      withSession(
+      runWithSession(
         record.id,
         ({ document }) =>
           document.getContent().syncState.checkSetRevision >= revisionNumber,
@@ -62,21 +62,28 @@ export function createCheckSetDocuments({ library, user }) {
   /** Merges the update at `updatePath`. `revisionNumber` is null for another device's draft. */
   function mergeUpdate(documentId, { updatePath, revisionNumber }) {
     const isPublished = revisionNumber !== null;
-    return withSession(documentId, async session => {
+    return runWithSession(documentId, async session => {
       await session.loadAllPages();
-      const remote = await session.readRevisionContent({ updatePath });
+      const remoteContent = await session.readRevisionContent({ updatePath });
       // No await separates getContent from replaceContent, so no edit can fall between them.
-      const local = session.document.getContent();
-      const merged = mergeContent({ local, remote, userId: user.id });
+      const localContent = session.document.getContent();
+      const mergedContent = mergeContent({
+        local: localContent,
+        remote: remoteContent,
+        userId: user.id,
+      });
       if (isPublished) {
-        merged.syncState.checkSetRevision = revisionNumber;
+        mergedContent.syncState.checkSetRevision = revisionNumber;
       }
-      if (isPublished || !hasSameVersions(merged, local)) {
-        session.document.replaceContent(merged);
+      if (isPublished || !hasSameVersions(mergedContent, localContent)) {
+        session.document.replaceContent(mergedContent);
       }
       await session.saveNow();
       if (isPublished) {
-        const isInSync = hasSameVersions(session.document.getContent(), remote);
+        const isInSync = hasSameVersions(
+          session.document.getContent(),
+          remoteContent,
+        );
         const { workingHash } = library.getRecord(documentId);
         await library.updateRecord(documentId, {
           comparedRevision: revisionNumber,
@@ -124,7 +131,7 @@ export function createCheckSetDocuments({ library, user }) {
   async function saveDocument(checkSetId) {
     const record = findRecord(checkSetId);
     if (record) {
-      await withSession(record.id, session => session.saveNow());
+      await runWithSession(record.id, session => session.saveNow());
     }
   }
 

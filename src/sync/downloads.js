@@ -1,9 +1,9 @@
 import { CodedError } from '../core/coded-error.js';
-import { createTaskQueue } from '../core/task-queue.js';
+import { createKeyedTaskQueue } from '../core/task-queue.js';
 
 /** Brings a check set's document up to date, and reports progress in `store`'s `downloadProgress`. */
 export function createDownloads({ store, documents, transfer }) {
-  const taskQueuesByCheckSetId = new Map();
+  const enqueueTask = createKeyedTaskQueue();
   const mergedDraftIds = new Set();
 
   function setProgress(checkSetId, progress) {
@@ -81,11 +81,7 @@ export function createDownloads({ store, documents, transfer }) {
    * user's other devices. Returns the document id. Needs no network if nothing is new.
    */
   function updateDocument(checkSet, drafts) {
-    if (!taskQueuesByCheckSetId.has(checkSet.id)) {
-      taskQueuesByCheckSetId.set(checkSet.id, createTaskQueue());
-    }
-    const enqueueTask = taskQueuesByCheckSetId.get(checkSet.id);
-    return enqueueTask(() => downloadChanges(checkSet, drafts));
+    return enqueueTask(checkSet.id, () => downloadChanges(checkSet, drafts));
   }
 
   return { updateDocument };

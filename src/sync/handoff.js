@@ -1,4 +1,4 @@
-import { CodedError } from '../core/coded-error.js';
+import { applyTimeout } from '../core/timeout.js';
 import { createBackgroundTask, runForEach } from './background-task.js';
 import { hasUnsentMarks } from './check-set-documents.js';
 import { selectAction } from './selectors.js';
@@ -93,25 +93,14 @@ export function createHandoff({
 
   /** Resolves once `store` holds the server's current handoffs. Rejects with CodedError UNAVAILABLE. */
   async function refreshHandoffs() {
-    let timer;
     let unsubscribe;
+    const firstDelivery = new Promise((resolve, reject) => {
+      unsubscribe = backend.subscribeToHandoffs(userId, resolve, reject);
+    });
     try {
-      const handoffs = await new Promise((resolve, reject) => {
-        unsubscribe = backend.subscribeToHandoffs(userId, resolve, reject);
-        timer = setTimeout(
-          () =>
-            reject(
-              new CodedError(
-                'UNAVAILABLE',
-                `no handoffs within ${FETCH_TIMEOUT_MS} ms`,
-              ),
-            ),
-          FETCH_TIMEOUT_MS,
-        );
-      });
+      const handoffs = await applyTimeout(firstDelivery, FETCH_TIMEOUT_MS);
       store.setState({ handoffs });
     } finally {
-      clearTimeout(timer);
       unsubscribe();
     }
   }

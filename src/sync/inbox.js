@@ -1,5 +1,6 @@
+import { getInboxGroup } from '../../functions/shared/routing.js';
 import { CodedError } from '../core/coded-error.js';
-import { getInboxGroup, INBOX_GROUPS } from './selectors.js';
+import { INBOX_GROUPS } from './selectors.js';
 
 // The first page of 'waiting' is large enough for the count on the tab.
 const PAGE_SIZES = { waiting: 100, sent: 20, done: 20 };

@@ -24,7 +24,7 @@ export function createRevisionTransfer({ services, library, userId }) {
   const { fileSystem, mediaStore, crypto } = services;
   const transferDirectory = `${fileSystem.cacheDirectory}/transfers/${userId}`;
 
-  async function withTemporaryPaths(runTask) {
+  async function runWithTemporaryPaths(runTask) {
     const directory = `${transferDirectory}/${crypto.createUuid()}`;
     await fileSystem.makeDirectory(directory);
     try {
@@ -39,7 +39,7 @@ export function createRevisionTransfer({ services, library, userId }) {
 
   /** Downloads whichever of `base` and `update` is given, then calls `consumeFiles({ basePath, updatePath })`. */
   function downloadRevision({ base, update }, consumeFiles, onProgress) {
-    return withTemporaryPaths(async ({ basePath, updatePath }) => {
+    return runWithTemporaryPaths(async ({ basePath, updatePath }) => {
       const files = [
         base && { ...base, path: basePath },
         update && { ...update, path: updatePath },
@@ -51,19 +51,22 @@ export function createRevisionTransfer({ services, library, userId }) {
 
   /** Uploads the files of the document that `checkSet` does not have yet. Returns `{ revision, workingHash }`. */
   function uploadRevision(checkSet, documentId, onProgress) {
-    return withTemporaryPaths(async ({ basePath, updatePath }) => {
-      const published = checkSet.revision;
+    return runWithTemporaryPaths(async ({ basePath, updatePath }) => {
+      const publishedRevision = checkSet.revision;
       await library.saveOpenDocuments();
       // Read before the snapshot, so that an edit in between counts as unsent.
       const { workingHash } = library.getRecord(documentId);
       const snapshot = await library.createSnapshot(documentId, {
         updatePath,
-        basePath: published ? undefined : basePath,
+        basePath: publishedRevision ? undefined : basePath,
       });
-      if (published && published.base.hash !== snapshot.base.hash) {
+      if (
+        publishedRevision &&
+        publishedRevision.base.hash !== snapshot.base.hash
+      ) {
         throw new CodedError(
           'BASE_MISMATCH',
-          `base hash ${snapshot.base.hash} is not the published ${published.base.hash}`,
+          `base hash ${snapshot.base.hash} is not the published ${publishedRevision.base.hash}`,
         );
       }
       const revision = { base: null, update: null };
@@ -72,8 +75,8 @@ export function createRevisionTransfer({ services, library, userId }) {
         ['base', basePath],
         ['update', updatePath],
       ]) {
-        if (snapshot[part]?.hash === published?.[part]?.hash) {
-          revision[part] = published?.[part] ?? null;
+        if (snapshot[part]?.hash === publishedRevision?.[part]?.hash) {
+          revision[part] = publishedRevision?.[part] ?? null;
         } else if (snapshot[part]) {
           const { hash, byteCount } = snapshot[part];
           const key = createFileKey({

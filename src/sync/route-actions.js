@@ -33,7 +33,7 @@ export function createRouteActions({
   const enqueueTask = createTaskQueue();
   const queue = createActionQueue({ store, storage, sendAction });
 
-  async function createOnServer({ checkSet, newWorkOrders }) {
+  async function createCheckSetOnServer({ checkSet, newWorkOrders }) {
     const { id, documentId, title, sheetCount, route } = checkSet;
     const request = {
       checkSetId: id,
@@ -86,7 +86,7 @@ export function createRouteActions({
       return action.upload;
     }
     if (action.newWorkOrders) {
-      await createOnServer(action);
+      await createCheckSetOnServer(action);
     }
     try {
       const upload = await uploadMarks(action.checkSet);

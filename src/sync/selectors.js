@@ -1,14 +1,8 @@
+import { getInboxGroup } from '../../functions/shared/routing.js';
+
 export const INBOX_GROUPS = ['waiting', 'sent', 'done'];
 
 const HANDOFF_OFFER_LIFETIME_MS = 24 * 60 * 60 * 1000;
-
-/** Returns the inbox group that the server lists `checkSet` in for `userId`. */
-export function getInboxGroup({ status, assigneeId }, userId) {
-  if (status === 'complete') {
-    return 'done';
-  }
-  return assigneeId === userId ? 'waiting' : 'sent';
-}
 
 export const selectIsConnected = state =>
   state.isRunning && state.isOnline && state.isSignedIn === true;
@@ -28,7 +22,7 @@ export const selectUnsentActionCount = state =>
   state.actions.filter(isUnsent).length;
 
 /** Like `getInboxGroup`, but a set that is queued to leave the user is already 'sent'. */
-export function selectInboxGroup(state, checkSet) {
+function selectInboxGroup(state, checkSet) {
   const action = selectAction(state, checkSet.id);
   if (!action) {
     return getInboxGroup(checkSet, state.userId);

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { waitForState } from '../core/wait-for-state.js';
 import {
   createCheckSetDocuments,
   hasUnsentMarks,
@@ -24,19 +25,6 @@ function createUserStorage(keyValueStore, userId) {
     setItem: (key, value) => keyValueStore.setItem(prefix + key, value),
     removeItem: key => keyValueStore.removeItem(prefix + key),
   };
-}
-
-function waitForState(store, isExpectedState) {
-  return new Promise(resolve => {
-    const unsubscribe = store.subscribe(checkState);
-    function checkState() {
-      if (isExpectedState(store.getState())) {
-        unsubscribe();
-        resolve();
-      }
-    }
-    checkState();
-  });
 }
 
 /** Everything that one user's check sets do besides drawing screens. */
@@ -104,7 +92,7 @@ export function createSync({ services, user, library }) {
     store.setState({ isOnline });
   }
 
-  async function start() {
+  async function startSync() {
     isStarted = true;
     try {
       await (storedStatePromise ??= loadStoredState());
@@ -128,7 +116,7 @@ export function createSync({ services, user, library }) {
     store.setState({ isRunning: true, isOnline: networkMonitor.isOnline() });
   }
 
-  function stop() {
+  function stopSync() {
     isStarted = false;
     unsubscribes.splice(0).forEach(unsubscribe => unsubscribe());
     store.setState({ isRunning: false });
@@ -165,13 +153,13 @@ export function createSync({ services, user, library }) {
 
   return {
     store,
-    start,
-    stop,
+    startSync,
+    stopSync,
     openCheckSet,
     getDeletionRisk,
     ...routeActions,
     reloadInbox: () =>
-      store.getState().isRunning ? inbox.startListening() : start(),
+      store.getState().isRunning ? inbox.startListening() : startSync(),
     loadNextPage: inbox.loadNextPage,
     refreshCheckSet: inbox.refreshCheckSet,
     watchDetail: inbox.watchDetail,

@@ -7,7 +7,7 @@ import {
 /** Returns functions that open clients on the emulators. Each client is closed after the file's last test. */
 export function setUpTestDevices() {
   const clients = [];
-  afterAll(() => Promise.all(clients.map(client => client.close())));
+  afterAll(() => Promise.all(clients.map(client => client.closeClient())));
 
   function trackClient(client) {
     clients.push(client);

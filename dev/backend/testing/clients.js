@@ -8,7 +8,7 @@ import { createDevBackendServices } from '../client/dev-backend-services.js';
 import { listMail, SIGN_IN_SUBJECT, waitForSignInCode } from './mail.js';
 import { getTestAddresses } from './test-backend.js';
 
-/** Returns the backend services of one signed-out device. Call `close` when done. */
+/** Returns the backend services of one signed-out device. Call `closeClient` when done. */
 export function createTestClient({
   fileSystem = createNodeFileSystem(tmpdir()),
   addresses = getTestAddresses(),
@@ -23,7 +23,7 @@ export function createTestClient({
   });
   return {
     ...services,
-    async close() {
+    async closeClient() {
       await services.backend.signOut();
       await deleteApp(services.firebase.app);
     },
