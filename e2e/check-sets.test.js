@@ -52,9 +52,7 @@ async function openReview() {
 
   async function sendSetOn(note) {
     await app.tapButton('Finish review');
-    await app.page
-      .getByRole('menuitem', { name: 'Send on to Shop Foreman' })
-      .tap();
+    await app.tapMenuItem('Send on to Shop Foreman');
     await driver.confirmAction('Send on', note);
   }
 
@@ -85,10 +83,8 @@ test('a sent set reaches the next person by push, in their inbox and with its wo
   for (const account of reviewers) await driver.addReviewer(account);
   await driver.addWorkOrders(WORK_ORDERS);
 
-  await Promise.all([
-    reviewer.app.waitForText('Project Lead sent you a check set'),
-    app.tapButton('Create and send to Field Lead'),
-  ]);
+  await app.tapButton('Create and send to Field Lead');
+  await reviewer.app.waitForAlert('Project Lead sent you a check set');
 
   await reviewer.driver.selectCheckSet(TITLE);
   await reviewer.app.waitForText(/^Step 2 of 3/);
@@ -103,7 +99,9 @@ test("a reviewer cannot move another person's ink", async () => {
   const { app, editor, sendSetOn, readSentMarkups } = await openReview();
 
   await editor.tapPoint([300, 500]);
-  await app.waitForText('This ink is locked. Only Project Lead can change it.');
+  await app.waitForAlert(
+    'This ink is locked. Only Project Lead can change it.',
+  );
   await editor.dragPoint([300, 500], [300, 400]);
   await sendSetOn();
 
@@ -138,25 +136,26 @@ test('a set sent on offline posts once, with its ink, after a restart and a reco
 
 test('an open review continues on another device at the same sheet and zoom, with its marks', async () => {
   const tablet = await openReview();
-  await tablet.app.tapButton('Next sheet');
+  await tablet.editor.goToNextSheet();
   await tablet.editor.waitForMarkupCount(0);
   await tablet.editor.zoomToRect([200, 300, 400, 450]);
   await drawStroke(tablet.editor);
-  const second = await openDrivers(tablet.app.user);
   const observer = await startDevice(tablet.app.user);
   await waitUntil(
     () =>
       observer.getState().handoffs.some(({ isOpen, draft }) => isOpen && draft),
     'a draft',
   );
+  // It starts after the draft is published, so its first offer has the final view.
+  const secondDevice = await openDrivers(tablet.app.user);
 
-  await second.driver.tapRow('Continue from');
-  await second.editor.waitForMarkupCount(1);
+  await secondDevice.driver.tapRow('Continue from');
+  await secondDevice.editor.waitForMarkupCount(1);
 
-  expect(await second.editor.getSheetIndex()).toBe(1);
+  expect(await secondDevice.editor.getSheetIndex()).toBe(1);
   for (const point of REVIEWER_STROKE) {
     const [x, y] = await tablet.editor.getWindowPoint(point);
-    expect(await second.editor.getWindowPoint(point)).toEqual([
+    expect(await secondDevice.editor.getWindowPoint(point)).toEqual([
       expect.closeTo(x, -1),
       expect.closeTo(y, -2),
     ]);

@@ -1,3 +1,4 @@
+import { waitUntil } from '../dev/backend/wait-until.js';
 import { getDistance } from '../src/geometry/point.js';
 import { ELEVATION, openSampleElevation } from './support/drawing-setup.js';
 import { setUpTestApps } from './support/test-apps.js';
@@ -12,6 +13,10 @@ test('a drawing reopens at the sheet and zoom at which it was closed', async () 
   const expectedPoint = await editor.getWindowPoint(corner);
 
   await app.tapButton('Back');
+  await waitUntil(
+    async () => (await app.readRecords())[0].lastView,
+    'the stored lastView',
+  );
   await app.openDocument('Riverside Clinic casework');
   await editor.waitForSheet();
 

@@ -1,4 +1,5 @@
 import {
+  canAddToRoute,
   getFirstRecipientId,
   validateForm,
 } from '../../src/check-sets/form/check-set-form.js';
@@ -55,3 +56,13 @@ test.each([[['owner', 'reviewer']], [['reviewer', 'owner']]])(
     expect(getFirstRecipientId(route, 'owner')).toBe('reviewer');
   },
 );
+
+test.each([
+  [{ id: 'reviewer' }, ['owner'], true],
+  [{ id: 'reviewer', isDisabled: true }, ['owner'], false],
+  [{ id: 'reviewer' }, ['reviewer', 'owner'], false],
+  [{ id: 'owner' }, ['owner'], false],
+  [{ id: 'owner' }, ['owner', 'reviewer'], true],
+])('canAddToRoute of %j and route %j is %s', (user, route, expected) => {
+  expect(canAddToRoute(user, route, 'owner')).toBe(expected);
+});

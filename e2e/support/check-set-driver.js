@@ -33,10 +33,7 @@ export function createCheckSetDriver(app) {
   /** Submits the open route dialog. */
   async function confirmAction(buttonLabel, note = '') {
     await fillField('Note (optional)', note);
-    await page
-      .getByRole('dialog')
-      .getByRole('button', { name: buttonLabel, exact: true })
-      .tap();
+    await app.tapDialogButton(buttonLabel);
   }
 
   return {

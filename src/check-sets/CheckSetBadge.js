@@ -6,19 +6,19 @@ import Send from 'lucide-react-native/icons/send';
 import { getInboxGroup } from '../../functions/shared/routing.js';
 import { Badge } from '../ui/status/Badge.js';
 import { useWorkspace } from '../ui/workspace-context.js';
-import { NOT_SENT_TEXT, SEND_FAILED_TEXT } from './check-set-text.js';
+import { ACTION_STATUS_TEXTS, GROUP_TITLES } from './check-set-text.js';
 import { useCheckSet, useQueuedAction } from './sync-hooks.js';
 
 const ACTION_BADGES = {
-  queued: { label: NOT_SENT_TEXT, tone: 'warning', icon: Clock },
-  failed: { label: SEND_FAILED_TEXT, tone: 'danger', icon: CircleAlert },
-  refused: { label: 'Not accepted', tone: 'danger', icon: CircleAlert },
+  queued: { tone: 'warning', icon: Clock },
+  failed: { tone: 'danger', icon: CircleAlert },
+  refused: { tone: 'danger', icon: CircleAlert },
 };
 
 const GROUP_BADGES = {
-  waiting: { label: 'Waiting on me', tone: 'accent', icon: Inbox },
-  sent: { label: 'Sent', tone: 'neutral', icon: Send },
-  done: { label: 'Done', tone: 'neutral', icon: CircleCheck },
+  waiting: { tone: 'accent', icon: Inbox },
+  sent: { tone: 'neutral', icon: Send },
+  done: { tone: 'neutral', icon: CircleCheck },
 };
 
 export function CheckSetBadge({ checkSetId }) {
@@ -26,10 +26,16 @@ export function CheckSetBadge({ checkSetId }) {
   const checkSet = useCheckSet(checkSetId);
   const action = useQueuedAction(checkSetId);
   if (action) {
-    return <Badge {...ACTION_BADGES[action.status]} />;
+    return (
+      <Badge
+        label={ACTION_STATUS_TEXTS[action.status]}
+        {...ACTION_BADGES[action.status]}
+      />
+    );
   }
   if (checkSet) {
-    return <Badge {...GROUP_BADGES[getInboxGroup(checkSet, user.id)]} />;
+    const group = getInboxGroup(checkSet, user.id);
+    return <Badge label={GROUP_TITLES[group]} {...GROUP_BADGES[group]} />;
   }
   return <Badge label="Check set" icon={Inbox} />;
 }

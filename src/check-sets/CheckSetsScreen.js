@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { INBOX_GROUPS, listGroupCheckSets } from '../sync/selectors.js';
 import { Button } from '../ui/controls/Button.js';
 import { useBackHandler } from '../ui/hooks/use-back-handler.js';
 import { Card } from '../ui/layout/Card.js';
+import { useMeasuredWidth } from '../ui/layout/use-measured-width.js';
 import { colors, spacing } from '../ui/theme.js';
 import { CheckSetDetail } from './detail/CheckSetDetail.js';
 import { InboxPane } from './inbox/InboxPane.js';
@@ -17,7 +18,7 @@ const selectFirstCheckSetId = state =>
   INBOX_GROUPS.flatMap(group => listGroupCheckSets(state, group))[0]?.id;
 
 export function CheckSetsScreen({ navigation, route }) {
-  const [widthPx, setWidthPx] = useState(null);
+  const [widthPx, handleLayout] = useMeasuredWidth();
   const isFocused = useIsFocused();
   const firstCheckSetId = useSyncState(selectFirstCheckSetId);
   const selectedId = route.params?.checkSetId;
@@ -71,14 +72,8 @@ export function CheckSetsScreen({ navigation, route }) {
   }
 
   return (
-    <View
-      style={styles.screen}
-      // A screen that is covered by another can report a width of 0.
-      onLayout={({ nativeEvent }) =>
-        setWidthPx(nativeEvent.layout.width || widthPx)
-      }
-    >
-      {widthPx !== null && renderPanes()}
+    <View style={styles.screen} onLayout={handleLayout}>
+      {widthPx > 0 && renderPanes()}
     </View>
   );
 }

@@ -29,7 +29,7 @@ export function HandoffOffer() {
   }
 
   return (
-    <View style={styles.strip}>
+    <View style={styles.banner}>
       <ListRow
         hasChevron
         icon={TabletSmartphone}
@@ -50,7 +50,7 @@ export function HandoffOffer() {
 }
 
 const styles = StyleSheet.create({
-  strip: {
+  banner: {
     alignItems: 'center',
     backgroundColor: colors.accentSoft,
     borderBottomColor: colors.border,

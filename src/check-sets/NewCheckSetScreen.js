@@ -1,35 +1,21 @@
 import { usePreventRemove } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
-import Send from 'lucide-react-native/icons/send';
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Button } from '../ui/controls/Button.js';
-import { FieldError } from '../ui/fields/FieldError.js';
 import { ScreenFrame } from '../ui/layout/ScreenFrame.js';
-import { useLayout } from '../ui/layout/use-layout.js';
 import { ConfirmDialog } from '../ui/overlays/ConfirmDialog.js';
 import { EmptyState } from '../ui/status/EmptyState.js';
-import { colors, spacing } from '../ui/theme.js';
 import { useWorkspace } from '../ui/workspace-context.js';
-import { getFirstRecipientId, validateForm } from './form/check-set-form.js';
-import { CheckSetForm, getDocumentValues } from './form/CheckSetForm.js';
-import { useUserLookup } from './sync-hooks.js';
-import { TransferProgress } from './TransferProgress.js';
-
-function getFooterError(status, request) {
-  if (status === 'failed') {
-    return "Couldn't prepare the drawing. Check that this device has free storage, then try again.";
-  }
-  return status === 'invalid' && !request
-    ? 'Fix the fields marked above.'
-    : null;
-}
+import {
+  getDocumentValues,
+  getFirstRecipientId,
+  validateForm,
+} from './form/check-set-form.js';
+import { CheckSetForm } from './form/CheckSetForm.js';
+import { SubmitBar } from './form/SubmitBar.js';
 
 export function NewCheckSetScreen({ navigation, route }) {
   const { library, sync, user } = useWorkspace();
-  const { isCompact } = useLayout();
-  const getUser = useUserLookup();
   const allRecords = useStore(library.store, state => state.records);
   const [initialForm] = useState(() => ({
     ...getDocumentValues(library.getRecord(route.params?.documentId)),
@@ -42,7 +28,7 @@ export function NewCheckSetScreen({ navigation, route }) {
   const [submission, setSubmission] = useState({ status: 'editing' });
   const [leaveAction, setLeaveAction] = useState(null);
 
-  const { status, progress, checkSetId } = submission;
+  const { status, checkSetId } = submission;
   const records = allRecords.filter(
     record => !record.checkSetId || record.id === form.documentId,
   );
@@ -104,27 +90,13 @@ export function NewCheckSetScreen({ navigation, route }) {
           setForm(currentForm => ({ ...currentForm, ...patch }))
         }
       />
-      <View style={[styles.footer, !isCompact && styles.footerRow]}>
-        <View style={!isCompact && styles.footerStatus}>
-          {status === 'preparing' && (
-            <TransferProgress
-              label="Preparing the drawing"
-              progress={progress}
-            />
-          )}
-          <FieldError message={getFooterError(status, request)} />
-        </View>
-        <Button
-          icon={Send}
-          label={
-            recipientId
-              ? `Create and send to ${getUser(recipientId).displayName}`
-              : 'Create and send'
-          }
-          isLoading={status === 'preparing'}
-          onPress={submitForm}
-        />
-      </View>
+
+      <SubmitBar
+        submission={submission}
+        isValid={request !== null}
+        recipientId={recipientId}
+        onSubmit={submitForm}
+      />
       <ConfirmDialog
         isDestructive
         isVisible={leaveAction !== null}
@@ -141,22 +113,3 @@ export function NewCheckSetScreen({ navigation, route }) {
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: {
-    borderTopColor: colors.border,
-    borderTopWidth: 1,
-    gap: spacing.sm,
-    paddingBottom: spacing.lg,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
-  },
-  footerRow: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    gap: spacing.xl,
-    paddingHorizontal: spacing.xl,
-    paddingTop: spacing.lg,
-  },
-  footerStatus: { flex: 1 },
-});

@@ -1,20 +1,28 @@
 import { applyRouteAction } from '../../functions/shared/routing.js';
 import { isUnsent } from '../sync/selectors.js';
 
-export const NOT_SENT_TEXT = 'Not sent yet';
-export const SEND_FAILED_TEXT = "Couldn't send; retry";
+export const GROUP_TITLES = {
+  waiting: 'Waiting on me',
+  sent: 'Sent',
+  done: 'Done',
+};
+export const ACTION_STATUS_TEXTS = {
+  queued: 'Not sent yet',
+  failed: "Couldn't send; retry",
+  refused: 'Not accepted',
+};
 export const NOT_FOUND_TEXT = "This check set isn't available to your account.";
 export const NOT_UPLOADED_TEXT =
   'The drawing is only on the device that started this check set.';
 export const STORAGE_FAILED_TEXT =
   "Couldn't save on this device. Free up some storage and try again.";
 
-const MOVED_ON_TEXT = 'This check set had already moved on.';
+const STALE_ACTION_TEXT = 'This check set had already moved on.';
 
 const REFUSAL_TEXTS = {
-  NOT_YOUR_TURN: MOVED_ON_TEXT,
-  STALE_REVISION: MOVED_ON_TEXT,
-  ACTION_NOT_ALLOWED: MOVED_ON_TEXT,
+  NOT_YOUR_TURN: STALE_ACTION_TEXT,
+  STALE_REVISION: STALE_ACTION_TEXT,
+  ACTION_NOT_ALLOWED: STALE_ACTION_TEXT,
   RECIPIENT_DISABLED:
     'An account on the route is disabled. Ask your administrator.',
   CHECK_SET_NOT_FOUND: NOT_FOUND_TEXT,
@@ -26,7 +34,7 @@ const REFUSAL_TEXTS = {
 export const getRefusalText = errorCode =>
   REFUSAL_TEXTS[errorCode] ?? "The server didn't accept it.";
 
-export const getNameOrYou = ({ isSelf, displayName }) =>
+export const getUserLabel = ({ isSelf, displayName }) =>
   isSelf ? 'You' : displayName;
 
 export function getRecipientName(checkSet, type, getUser) {

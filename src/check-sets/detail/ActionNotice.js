@@ -9,20 +9,13 @@ import { Text } from '../../ui/Text.js';
 import { spacing } from '../../ui/theme.js';
 import { useWorkspace } from '../../ui/workspace-context.js';
 import {
+  ACTION_STATUS_TEXTS,
   getActionLabel,
   getRefusalText,
-  NOT_SENT_TEXT,
-  SEND_FAILED_TEXT,
   STORAGE_FAILED_TEXT,
 } from '../check-set-text.js';
 import { useSyncState, useUserLookup } from '../sync-hooks.js';
 import { TransferProgress } from '../TransferProgress.js';
-
-const HEADINGS = {
-  queued: NOT_SENT_TEXT,
-  failed: SEND_FAILED_TEXT,
-  refused: 'Not accepted',
-};
 
 function getOutcomeText({ status, errorCode }, { isOnline, isSignedIn }) {
   if (status === 'refused') {
@@ -91,7 +84,7 @@ export function ActionNotice({ action, onDiscarded }) {
         action={noticeButtons[action.status]}
       >
         <Text variant="secondaryStrong" color={tone}>
-          {HEADINGS[action.status]}
+          {ACTION_STATUS_TEXTS[action.status]}
         </Text>
         {`\n“${getActionLabel(action.checkSet, action.type, getUser)}” ${outcomeText}`}
         {action.note && `\nYour note: ${action.note}`}

@@ -33,13 +33,12 @@ export function CheckSetDetail({ checkSetId, onRemoved }) {
 
 function LoadedDetail({ checkSet, onRemoved }) {
   const { sync, user } = useWorkspace();
-  const { isCompact, isWide } = useLayout();
+  const { isCompact, isWide, pagePadding } = useLayout();
   const action = useQueuedAction(checkSet.id);
   const record = useCheckSetRecord(checkSet.id);
   const isOnServer = useSyncState(state => checkSet.id in state.checkSets);
   const { items, dialogProps } = useRouteActions(checkSet);
-  const padding = isCompact ? spacing.lg : spacing.xl;
-  const hasMarksLeftBehind =
+  const hasUndeliveredMarkups =
     !action &&
     checkSet.assigneeId !== user.id &&
     record?.comparedRevision === checkSet.revisionNumber &&
@@ -52,7 +51,9 @@ function LoadedDetail({ checkSet, onRemoved }) {
 
   return (
     <>
-      <ScrollView contentContainerStyle={[styles.content, { padding }]}>
+      <ScrollView
+        contentContainerStyle={[styles.content, { padding: pagePadding }]}
+      >
         <DetailHeader checkSet={checkSet} documentId={record?.id} />
         {action && (
           <ActionNotice
@@ -60,7 +61,7 @@ function LoadedDetail({ checkSet, onRemoved }) {
             onDiscarded={isOnServer ? undefined : onRemoved}
           />
         )}
-        {hasMarksLeftBehind && (
+        {hasUndeliveredMarkups && (
           <Notice tone="warning">
             The set moved on without some of your marks. They are kept on this
             device

@@ -2,7 +2,7 @@ import { selectIsConnected } from '../../sync/selectors.js';
 import { Text } from '../../ui/Text.js';
 import { useSyncState } from '../sync-hooks.js';
 
-/** Stands in for a list that is neither cached nor delivered yet. */
+/** The placeholder of a list that is neither cached nor delivered yet. */
 export function PendingListText({ listName }) {
   const isLoading = useSyncState(
     state => selectIsConnected(state) && !state.inboxErrorCode,

@@ -4,7 +4,7 @@ import { formatEventTime } from '../../ui/format-time.js';
 import { Section } from '../../ui/layout/Section.js';
 import { Text } from '../../ui/Text.js';
 import { spacing } from '../../ui/theme.js';
-import { getNameOrYou } from '../check-set-text.js';
+import { getUserLabel } from '../check-set-text.js';
 import { useSyncState, useUserLookup } from '../sync-hooks.js';
 import { PendingListText } from './PendingListText.js';
 
@@ -23,7 +23,7 @@ function HistoryRow({ actorId, action, note, at }) {
       <View style={styles.text}>
         <View style={styles.summary}>
           <Text style={styles.text}>
-            <Text variant="bodyStrong">{getNameOrYou(actor)}</Text>{' '}
+            <Text variant="bodyStrong">{getUserLabel(actor)}</Text>{' '}
             {EVENT_TEXTS[action]}
           </Text>
           <Text variant="secondary" color="textMuted">

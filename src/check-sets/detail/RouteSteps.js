@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Avatar } from '../../ui/Avatar.js';
 import { Text } from '../../ui/Text.js';
 import { colors, radii, spacing } from '../../ui/theme.js';
-import { getNameOrYou } from '../check-set-text.js';
+import { getUserLabel } from '../check-set-text.js';
 import { useUserLookup } from '../sync-hooks.js';
 
 const MIN_STEP_WIDTH_PX = 116;
@@ -40,7 +40,7 @@ function RouteStep({ checkSet, index }) {
     <View
       accessible
       role="listitem"
-      aria-label={`${getNameOrYou(user)}: ${caption}`}
+      aria-label={`${getUserLabel(user)}: ${caption}`}
       style={styles.step}
     >
       <View style={styles.track}>
@@ -51,7 +51,7 @@ function RouteStep({ checkSet, index }) {
         <Connector checkSet={checkSet} endIndex={index + 1} />
       </View>
       <Text variant="bodyStrong" numberOfLines={2} style={styles.label}>
-        {getNameOrYou(user)}
+        {getUserLabel(user)}
       </Text>
       <Text variant="secondary" color="textMuted" style={styles.label}>
         {caption}

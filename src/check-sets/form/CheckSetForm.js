@@ -6,15 +6,10 @@ import {
 import { TextField } from '../../ui/fields/TextField.js';
 import { useLayout } from '../../ui/layout/use-layout.js';
 import { spacing } from '../../ui/theme.js';
+import { getDocumentValues } from './check-set-form.js';
 import { DocumentField } from './DocumentField.js';
 import { RouteField } from './RouteField.js';
 import { WorkOrderFields } from './WorkOrderFields.js';
-
-/** Returns the form values that choosing the library `record` sets. */
-export const getDocumentValues = record => ({
-  documentId: record?.id ?? null,
-  title: record?.title.slice(0, MAX_TITLE_LENGTH) ?? '',
-});
 
 /** Calls `onChange` with a patch of `form`. */
 export function CheckSetForm({ form, errors, records, onChange }) {

@@ -13,8 +13,9 @@ import { Section } from '../../ui/layout/Section.js';
 import { Text } from '../../ui/Text.js';
 import { spacing } from '../../ui/theme.js';
 import { useWorkspace } from '../../ui/workspace-context.js';
-import { getNameOrYou } from '../check-set-text.js';
+import { getUserLabel } from '../check-set-text.js';
 import { useSyncState, useUserLookup } from '../sync-hooks.js';
+import { canAddToRoute, moveStepUp } from './check-set-form.js';
 import { SearchList } from './SearchList.js';
 
 const renderAvatar = user => (
@@ -32,15 +33,9 @@ const getDirectoryRowProps = user => ({
 function StepRow({ route, index, onChange }) {
   const user = useUserLookup()(route[index]);
 
-  function moveStepUp() {
-    const nextRoute = [...route];
-    nextRoute.splice(index - 1, 2, route[index], route[index - 1]);
-    onChange(nextRoute);
-  }
-
   return (
     <ListRow
-      title={getNameOrYou(user)}
+      title={getUserLabel(user)}
       subtitle={`Step ${index + 1}`}
       leading={renderAvatar(user)}
       style={styles.stepRow}
@@ -50,7 +45,7 @@ function StepRow({ route, index, onChange }) {
             <IconButton
               icon={ArrowUp}
               label={`Move ${user.displayName} up`}
-              onPress={moveStepUp}
+              onPress={() => onChange(moveStepUp(route, index))}
             />
           )}
           {route.length > 1 && (
@@ -72,9 +67,6 @@ function StepRow({ route, index, onChange }) {
 export function RouteField({ route, error, onChange }) {
   const { user } = useWorkspace();
   const directory = useSyncState(state => state.directory);
-  // The creator can take a second step, to get the set back after the reviewers.
-  const isAddable = ({ id, isDisabled }) =>
-    !isDisabled && (id === user.id ? route.at(-1) !== id : !route.includes(id));
 
   return (
     <>
@@ -100,7 +92,9 @@ export function RouteField({ route, error, onChange }) {
                 ? 'Connect once to load the company directory.'
                 : 'There is nobody else to add.'
             }
-            items={directory.filter(isAddable)}
+            items={directory.filter(entry =>
+              canAddToRoute(entry, route, user.id),
+            )}
             getSearchText={({ displayName, email }) =>
               `${displayName} ${email}`
             }

@@ -1,7 +1,27 @@
+import { MAX_TITLE_LENGTH } from '../../../functions/shared/limits.js';
 import {
   applyRouteAction,
   getInitialRouteState,
 } from '../../../functions/shared/routing.js';
+
+/** Returns the form values that choosing the library `record` sets. */
+export const getDocumentValues = record => ({
+  documentId: record?.id ?? null,
+  title: record?.title.slice(0, MAX_TITLE_LENGTH) ?? '',
+});
+
+/** The owner can take a second step, to receive the set after the reviewers. */
+export function canAddToRoute({ id, isDisabled }, route, ownerId) {
+  return (
+    !isDisabled && (id === ownerId ? route.at(-1) !== id : !route.includes(id))
+  );
+}
+
+export function moveStepUp(route, index) {
+  const nextRoute = [...route];
+  nextRoute.splice(index - 1, 2, route[index], route[index - 1]);
+  return nextRoute;
+}
 
 /** Returns the id of the first person to receive the set, or undefined. */
 export function getFirstRecipientId(route, ownerId) {

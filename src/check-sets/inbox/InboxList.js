@@ -5,12 +5,12 @@ import { Button } from '../../ui/controls/Button.js';
 import { Card } from '../../ui/layout/Card.js';
 import { ListRow } from '../../ui/layout/ListRow.js';
 import { SectionLabel } from '../../ui/layout/SectionLabel.js';
+import { useLayout } from '../../ui/layout/use-layout.js';
 import { spacing } from '../../ui/theme.js';
 import { useWorkspace } from '../../ui/workspace-context.js';
+import { GROUP_TITLES } from '../check-set-text.js';
 import { useSyncState } from '../sync-hooks.js';
 import { InboxRow } from './InboxRow.js';
-
-const GROUP_TITLES = { waiting: 'Waiting on me', sent: 'Sent', done: 'Done' };
 
 const selectListState = ({ checkSets, actions, pages, userId }) => ({
   checkSets,
@@ -19,8 +19,9 @@ const selectListState = ({ checkSets, actions, pages, userId }) => ({
   userId,
 });
 
-export function InboxList({ paddingPx, canLoadMore, selectedId, onSelect }) {
+export function InboxList({ canLoadMore, selectedId, onSelect }) {
   const { sync } = useWorkspace();
+  const { pagePadding } = useLayout();
   const listState = useSyncState(useShallow(selectListState));
   const sections = INBOX_GROUPS.map(group => {
     const checkSets = listGroupCheckSets(listState, group);
@@ -36,7 +37,10 @@ export function InboxList({ paddingPx, canLoadMore, selectedId, onSelect }) {
     <SectionList
       sections={sections}
       stickySectionHeadersEnabled={false}
-      contentContainerStyle={[styles.content, { paddingHorizontal: paddingPx }]}
+      contentContainerStyle={[
+        styles.content,
+        { paddingHorizontal: pagePadding },
+      ]}
       renderSectionHeader={({ section }) => (
         <SectionLabel style={styles.label}>
           {GROUP_TITLES[section.key]}

@@ -7,10 +7,10 @@ import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { Button } from '../../ui/controls/Button.js';
 import { formatClockTime, formatEventTime } from '../../ui/format-time.js';
+import { ScreenTitle } from '../../ui/layout/ScreenTitle.js';
 import { useLayout } from '../../ui/layout/use-layout.js';
 import { EmptyState } from '../../ui/status/EmptyState.js';
 import { Notice } from '../../ui/status/Notice.js';
-import { Text } from '../../ui/Text.js';
 import { spacing } from '../../ui/theme.js';
 import { useWorkspace } from '../../ui/workspace-context.js';
 import { useSyncState } from '../sync-hooks.js';
@@ -91,11 +91,10 @@ function EmptyInbox({ status, createAction, retryAction }) {
 export function InboxPane({ selectedId, onSelect }) {
   const { sync } = useWorkspace();
   const navigation = useNavigation();
-  const { isCompact } = useLayout();
+  const { pagePadding } = useLayout();
   const { status, lastUpdatedAt, isEmpty } = useSyncState(
     useShallow(selectInboxSummary),
   );
-  const paddingPx = isCompact ? spacing.lg : spacing.xl;
   const createAction = {
     label: 'New check set',
     icon: Plus,
@@ -108,12 +107,10 @@ export function InboxPane({ selectedId, onSelect }) {
       <View
         style={[
           styles.header,
-          { paddingHorizontal: paddingPx, paddingTop: paddingPx },
+          { paddingHorizontal: pagePadding, paddingTop: pagePadding },
         ]}
       >
-        <Text role="heading" variant="title">
-          Check Sets
-        </Text>
+        <ScreenTitle>Check Sets</ScreenTitle>
         {!isEmpty && <Button {...createAction} />}
         {!isEmpty && status !== 'live' && (
           <Notice
@@ -134,7 +131,6 @@ export function InboxPane({ selectedId, onSelect }) {
         />
       ) : (
         <InboxList
-          paddingPx={paddingPx}
           canLoadMore={status === 'live'}
           selectedId={selectedId}
           onSelect={onSelect}

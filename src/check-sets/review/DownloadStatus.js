@@ -3,6 +3,7 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../ui/controls/Button.js';
+import { useIsOnline } from '../../ui/hooks/use-is-online.js';
 import { EmptyState } from '../../ui/status/EmptyState.js';
 import { spacing } from '../../ui/theme.js';
 import {
@@ -60,7 +61,7 @@ export function DownloadStatus({
   onOpenLocalCopy,
 }) {
   const progress = useSyncState(state => state.downloadProgress[checkSetId]);
-  const isOnline = useSyncState(state => state.isOnline);
+  const isOnline = useIsOnline();
   const isDownloading = progress !== undefined;
   const hasLocalCopy = Boolean(onOpenLocalCopy);
   return (
