@@ -99,6 +99,20 @@ test('undo shows the sheet that it changes', async () => {
   expect(editor.getState().pageIndex).toBe(0);
 });
 
+test('text that grows past the edge of the canvas is kept in view', async () => {
+  const editor = await openEditor();
+  await editor.openView({ pageIndex: 0, zoom: 4, center: [200, 300] });
+  editor.selectTool('text');
+  editor.tapPoints([260, 300]);
+
+  editor.setPromptText('Notch the back panel for the outlet');
+
+  const { prompt, canvasSize } = editor.getState();
+  expect(getScreenBounds(editor, prompt.markup)[2]).toBeLessThan(
+    canvasSize.width,
+  );
+});
+
 test('a view from another device opens at the same sheet, zoom and centre', async () => {
   const editor = await openEditor({ pages: ['', { rotation: 90 }] });
 

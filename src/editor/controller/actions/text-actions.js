@@ -1,3 +1,5 @@
+import { getBoundingRect } from '../../../geometry/rect.js';
+import { getTextBox } from '../../../markups/text-box.js';
 import { moveTextBoxOntoPage } from '../page-bounds.js';
 
 export function createTextActions(editor) {
@@ -10,7 +12,6 @@ export function createTextActions(editor) {
         type: 'text',
         kind: markup.kind,
         text: markup.text,
-
         markup,
       },
     });
@@ -24,7 +25,9 @@ export function createTextActions(editor) {
   function setPromptText(text) {
     const prompt = getTextPrompt();
     if (prompt) {
-      openTextPrompt(moveTextBoxOntoPage(editor, { ...prompt.markup, text }));
+      const markup = moveTextBoxOntoPage(editor, { ...prompt.markup, text });
+      openTextPrompt(markup);
+      editor.revealUserRect(getBoundingRect(getTextBox(markup).corners));
     }
   }
 
