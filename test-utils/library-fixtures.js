@@ -6,7 +6,7 @@ import {
 } from '../dev/node/services.js';
 import { createLibrary } from '../src/documents/library.js';
 import { createMarkup } from '../src/markups/markup.js';
-import { createScale } from '../src/scale/scale.js';
+import { FEET_AND_INCHES, QUARTER_INCH_SCALE } from './constants.js';
 import {
   buildPdf,
   createTemporaryDirectory,
@@ -18,12 +18,6 @@ export const TEST_USER = {
   displayName: 'Field Lead',
   initials: 'FL',
 };
-export const TEST_SCALE = createScale({
-  source: 'note',
-  ratio: 48,
-  unit: 'in',
-});
-const UNITS = { unit: 'ft-in', precision: 16 };
 
 export const createTestServices = () =>
   createNodeServices(createTemporaryDirectory());
@@ -33,7 +27,11 @@ export async function startLibrary(
   services = createTestServices(),
   user = TEST_USER,
 ) {
-  const library = createLibrary({ services, user, getUnits: () => UNITS });
+  const library = createLibrary({
+    services,
+    user,
+    getUnits: () => FEET_AND_INCHES,
+  });
   await library.loadRecords();
   const { fileSystem } = services;
   return {
@@ -82,7 +80,7 @@ export function createDimensionDraft({
   return createMarkup('dimension', {
     page: { pageIndex, rotation },
     geometry: { points, orientation: 'aligned', offset: 20 },
-    scale: TEST_SCALE,
+    scale: QUARTER_INCH_SCALE,
   });
 }
 

@@ -10,22 +10,14 @@ import { buildDisplayList, createMarkup } from '../src/markups/markup.js';
 import { preparePhoto } from '../src/markups/photos/prepare-photo.js';
 import { concatenateBytes } from '../src/pdf/bytes.js';
 import { createUpdateWriter } from '../src/pdf/update-writer.js';
-import { createScale } from '../src/scale/scale.js';
+import { FEET_AND_INCHES, QUARTER_INCH_SCALE } from './constants.js';
 import { buildPdf, writeTemporaryFile } from './pdf-fixtures.js';
 import { openPdfBytes } from './pdf-syntax.js';
 import { renderPage } from './pdf-tools.js';
 import { roundNestedNumbers } from './rounding.js';
 
-export const FEET_AND_INCHES = { unit: 'ft-in', precision: 16 };
 export const UPRIGHT_PAGE = { pageIndex: 0, rotation: 0 };
 export const UPRIGHT_CONTEXT = { page: UPRIGHT_PAGE, units: FEET_AND_INCHES };
-
-/** 1/4" = 1'-0": 18 pt is one foot. */
-export const QUARTER_INCH_SCALE = createScale({
-  source: 'note',
-  ratio: 48,
-  unit: 'in',
-});
 
 const CREATION_TIME = Date.UTC(2026, 2, 14, 12, 0, 0, 250);
 const MAX_EQUAL_LEVEL_DIFFERENCE = 24;

@@ -8,6 +8,7 @@ import {
 import { createLibrary } from '../src/documents/library.js';
 import { createMarkup } from '../src/markups/markup.js';
 import { createSync } from '../src/sync/sync.js';
+import { FEET_AND_INCHES } from './constants.js';
 import {
   buildPdf,
   createTemporaryDirectory,
@@ -87,7 +88,7 @@ export async function startSyncDevice(user) {
   async function restartApp(serviceOverrides) {
     const options = { services: { ...services, ...serviceOverrides }, user };
     device.sync?.stopSync();
-    const getUnits = () => ({ unit: 'ft-in', precision: 16 });
+    const getUnits = () => FEET_AND_INCHES;
     device.library = createLibrary({ ...options, getUnits });
     device.sync = createSync({ ...options, library: device.library });
     await device.library.loadRecords();

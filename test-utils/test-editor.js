@@ -5,7 +5,8 @@ import { createMarkup, getValueText } from '../src/markups/markup.js';
 import { createScale } from '../src/scale/scale.js';
 import { createSheetScale } from '../src/scale/sheet-scale.js';
 import { createSettings } from '../src/settings/settings-store.js';
-import { openTestDocument, TEST_SCALE, TEST_USER } from './library-fixtures.js';
+import { QUARTER_INCH_SCALE } from './constants.js';
+import { openTestDocument, TEST_USER } from './library-fixtures.js';
 
 // Shows the default 612 by 792 pt page at one pixel per point.
 const CANVAS_SIZE = { width: 644, height: 872 };
@@ -20,7 +21,7 @@ export const OTHER_AUTHOR = {
 export const TWO_SCALE_SHEET = {
   scale: null,
   regions: [
-    { id: 'left', rect: [0, 0, 300, 792], scale: TEST_SCALE },
+    { id: 'left', rect: [0, 0, 300, 792], scale: QUARTER_INCH_SCALE },
     {
       id: 'right',
       rect: [312, 0, 612, 792],
@@ -94,7 +95,7 @@ function createGestureDriver(editor) {
  */
 export async function createTestEditor({
   pages,
-  sheetScale = createSheetScale(TEST_SCALE),
+  sheetScale = createSheetScale(QUARTER_INCH_SCALE),
   sessionOverrides,
 } = {}) {
   const { session, services, document } = await openTestDocument(pages);

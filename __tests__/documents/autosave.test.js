@@ -8,6 +8,7 @@ import {
 import { waitForState } from '../../src/core/wait-for-state.js';
 import { translateMarkup } from '../../src/markups/markup.js';
 import { createSheetScale } from '../../src/scale/sheet-scale.js';
+import { QUARTER_INCH_SCALE } from '../../test-utils/constants.js';
 import { createFaultInjector } from '../../test-utils/fault-injection.js';
 import {
   createDimensionDraft,
@@ -18,7 +19,6 @@ import {
   openTestDocument,
   readAfterRestart,
   startLibrary,
-  TEST_SCALE,
 } from '../../test-utils/library-fixtures.js';
 import { findPdfFaults } from '../../test-utils/pdf-tools.js';
 
@@ -156,7 +156,9 @@ describe('working copy', () => {
     await session.closeSession();
 
     const nextSession = await library.openDocument(id);
-    nextSession.document.setSheetScales({ 1: createSheetScale(TEST_SCALE) });
+    nextSession.document.setSheetScales({
+      1: createSheetScale(QUARTER_INCH_SCALE),
+    });
     await saveDimensions(nextSession, 2);
 
     expect(listDNumbers(await readAfterRestart(services, id))).toEqual([
@@ -167,7 +169,7 @@ describe('working copy', () => {
   test('puts the scale status into the record', async () => {
     const { session, document, library, id } = await openTestDocument(['', '']);
 
-    document.setSheetScales({ 1: createSheetScale(TEST_SCALE) });
+    document.setSheetScales({ 1: createSheetScale(QUARTER_INCH_SCALE) });
     await session.saveNow();
 
     expect(library.getRecord(id).scaleStatus).toBe('note');

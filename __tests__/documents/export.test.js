@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { PDFString } from '@cantoo/pdf-lib';
 import { createSheetScale } from '../../src/scale/sheet-scale.js';
+import { QUARTER_INCH_SCALE } from '../../test-utils/constants.js';
 import {
   createDimensionDraft,
   installFakeTimers,
@@ -9,7 +10,6 @@ import {
   listFileNames,
   openTestDocument,
   readAfterRestart,
-  TEST_SCALE,
   TEST_USER,
 } from '../../test-utils/library-fixtures.js';
 import {
@@ -27,7 +27,7 @@ installFakeTimers();
 
 async function openWithDimension(page = {}) {
   const app = await openTestDocument([page]);
-  app.document.setSheetScales({ 0: createSheetScale(TEST_SCALE) });
+  app.document.setSheetScales({ 0: createSheetScale(QUARTER_INCH_SCALE) });
   app.document.addMarkup(createDimensionDraft({ rotation: page.rotation }));
   return {
     ...app,

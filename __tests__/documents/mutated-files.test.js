@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { ignoreContentError } from '../../src/pdf/pdf-errors.js';
 import { createSheetScale } from '../../src/scale/sheet-scale.js';
+import { QUARTER_INCH_SCALE } from '../../test-utils/constants.js';
 import {
   createDimensionDraft,
   createTestServices,
@@ -9,7 +10,6 @@ import {
   openTestDocument,
   readAfterRestart,
   startLibrary,
-  TEST_SCALE,
 } from '../../test-utils/library-fixtures.js';
 import {
   buildPdf,
@@ -66,7 +66,7 @@ async function buildWorkingCopy() {
   const crypto = { ...services.crypto, createUuid: () => `id-${idCount++}` };
   const { library, id, session, document, resolvePath } =
     await openTestDocument(PAGES, { ...services, crypto });
-  document.setSheetScales({ 0: createSheetScale(TEST_SCALE) });
+  document.setSheetScales({ 0: createSheetScale(QUARTER_INCH_SCALE) });
   document.addMarkup(createDimensionDraft());
   await session.closeSession();
   return readFileSync(resolvePath(library.getRecord(id).workingPath));

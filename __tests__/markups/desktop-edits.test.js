@@ -3,12 +3,12 @@ import { PDFDocument, PDFName, PDFString } from '@cantoo/pdf-lib';
 import { hasDesktopAppearance } from '../../src/markups/desktop-appearance.js';
 import { createStamp } from '../../src/markups/kinds/stamp.js';
 import { getValueText, translateMarkup } from '../../src/markups/markup.js';
+import { FEET_AND_INCHES } from '../../test-utils/constants.js';
 import {
   completeDraft,
   createReading,
   createTestDimension,
   createTestMarkup,
-  FEET_AND_INCHES,
   listAnnotations,
   listTexts,
   openMarkupPdf,

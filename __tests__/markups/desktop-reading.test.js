@@ -1,5 +1,6 @@
 import { isPointOnPhoto } from '../../src/markups/kinds/photo.js';
 import { buildDisplayList, describeMarkup } from '../../src/markups/markup.js';
+import { FEET_AND_INCHES } from '../../test-utils/constants.js';
 import {
   AREA_ANNOTATION,
   createMeasure,
@@ -11,10 +12,7 @@ import {
   PICTURE_ANNOTATION,
   toPdfString,
 } from '../../test-utils/desktop-annotation-fixtures.js';
-import {
-  FEET_AND_INCHES,
-  UPRIGHT_CONTEXT,
-} from '../../test-utils/markup-fixtures.js';
+import { UPRIGHT_CONTEXT } from '../../test-utils/markup-fixtures.js';
 import { createIndirectObject } from '../../test-utils/pdf-fixtures.js';
 
 test.each(EXAMPLE_ANNOTATIONS)(

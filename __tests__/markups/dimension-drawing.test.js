@@ -4,10 +4,10 @@ import { getDotProduct } from '../../src/geometry/point.js';
 import { getRectIntersection, transformRect } from '../../src/geometry/rect.js';
 import { CAP_STYLES } from '../../src/markups/line-caps.js';
 import { buildDisplayList } from '../../src/markups/markup.js';
+import { FEET_AND_INCHES } from '../../test-utils/constants.js';
 import {
   createReading,
   createTestDimension,
-  FEET_AND_INCHES,
   listTextItems,
   listTexts,
   UPRIGHT_CONTEXT,

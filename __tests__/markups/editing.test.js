@@ -13,14 +13,16 @@ import {
 } from '../../src/markups/markup.js';
 import { createScale } from '../../src/scale/scale.js';
 import {
+  FEET_AND_INCHES,
+  QUARTER_INCH_SCALE,
+} from '../../test-utils/constants.js';
+import {
   createEveryKind,
   createReading,
   createTestDimension,
   createTestMarkup,
-  FEET_AND_INCHES,
   listTexts,
   parsePoints,
-  QUARTER_INCH_SCALE,
   roundNumbers,
   saveMarkups,
   UPRIGHT_CONTEXT,

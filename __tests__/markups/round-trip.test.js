@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { getPageTransform } from '../../src/geometry/page-transform.js';
 import { transformRect } from '../../src/geometry/rect.js';
 import { getMarkupBounds } from '../../src/markups/markup.js';
+import { FEET_AND_INCHES } from '../../test-utils/constants.js';
 import { buildRgbaPng } from '../../test-utils/image-fixtures.js';
 import {
   openTestDocument,
@@ -10,7 +11,6 @@ import {
 import {
   countDifferentPixels,
   createEveryKind,
-  FEET_AND_INCHES,
   getPixel,
   openMarkupPdf,
   prepareTestPhoto,

@@ -4,6 +4,7 @@ import {
   createScale,
   NOT_TO_SCALE,
 } from '../../src/scale/scale.js';
+import { QUARTER_INCH_SCALE } from '../../test-utils/constants.js';
 import { buildJpeg } from '../../test-utils/image-fixtures.js';
 import {
   createEveryKind,
@@ -15,7 +16,6 @@ import {
   openMarkupPdf,
   parsePoints,
   prepareTestPhoto,
-  QUARTER_INCH_SCALE,
   renderPdf,
   saveMarkups,
 } from '../../test-utils/markup-fixtures.js';

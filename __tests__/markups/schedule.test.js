@@ -6,11 +6,11 @@ import {
 } from '../../src/markups/schedule.js';
 import { createScale } from '../../src/scale/scale.js';
 import { createSheetScale } from '../../src/scale/sheet-scale.js';
+import { FEET_AND_INCHES } from '../../test-utils/constants.js';
 import {
   createReading,
   createTestDimension,
   createTestMarkup,
-  FEET_AND_INCHES,
 } from '../../test-utils/markup-fixtures.js';
 
 const FIELD_DIMENSION = createTestDimension({
