@@ -40,7 +40,7 @@ function formatComparison(summary, units) {
     : text;
 }
 
-export const createSmallLabel = (text, style) => ({
+const createSmallLabel = (text, style) => ({
   ...style,
   text,
   fontSize: style.fontSize * SMALL_FONT_SIZE_EM,
