@@ -8,6 +8,8 @@ const COMMON_OPTIONS = {
 const STACK_OPTIONS = {
   globalSetup: '<rootDir>/test-utils/global-setup.cjs',
   globalTeardown: '<rootDir>/test-utils/global-teardown.cjs',
+  testEnvironment: '<rootDir>/test-utils/stack-environment.cjs',
+  setupFilesAfterEnv: ['<rootDir>/test-utils/stack-retries.js'],
 };
 
 function createProject(displayName, directory, options) {

@@ -1,7 +1,6 @@
 import './support/server-environment.js';
 import {
   createUserWithEmailAndPassword,
-  signInAnonymously,
   signInWithEmailAndPassword,
 } from 'firebase/auth';
 import {
@@ -139,7 +138,8 @@ describe('a client without an issued account', () => {
   });
 
   test('has its anonymous account disabled and left out of the directory', async () => {
-    const { user } = await signInAnonymously(openDevice().firebase.auth);
+    // An account without an address. A client's own sign-in call would race with the trigger.
+    const user = await auth.createUser({});
 
     await waitUntil(
       async () => (await findAccount({ uid: user.uid })).disabled,

@@ -1,4 +1,5 @@
 import { fromByteArray, toByteArray } from 'base64-js';
+import { disableNetwork } from 'firebase/firestore';
 import { AppRegistry } from 'react-native';
 import { App } from '../../src/App.js';
 import { createKeychainPersistence } from '../../src/backend/keychain-persistence.js';
@@ -47,6 +48,8 @@ async function startApp() {
   }
   // Tests and the browser console control the stand-ins through this, as in `devServices.mediaStore.setUnreachable(true)`.
   globalThis.devServices = services;
+  globalThis.disconnectFirestore = () =>
+    disableNetwork(services.firebase.firestore);
 
   AppRegistry.registerComponent('Storypole', () => App);
   AppRegistry.runApplication('Storypole', {

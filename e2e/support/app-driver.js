@@ -98,7 +98,6 @@ async function createAppDriver(
     importDocument,
     openDocument: title => getButton(`Open ${title}`).tap(),
     captureSharedFile,
-    closeApp: () => context.close(),
   };
 }
 

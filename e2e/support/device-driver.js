@@ -51,9 +51,20 @@ export function createDeviceDriver(page) {
     return values.filter(value => value?.originalHash);
   }
 
+  // The emulator keeps serving an abandoned Firestore channel, and slows down with each one.
+  const closeFirestoreChannel = () =>
+    page.evaluate('globalThis.disconnectFirestore?.()');
+
   return {
     setOffline,
-    restartApp: () => page.goto(`${previewUrl}/?empty`),
+    async restartApp() {
+      await closeFirestoreChannel();
+      await page.goto(`${previewUrl}/?empty`);
+    },
+    async closeApp() {
+      await closeFirestoreChannel();
+      await context.close();
+    },
     openDeepLink,
     listStoredFiles,
     readStoredFile,
