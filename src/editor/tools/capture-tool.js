@@ -10,7 +10,7 @@ import { findLabelAt } from './touch-targets.js';
 // Covers the rounding of coordinates in the saved file.
 const SAME_POINT_TOLERANCE_PT = 0.01;
 // A capture is sized for a zoom at which the printed text is at least this large, so that it fits among its neighbours.
-const MIN_PRINTED_FONT_SIZE_PX = 13;
+const MIN_PRINTED_FONT_SIZE_PX = 11;
 
 function listPrintedDimensions(editor) {
   const { analysis } = editor.getState();
