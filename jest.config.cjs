@@ -24,7 +24,7 @@ function createProject(displayName, directory, options) {
 module.exports = {
   testTimeout: 240_000,
   // A browser and the emulators run beside each worker.
-  maxWorkers: '50%',
+  maxWorkers: 2,
   projects: [
     createProject('unit', '__tests__/!(platform|backend)'),
     createProject('platform', '__tests__/platform', {

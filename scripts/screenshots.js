@@ -55,11 +55,9 @@ async function captureScene(browser, runScene, viewportName) {
     });
   } catch (error) {
     failures.push(error.stack);
-    await apps
-      .at(-1)
-      ?.page.screenshot({
-        path: `${options.output}/${viewportName}/failure.png`,
-      });
+    await apps.at(-1)?.page.screenshot({
+      path: `${options.output}/${viewportName}/failure.png`,
+    });
   }
   failures.push(...apps.flatMap(app => app.consoleErrors));
   await Promise.all(apps.map(app => app.closeApp()));
