@@ -59,7 +59,7 @@ export const findRegion = (sheetScale, point) =>
 
 /**
  * Returns the scale for a measurement through `points`. The status is 'ambiguous' if they lie at
- * different scales, or outside every region of a sheet with several scales.
+ * different scales or, on a sheet with several scales, in different regions or in none.
  */
 export function resolveScale(sheetScale, points) {
   const sheetCandidates = listCandidates(sheetScale);
@@ -72,10 +72,10 @@ export function resolveScale(sheetScale, points) {
     return region ? createCandidate(region) : outsideCandidate;
   });
   const [first = outsideCandidate] = pointCandidates;
-  if (
-    first &&
-    pointCandidates.every(other => isSameScale(other?.scale, first.scale))
-  ) {
+  const matchesFirst = other =>
+    isSameScale(other?.scale, first.scale) &&
+    (hasOneScale || other.regionId === first.regionId);
+  if (first && pointCandidates.every(matchesFirst)) {
     return { status: 'resolved', ...first };
   }
 
