@@ -199,7 +199,10 @@ test.each([
     const local = await base.save({ markups: [] });
     const remote = await base.save({ markups: [editPicture(base.markups[0])] });
 
-    local.markupFile.addAppearanceSources(remote.markupFile.appearanceSources);
+    await local.markupFile.adoptAnnotations(
+      remote.markupFile,
+      base.markupFile.pdfFile,
+    );
     const merged = await local.save({ markups: remote.markups });
 
     expect(listAnnotations(merged)).toMatchObject([

@@ -2,7 +2,6 @@ import { createTaskQueue } from '../core/task-queue.js';
 import { createTimeSlicer } from '../core/time-slicer.js';
 import { createMarkupFile } from '../markups/annotations/markup-file.js';
 import { preparePhoto } from '../markups/photos/prepare-photo.js';
-import { loadAppearance } from '../pdf/flatten-annotations.js';
 import { createUpdateWriter } from '../pdf/update-writer.js';
 import { buildSyncStateEntries, readSyncState } from './sync-state-entry.js';
 import { applyUpdate } from './working-copy.js';
@@ -93,28 +92,20 @@ export async function openDocumentContent({
       : applyUpdate(basePdfFile, currentBytes);
   }
 
-  /** Makes the photos and desktop appearances of another revision's new `markups` drawable and savable here. */
-  async function adoptResources({
-    revisionPdfFile,
-    revisionMarkupFile,
-    markups,
-  }) {
+  /** Makes another revision's `markups` drawable and savable here, with their photos and annotations. */
+  async function adoptResources({ revisionMarkupFile, markups }) {
     const localMarkups = document.store.getState().markups;
     const newMarkups = markups.filter(({ id }) => !localMarkups[id]);
     for (const { image } of newMarkups.filter(({ kind }) => kind === 'photo')) {
       const imageBytes = await revisionMarkupFile.loadImage(image.id);
       markupFile.addPhoto(await preparePhoto(imageBytes, { crypto }));
     }
-    markupFile.addAppearanceSources(revisionMarkupFile.appearanceSources);
-    // A dictionary follows its references in the file that it was read from.
-    for (const annotation of revisionMarkupFile.listDesktopAnnotations(
-      newMarkups,
-    )) {
-      await loadAppearance(revisionPdfFile, annotation);
-    }
+    await enqueueTask(() =>
+      markupFile.adoptAnnotations(revisionMarkupFile, basePdfFile),
+    );
   }
 
-  /** Returns the content of another update to the same base. */
+  /** Returns the content of another update to the same base. Every page must be loaded. */
   async function readRevisionContent(revisionUpdateBytes) {
     const revisionPdfFile = await applyUpdate(basePdfFile, revisionUpdateBytes);
     const revisionMarkupFile = createMarkupFile({ pdfFile: revisionPdfFile });
@@ -136,7 +127,7 @@ export async function openDocumentContent({
         await slicer.yieldToEventLoop();
       }
     }
-    await adoptResources({ revisionPdfFile, revisionMarkupFile, markups });
+    await adoptResources({ revisionMarkupFile, markups });
     return {
       markups,
       sheetScales,

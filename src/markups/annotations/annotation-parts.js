@@ -27,6 +27,7 @@ import {
   readContents,
 } from './entry-values.js';
 import { readMeasure } from './measure.js';
+import { getSourceGroup } from './read-page.js';
 import { readCurves } from './vertex-entries.js';
 
 const POINT_ARRAY_KEYS = ['L', 'Vertices', 'CL', 'QuadPoints'];
@@ -58,7 +59,7 @@ function createMovedParts(markup, appearanceSource) {
     appearanceSource.markup.appearance,
   );
   const { dNumber, previousDNumber } = markup;
-  return appearanceSource.group.map(source => ({
+  return getSourceGroup(appearanceSource).map(source => ({
     source,
     entries: transformEntries(source, matrix),
     privateData: {
@@ -81,7 +82,7 @@ export function listAppearanceDicts(markup, sourceMaps) {
   const appearanceSource = findAppearanceSource(markup, sourceMaps);
   if (!appearanceSource) return [];
   return markup.geometry === appearanceSource.markup.geometry
-    ? appearanceSource.group.map(({ dict }) => dict)
+    ? getSourceGroup(appearanceSource).map(({ dict }) => dict)
     : createMovedParts(markup, appearanceSource).map(({ source, entries }) =>
         patchDict(source.dict, entries),
       );
@@ -147,7 +148,7 @@ export function createParts(markup, options) {
       ? parts.map(part => addDefaultAppearance(part, markup))
       : parts;
   }
-  return createDrawnParts(markup, sources.get(markup.id)?.group ?? [], {
+  return createDrawnParts(markup, getSourceGroup(sources.get(markup.id)), {
     page,
     units,
   });

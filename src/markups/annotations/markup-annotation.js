@@ -67,6 +67,10 @@ async function isVisible(pdfFile, dict) {
   );
 }
 
+/** Resolves the references of `dict` that reading and writing a markup follow. */
+export const loadMarkupObjects = (pdfFile, dict) =>
+  pdfFile.loadObjectGraph(dict, { skipKeys: SKIPPED_KEYS });
+
 async function loadAnnotation(pdfFile, element) {
   const dict = asDict(await pdfFile.resolveIntactObject(element));
   const annotation = {
@@ -77,7 +81,7 @@ async function loadAnnotation(pdfFile, element) {
   };
   if (!dict || !isMarkupAnnotation(dict)) return annotation;
 
-  await pdfFile.loadObjectGraph(dict, { skipKeys: SKIPPED_KEYS });
+  await loadMarkupObjects(pdfFile, dict);
   const rect = getRect(dict, 'Rect');
   if (!rect || !(await isVisible(pdfFile, dict))) return annotation;
   const subtype = getName(dict, 'Subtype');

@@ -2,8 +2,10 @@
 import { createTimeSlicer } from '../../core/time-slicer.js';
 import { getRawEntry, patchDict } from '../../pdf/pdf-objects.js';
 import { hasDesktopAppearance } from '../desktop-appearance.js';
+import { adoptPage } from './adopt-page.js';
 import { listAppearanceDicts } from './annotation-parts.js';
 import { createMarkupWriter } from './markup-writer.js';
+import { createObjectCopier } from './object-copier.js';
 import { loadPrivateData, writePrivateData } from './private-data.js';
 import { readStoredPage } from './read-page.js';
 import { createSharedObjects } from './shared-objects.js';
@@ -23,7 +25,6 @@ export function createMarkupFile({ pdfFile, allocateRef }) {
   // By `appearance.sourceId`. A duplicate serves as the source once its original is deleted.
   const appearanceSources = new Map();
 
-  /** `sources` can come from another revision of the same base, which holds their appearance streams. */
   function addAppearanceSources(sources) {
     sources.forEach(source => {
       const sourceId = source.markup.appearance?.sourceId;
@@ -61,6 +62,35 @@ export function createMarkupFile({ pdfFile, allocateRef }) {
       sheetScale: viewports.sheetScale,
       desktopViewports: viewports.desktopViewports,
     };
+  }
+
+  /**
+   * Makes the markups of `revisionMarkupFile`, another update to `basePdfFile`, drawable and savable
+   * here with all that their annotations hold. Both files must have read the same pages.
+   */
+  async function adoptAnnotations(revisionMarkupFile, basePdfFile) {
+    const isInBase = ref =>
+      ref.objectNumber < basePdfFile.crossReference.objectCount;
+    const slicer = createTimeSlicer();
+    const copyObject = createObjectCopier({
+      revisionPdfFile: revisionMarkupFile.pdfFile,
+      context: pdfFile.context,
+      isInBase,
+      allocateRef,
+      setObject: sharedObjects.setCopiedObject,
+    });
+    for (const [pageIndex, storedPage] of storedPagesByIndex) {
+      const adoptedPage = await adoptPage({
+        pdfFile,
+        storedPage,
+        revisionPage: revisionMarkupFile.getStoredPage(pageIndex),
+        isInBase,
+        copyObject,
+        slicer,
+      });
+      storedPagesByIndex.set(pageIndex, adoptedPage);
+      addAppearanceSources(adoptedPage.sources);
+    }
   }
 
   async function readNextDNumber() {
@@ -148,12 +178,13 @@ export function createMarkupFile({ pdfFile, allocateRef }) {
 
   const { addPhoto, loadImage } = sharedObjects;
   return {
+    pdfFile,
     readPage,
     readNextDNumber,
     writeObjects,
     listDesktopAnnotations,
-    appearanceSources,
-    addAppearanceSources,
+    getStoredPage: pageIndex => storedPagesByIndex.get(pageIndex),
+    adoptAnnotations,
     addPhoto,
     loadImage,
   };

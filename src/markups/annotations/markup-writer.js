@@ -19,7 +19,7 @@ const hasOutdatedUnits = ({ authorId }, { privateData }, { units, userId }) =>
   privateData.units !== getUnitsKey(units);
 
 function shouldWriteMarkup(markup, source, options) {
-  if (!source) return true;
+  if (!source || source.revisionGroup) return true;
   const [annotation] = source.group;
   return (
     isEdited(markup, source.markup) ||
@@ -41,20 +41,21 @@ export function createMarkupWriter({ sharedObjects, allocateRef }) {
     options,
   ) {
     const entry = entriesById.get(markup.id);
+    const source = sources.get(markup.id);
     const canLackAppearance = markup.isFromDesktop || markup.kind === 'desktop';
     const optionsKey = `${getUnitsKey(options.units)} ${canLackAppearance && options.isAppearanceRequired}`;
-    if (entry?.markup === markup && entry.optionsKey === optionsKey)
+    if (
+      entry?.markup === markup &&
+      entry.source === source &&
+      entry.optionsKey === optionsKey
+    )
       return entry.writtenMarkup;
 
     // Each version of a markup reuses the references of the last, so editing does not use up object numbers.
     const refs = entry?.refs ?? [];
     let refCount = 0;
     const reuseRef = () => (refs[refCount++] ??= allocateRef());
-    const writtenMarkup = shouldWriteMarkup(
-      markup,
-      sources.get(markup.id),
-      options,
-    )
+    const writtenMarkup = shouldWriteMarkup(markup, source, options)
       ? await writeMarkup(markup, {
           ...options,
           sources,
@@ -63,7 +64,13 @@ export function createMarkupWriter({ sharedObjects, allocateRef }) {
           allocateRef: reuseRef,
         })
       : null;
-    entriesById.set(markup.id, { markup, optionsKey, refs, writtenMarkup });
+    entriesById.set(markup.id, {
+      markup,
+      source,
+      optionsKey,
+      refs,
+      writtenMarkup,
+    });
     return writtenMarkup;
   };
 }

@@ -71,6 +71,10 @@ function assignIdentities({ groups, page, pageData, usedIds }) {
   });
 }
 
+/** Returns the annotations whose other keys a rewritten markup keeps: a merged revision's, or else this file's. */
+export const getSourceGroup = source =>
+  source?.revisionGroup ?? source?.group ?? [];
+
 /**
  * Returns the page as the file has it. `sources` maps each markup id to { markup, group },
  * against which the writer finds what was edited. `usedIds` is shared by all pages of the file.

@@ -39,6 +39,12 @@ export function createSharedObjects({ pdfFile, allocateRef }) {
     return ref;
   }
 
+  /** Adds an object copied from another revision, and lets dictionaries follow `ref` to it. */
+  function setCopiedObject(ref, object) {
+    objects.push([ref, object]);
+    context.assign(ref, object);
+  }
+
   /** Reuses the fonts of an earlier save, unless another program has replaced them by a smaller subset. */
   function registerFonts(storedFontRefs = {}) {
     for (const [weight, ref] of Object.entries(storedFontRefs)) {
@@ -82,6 +88,7 @@ export function createSharedObjects({ pdfFile, allocateRef }) {
     objects,
     fontRefs,
     registerFonts,
+    setCopiedObject,
     getFontRef: weight =>
       (fontRefs[weight] ??= addFontObjects(weight, context, addObject)),
     registerImage: (imageId, refs) => imageRefsById.set(imageId, refs),

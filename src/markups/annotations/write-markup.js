@@ -18,6 +18,12 @@ const getLinkEntries = firstAnnotation => ({
   RT: firstAnnotation && 'Group',
 });
 
+/** A replacement keeps the links that it has in this file, whichever annotation its other keys come from. */
+const copyLinkEntries = ({ dict }) =>
+  Object.fromEntries(
+    Object.keys(getLinkEntries()).map(key => [key, getRawEntry(dict, key)]),
+  );
+
 function buildAnnotationDict({
   markup,
   part,
@@ -61,7 +67,7 @@ export async function writeMarkup(markup, options) {
   for (const [index, part] of createParts(markup, options).entries()) {
     const replacedAnnotation = ownGroup[index];
     const extraEntries = replacedAnnotation
-      ? {}
+      ? copyLinkEntries(replacedAnnotation)
       : getLinkEntries(annotations[0]);
     if (part.displayList) {
       const streamRef = allocateRef();

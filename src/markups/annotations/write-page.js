@@ -37,7 +37,7 @@ function applyEdits({ annotations, sources }, markups, writtenMarkupsById) {
 }
 
 /** Returns `deletedAnnotations` with the popups and replies that belong to them, at any depth. */
-function addDependents(deletedAnnotations, annotations) {
+export function addDependents(deletedAnnotations, annotations) {
   const dependentsByOwnerRef = new Map();
   for (const annotation of annotations) {
     const { dict } = annotation;
@@ -134,6 +134,7 @@ export function writePage({
   const dNumbers = listDesktopDNumbers(markups, writtenMarkupsById);
   const changes = {};
   if (
+    storedPage.hasRestoredAnnotations ||
     elements.length !== annotations.length ||
     elements.some((element, index) => element !== annotations[index].element)
   ) {
