@@ -232,6 +232,46 @@ describe('fallback', () => {
     expect((await readAfterRestart(services, id)).wasRecovered).toBe(false);
   });
 
+  test.each(['flattened', 'editable'])(
+    'refuses the %s export until the fallback is accepted',
+    async mode => {
+      const { services, id } = await damageSecondSave(rmSync);
+      const { library } = await startLibrary(services);
+
+      await expect(library.exportDocument(id, { mode })).rejects.toMatchObject({
+        code: 'DOCUMENT_RECOVERED',
+      });
+      await expect(
+        library.exportDocument(id, { mode, isRecoveryAccepted: true }),
+      ).resolves.toMatch(/\.pdf$/);
+    },
+  );
+
+  test('exports after the editor has reported the fallback', async () => {
+    const { services, id } = await damageSecondSave(rmSync);
+    const { library } = await startLibrary(services);
+    const session = await library.openDocument(id);
+
+    await session.acknowledgeRecovery();
+
+    await expect(
+      library.exportDocument(id, { mode: 'flattened' }),
+    ).resolves.toMatch(/\.pdf$/);
+  });
+
+  test.each([false, true])(
+    'writes the clean export, which has no marks to miss, if isDownloaded is %s',
+    async isDownloaded => {
+      const { services, id } = await damageSecondSave(rmSync);
+      const { library } = await startLibrary(services);
+      await library.updateRecord(id, { isDownloaded });
+
+      await expect(
+        library.exportDocument(id, { mode: 'clean' }),
+      ).resolves.toMatch(/\.pdf$/);
+    },
+  );
+
   test('does not reuse a D-number of the lost generation', async () => {
     const { services, id } = await damageSecondSave(rmSync);
 

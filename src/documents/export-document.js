@@ -52,11 +52,19 @@ export function createExporter({ storage, sessions }) {
     });
   }
 
-  async function writeCompactedFile({ id, path, mode, onProgress, signal }) {
+  async function writeCompactedFile({
+    id,
+    path,
+    mode,
+    isRecoveryAccepted,
+    onProgress,
+    signal,
+  }) {
     const isEditable = mode === 'editable';
     const getStageReporter = createProgressStages(onProgress);
     const pdfFile = await sessions.openCurrentFile(id, {
       isAppearanceRequired: mode === 'flattened',
+      isRecoveryAccepted: isRecoveryAccepted || mode === 'clean',
       onProgress: getStageReporter(0, 0.25),
       signal,
     });
@@ -85,14 +93,24 @@ export function createExporter({ storage, sessions }) {
       return mode === 'clean' ? originalByteCount : byteCount;
     },
 
-    /** `mode` is 'flattened', 'editable' or 'clean'. Returns the file's path. */
-    exportDocument: (id, { mode, onProgress, signal }) =>
+    /**
+     * `mode` is 'flattened', 'editable' or 'clean'. Returns the file's path. The first two reject with
+     * DOCUMENT_RECOVERED after an unacknowledged fallback, unless `isRecoveryAccepted`.
+     */
+    exportDocument: (id, { mode, isRecoveryAccepted, onProgress, signal }) =>
       createExportFile(id, ` - ${mode}.pdf`, async path => {
         // A downloaded check set has no original: its base holds the creator's markups, deleted ones too.
         const { isDownloaded } = records.requireRecord(id);
         const writeFile =
           mode === 'clean' && !isDownloaded ? copyOriginal : writeCompactedFile;
-        await writeFile({ id, path, mode, onProgress, signal });
+        await writeFile({
+          id,
+          path,
+          mode,
+          isRecoveryAccepted,
+          onProgress,
+          signal,
+        });
         throwIfAborted(signal);
         onProgress?.(1);
       }),

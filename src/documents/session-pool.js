@@ -1,3 +1,4 @@
+import { CodedError } from '../core/coded-error.js';
 import { openSession } from './session.js';
 import { ignoreError } from './storage-errors.js';
 
@@ -69,11 +70,23 @@ export function createSessionPool({ storage, user, getUnits, store }) {
   const openDocument = documentId =>
     storage.enqueueDocumentTask(documentId, () => createHandle(documentId));
 
-  /** Returns the pdfFile of what the editor would show: unsaved edits, and labels in the current units. */
-  async function openCurrentFile(documentId, options) {
+  /**
+   * Returns the pdfFile of what the editor would show: unsaved edits, and labels in the current units.
+   * Rejects with DOCUMENT_RECOVERED after an unacknowledged fallback, unless `isRecoveryAccepted`.
+   */
+  async function openCurrentFile(
+    documentId,
+    { isRecoveryAccepted, ...options },
+  ) {
     const handle = await openDocument(documentId);
     const entry = entriesById.get(documentId);
     try {
+      if (handle.store.getState().wasRecovered && !isRecoveryAccepted) {
+        throw new CodedError(
+          'DOCUMENT_RECOVERED',
+          `${documentId} fell back to its previous generation and isRecoveryAccepted is not set`,
+        );
+      }
       await handle.loadAllPages(options);
       return await entry.openCurrentFile(options);
     } finally {

@@ -18,6 +18,8 @@ const STORAGE_ERROR_MESSAGE =
   "Couldn't write the export. Free some space on this device and try again.";
 const DEFAULT_ERROR_MESSAGE =
   "Couldn't export this drawing. Your marks are unchanged; try again.";
+const RECOVERY_MESSAGE =
+  'The last save of this drawing was damaged, so the one before it was opened. Your most recent marks and readings may be missing from the export.';
 
 /** Lets the user choose an export mode, then hands the file to the system's share sheet. */
 export function ExportSheet({ documentId, isVisible, onClose }) {
@@ -36,18 +38,30 @@ export function ExportSheet({ documentId, isVisible, onClose }) {
   );
 }
 
+function ExportWarning({ children, onConfirm, onCancel }) {
+  return (
+    <>
+      <Notice tone="warning">{children}</Notice>
+      <Button label="Export anyway" onPress={onConfirm} />
+      <Button label="Cancel" variant="secondary" onPress={onCancel} />
+    </>
+  );
+}
+
 function ExportSteps({ record, onFinish }) {
   const { library } = useWorkspace();
   const { shareService } = useServices();
   const task = useCancellableTask();
+  const [chosenMode, setChosenMode] = useState(null);
   const [largeExport, setLargeExport] = useState(null);
 
   // The action sheet stays open until sharing ends, because iOS presents the share sheet from it.
-  function startExport(mode) {
+  function startExport(mode, { isRecoveryAccepted } = {}) {
     setLargeExport(null);
     task.runTask(async ({ signal, onProgress }) => {
       const path = await library.exportDocument(record.id, {
         mode,
+        isRecoveryAccepted,
         signal,
         onProgress,
       });
@@ -59,9 +73,10 @@ function ExportSteps({ record, onFinish }) {
   }
 
   function chooseMode(mode) {
+    setChosenMode(mode);
     const byteCount = library.getExportSize(record.id, mode);
     if (byteCount > EXPORT_WARNING_BYTE_COUNT) {
-      setLargeExport({ mode, byteCount });
+      setLargeExport({ byteCount });
     } else {
       startExport(mode);
     }
@@ -72,21 +87,23 @@ function ExportSteps({ record, onFinish }) {
   }
   if (largeExport) {
     return (
-      <>
-        <Notice tone="warning">
-          This file is about {formatByteCount(largeExport.byteCount)}. It can
-          take a while to export, and is too large for most email.
-        </Notice>
-        <Button
-          label="Export anyway"
-          onPress={() => startExport(largeExport.mode)}
-        />
-        <Button
-          label="Cancel"
-          variant="secondary"
-          onPress={() => setLargeExport(null)}
-        />
-      </>
+      <ExportWarning
+        onConfirm={() => startExport(chosenMode)}
+        onCancel={() => setLargeExport(null)}
+      >
+        This file is about {formatByteCount(largeExport.byteCount)}. It can take
+        a while to export, and is too large for most email.
+      </ExportWarning>
+    );
+  }
+  if (task.error?.code === 'DOCUMENT_RECOVERED') {
+    return (
+      <ExportWarning
+        onConfirm={() => startExport(chosenMode, { isRecoveryAccepted: true })}
+        onCancel={task.cancelTask}
+      >
+        {RECOVERY_MESSAGE}
+      </ExportWarning>
     );
   }
   return (
