@@ -23,7 +23,7 @@ async function exportMarkedDrawing(modePattern) {
   await editor.dragPoint([150, 500], [450, 300]);
   await app.tapButton('Export');
   const { bytes } = await app.captureSharedFile(() =>
-    app.tapButton(modePattern),
+    app.tapActionSheetButton(modePattern),
   );
   return { originalBytes, exportedBytes: bytes };
 }
@@ -47,7 +47,7 @@ test('a file over 200 MB is exported after a warning', async () => {
   const app = await openApp();
   await openLargeExport(app);
 
-  await app.tapButton(/^Clean/);
+  await app.tapActionSheetButton(/^Clean/);
 
   await app.waitForText(/^This file is about 212 MB/);
   const file = await app.captureSharedFile(() =>

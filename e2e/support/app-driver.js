@@ -2,6 +2,7 @@ import { createTestAccount } from '../../dev/backend/testing/accounts.js';
 import { createAlertDriver } from './alert-driver.js';
 import { createDeviceDriver } from './device-driver.js';
 import { signIn } from './sign-in-driver.js';
+import { waitForStableElement } from './stable-element.js';
 import { createTouchDriver } from './touch-driver.js';
 
 const ACTION_TIMEOUT_MS = 45_000;
@@ -91,6 +92,10 @@ async function createAppDriver(
       page.getByRole('dialog').getByRole('button', { name, exact: true }).tap(),
     tapMenuItem: name =>
       page.getByRole('menuitem', { name, exact: true }).tap(),
+    async tapActionSheetButton(name) {
+      await waitForStableElement(getButton(name));
+      await getButton(name).tap();
+    },
     waitForText: text => getText(text).waitFor(),
     openTab: name => page.getByRole('tab', { name }).tap(),
     pickFile,

@@ -10,30 +10,13 @@ import { createMemorySource } from '../../src/pdf/byte-source.js';
 import { openPdfSource } from '../../src/pdf/pdf-file.js';
 import { createDeviceDriver } from './device-driver.js';
 import { waitForPixels } from './screen-pixels.js';
+import { waitForStableElement } from './stable-element.js';
 import { createTouchDriver } from './touch-driver.js';
 
-// Exceeds the frames between a panel's layout and the start of the sheet's animation.
-const STABLE_FRAME_COUNT = 8;
 const MAX_PINCH_RADIUS_PX = 120;
 const MAX_PINCH_FACTOR = 8;
 // Keeps a zoomed rectangle clear of the hint bar and the floating buttons.
 const ZOOM_MARGIN_PX = 64;
-
-/**
- * Resolves once `element` has not moved for `frameCount` frames. It runs in the page, so it
- * avoids async syntax, which Babel would turn into a call to a helper.
- */
-function waitForStableElement(element, frameCount) {
-  return new Promise(resolve => {
-    function checkFrame(previousBox, stableCount) {
-      const box = JSON.stringify(element.getBoundingClientRect());
-      const count = box === previousBox ? stableCount + 1 : 0;
-      if (count >= frameCount) resolve();
-      else requestAnimationFrame(() => checkFrame(box, count));
-    }
-    checkFrame(null, 0);
-  });
-}
 
 /** Drives the sheet with real touch events. Points and rectangles are in PDF user space. */
 export async function createEditorDriver(page) {
@@ -64,7 +47,7 @@ export async function createEditorDriver(page) {
 
   /** Waits until the sheet is stationary, and returns the matrix from user space to the window. */
   async function getUserToWindowMatrix() {
-    await paper.evaluate(waitForStableElement, STABLE_FRAME_COUNT);
+    await waitForStableElement(paper);
     pdfFile ??= await openShownDocument();
     const { width, height, userToDisplay } = getPageTransform(
       await pdfFile.getPage(await getSheetIndex()),

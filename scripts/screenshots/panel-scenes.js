@@ -186,7 +186,7 @@ export const scenes = {
   async exportStates({ openApp, saveScreenshot }) {
     const app = await openApp();
     await openLargeExport(app);
-    await app.tapButton(/^Clean/);
+    await app.tapActionSheetButton(/^Clean/);
     await saveScreenshot(app, 'export-size-warning');
     await app.page.evaluate(() => {
       globalThis.sharing = Promise.withResolvers();
