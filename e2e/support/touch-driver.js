@@ -1,4 +1,6 @@
 const STEP_COUNT = 6;
+// A finger that lifts while moving starts a fling, and Chromium discards the tap that follows one.
+const RELEASE_DELAY_MS = 120;
 
 function interpolatePoint(start, end, fraction) {
   return [
@@ -22,7 +24,11 @@ export async function createTouchDriver(page) {
   }
 
   const pressFingers = (...points) => dispatchTouch('touchStart', points);
-  const releaseFingers = () => dispatchTouch('touchEnd', []);
+
+  async function releaseFingers() {
+    await page.waitForTimeout(RELEASE_DELAY_MS);
+    await dispatchTouch('touchEnd', []);
+  }
 
   async function moveFingers(...endPoints) {
     const startPoints = currentPoints;
