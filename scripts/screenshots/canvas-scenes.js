@@ -1,7 +1,10 @@
+import { waitUntil } from '../../dev/backend/wait-until.js';
 import {
   ELEVATION,
+  openDrawing,
   openSampleElevation,
 } from '../../e2e/support/drawing-setup.js';
+import { chooseTileAction } from '../../e2e/support/library-driver.js';
 import { buildPdf } from '../../test-utils/pdf-fixtures.js';
 
 export const scenes = {
@@ -30,6 +33,36 @@ export const scenes = {
     await app.openDocument('Reception desk');
     await app.waitForText("This drawing can't be opened");
     await saveScreenshot(app, 'editor-open-failed');
+  },
+
+  async recoveredVersion({ openApp, saveScreenshot }) {
+    const title = 'Reception desk';
+    const app = await openApp();
+    const { editor } = await openDrawing(app, {
+      title,
+      bytes: await buildPdf(),
+    });
+    await editor.selectTool('Count');
+    await editor.tapPoint([300, 400]);
+    await editor.waitForMarkupCount(1);
+    await app.tapButton('Back');
+    const { workingPath } = await waitUntil(
+      async () =>
+        (await app.readRecords()).find(record => record.previousVersion),
+      'the save',
+    );
+    await app.page.evaluate(
+      `devServices.fileSystem.removePath(devServices.fileSystem.documentDirectory + '/${workingPath}')`,
+    );
+    await app.restartApp();
+    await chooseTileAction(app, title, 'Export');
+    await app.tapActionSheetButton(/^Flattened/);
+    await app.getButton('Export anyway').waitFor();
+    await saveScreenshot(app, 'export-recovered');
+    await app.restartApp();
+    await app.openDocument(title);
+    await app.waitForText('Previous version opened');
+    await saveScreenshot(app, 'editor-recovered');
   },
 
   async scannedSheet({ openApp, saveScreenshot }) {

@@ -143,6 +143,11 @@ async function captureQueue({ devices, createCheckSet, openInbox }) {
   await saveScreenshot('not-sent');
   await driver.showInbox();
   await saveScreenshot('offline');
+  await app.openTab('Settings');
+  await app.tapButton('Sign out');
+  await saveScreenshot('sign-out-warning');
+  await app.tapButton('Cancel');
+  await app.openTab('Check Sets');
   await devices[1].routeCheckSet(id, 'sent');
   await app.setOffline(false);
   await driver.selectCheckSet(TITLE);
