@@ -1,11 +1,10 @@
 import { createTestAccount } from '../dev/backend/testing/accounts.js';
-import { waitForMail } from '../dev/backend/testing/mail.js';
+import { receiveCode, waitForMail } from '../dev/backend/testing/mail.js';
 import { buildPdf } from '../test-utils/pdf-fixtures.js';
 import {
   createWrongCode,
   expireCode,
   expireSignIn,
-  receiveCode,
   signIn,
   submitEmail,
   typeCode,

@@ -1,9 +1,5 @@
 import { setAccountDisabled } from '../../dev/backend/testing/accounts.js';
-import {
-  listMail,
-  SIGN_IN_SUBJECT,
-  waitForSignInCode,
-} from '../../dev/backend/testing/mail.js';
+import { receiveCode } from '../../dev/backend/testing/mail.js';
 import { getTestAdmin } from '../../dev/backend/testing/test-backend.js';
 
 export async function submitEmail(app, typedEmail) {
@@ -17,13 +13,6 @@ export const typeCode = (app, code) =>
 /** Returns a code that differs from `code` by `offset`. */
 export const createWrongCode = (code, offset = 1) =>
   String((Number(code) + offset) % 1_000_000).padStart(6, '0');
-
-/** Runs `requestCode` and returns the code that it causes to be mailed to `email`. */
-export async function receiveCode(email, requestCode) {
-  const earlierMail = await listMail(email, { subject: SIGN_IN_SUBJECT });
-  await requestCode();
-  return waitForSignInCode(email, { index: earlierMail.length });
-}
 
 export async function signIn(app, email) {
   await typeCode(app, await receiveCode(email, () => submitEmail(app, email)));

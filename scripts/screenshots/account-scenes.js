@@ -1,9 +1,9 @@
 import { createTestAccount } from '../../dev/backend/testing/accounts.js';
+import { receiveCode } from '../../dev/backend/testing/mail.js';
 import {
   createWrongCode,
   expireCode,
   expireSignIn,
-  receiveCode,
   submitEmail,
   typeCode,
 } from '../../e2e/support/sign-in-driver.js';

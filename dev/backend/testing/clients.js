@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import { createNodeFileSystem } from '../../node/file-system.js';
 import { nodeBase64, nodeCrypto } from '../../node/services.js';
 import { createDevBackendServices } from '../client/dev-backend-services.js';
-import { listMail, SIGN_IN_SUBJECT, waitForSignInCode } from './mail.js';
+import { receiveCode } from './mail.js';
 import { getTestAddresses } from './test-backend.js';
 
 /** Returns the backend services of one signed-out device. Call `closeClient` when done. */
@@ -32,9 +32,10 @@ export function createTestClient({
 
 /** Requests a code and reads it from the mailbox. Returns the argument of `verifySignInCode`. */
 export async function requestEmailedCode(backend, email) {
-  const earlierMail = await listMail(email, { subject: SIGN_IN_SUBJECT });
-  const signInRequest = await backend.requestSignInCode({ email });
-  const code = await waitForSignInCode(email, { index: earlierMail.length });
+  let signInRequest;
+  const code = await receiveCode(email, async () => {
+    signInRequest = await backend.requestSignInCode({ email });
+  });
   return { signInRequest, code };
 }
 

@@ -26,3 +26,10 @@ export async function waitForSignInCode(email, { index } = {}) {
   const message = await waitForMail(email, { subject: SIGN_IN_SUBJECT, index });
   return SIGN_IN_SUBJECT.exec(message.subject)[1];
 }
+
+/** Runs `requestCode` and returns the code that it causes to be mailed to `email`. */
+export async function receiveCode(email, requestCode) {
+  const earlierMail = await listMail(email, { subject: SIGN_IN_SUBJECT });
+  await requestCode();
+  return waitForSignInCode(email, { index: earlierMail.length });
+}
